@@ -17,7 +17,7 @@ def _build_decoding_table() -> FloatArray:
 def _build_encoding_table() -> RgbImage:
     linear = np.linspace(0, 1, ENCODING_LEVEL_COUNT)
     encoded = np.where(linear <= 0.0031308, linear * 12.92, 1.055 * linear ** (1 / 2.4) - 0.055)
-    return np.rint(encoded * 255).astype(np.uint8)
+    return np.asarray(np.rint(encoded * 255), np.uint8)
 
 
 DECODING_TABLE = _build_decoding_table()

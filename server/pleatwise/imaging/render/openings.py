@@ -1,0 +1,40 @@
+"""Finds the opening inside a window's casing, where an inside mount goes and daylight enters."""
+
+import numpy as np
+
+from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.render.room import Elevation
+from pleatwise.imaging.scene.wall import WindowBounds
+
+MAX_CASING_WIDTH_M = 0.115
+MAX_CASING_RATIO = 0.15
+PROBE_COUNT = 16
+# The strongest edge is usually the glass; the opening also holds the sash around it.
+SASH_WIDTH_M = 0.02
+MIN_EDGE_CONTRAST = 0.02
+
+
+def find_opening(elevation: Elevation, window: WindowBounds) -> WindowBounds:
+    size = min(window.right - window.left, window.top - window.bottom)
+    insets = np.linspace(0, min(MAX_CASING_WIDTH_M, MAX_CASING_RATIO * size), PROBE_COUNT)
+    positions = np.linspace(0.1, 0.9, 2 * PROBE_COUNT)[:, None]
+    x = window.left + (window.right - window.left) * positions
+    y = window.bottom + (window.top - window.bottom) * positions
+    return WindowBounds(
+        window.left + _measure_casing(elevation, window.left + insets, y, insets),
+        window.right - _measure_casing(elevation, window.right - insets, y, insets),
+        window.bottom + _measure_casing(elevation, x, window.bottom + insets, insets),
+        window.top - _measure_casing(elevation, x, window.top - insets, insets),
+    )
+
+
+def _measure_casing(
+    elevation: Elevation, x: FloatArray, y: FloatArray, insets: FloatArray
+) -> float:
+    """Return the inset of the strongest edge on probes that run inward along the second axis."""
+    x, y = (values.astype(np.float32) for values in np.broadcast_arrays(x, y))
+    colors = np.sqrt(elevation.grid.sample_map(elevation.colors, x, y))
+    contrasts = np.abs(np.diff(colors, axis=1)).mean(axis=(0, 2))
+    if contrasts.max() < MIN_EDGE_CONTRAST:
+        return 0.0
+    return max(float(insets[contrasts.argmax()]) - SASH_WIDTH_M, 0.0)
