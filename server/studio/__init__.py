@@ -1,0 +1,1 @@
+"""Offline tools that generate the bundled fabrics and sample rooms."""

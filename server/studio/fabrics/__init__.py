@@ -1,0 +1,1 @@
+"""Generates the seed catalog from `collection.csv`."""
