@@ -1,0 +1,5 @@
+import sys
+
+from pleatwise.cli import main
+
+sys.exit(main())

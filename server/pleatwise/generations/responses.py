@@ -1,0 +1,33 @@
+"""Builds generation responses with one query, whatever their number."""
+
+from collections.abc import Mapping, Sequence
+
+from sqlalchemy.orm import Session
+
+from pleatwise.catalog.models import Fabric
+from pleatwise.catalog.service import fetch_fabrics
+from pleatwise.generations.models import Generation
+from pleatwise.generations.schemas import GenerationRecord, GenerationResponse
+
+
+def build_responses(
+    session: Session, generations: Sequence[Generation]
+) -> list[GenerationResponse]:
+    fabric_ids = {fabric_id for generation in generations for fabric_id in generation.fabric_ids}
+    fabrics = fetch_fabrics(session, fabric_ids)
+    return [_build_response(generation, fabrics) for generation in generations]
+
+
+def _build_response(generation: Generation, fabrics: Mapping[str, Fabric]) -> GenerationResponse:
+    record = GenerationRecord.model_validate(generation)
+    upload = generation.project.upload
+    return GenerationResponse(
+        **dict(record),
+        project_name=generation.project.name,
+        photo_key=upload.photo_key,
+        photo_width=upload.width,
+        photo_height=upload.height,
+        fabrics=[fabrics[fabric_id] for fabric_id in record.fabric_ids],
+        output_keys=[output.image_key for output in record.outputs],
+        thumbnail_key=record.outputs[0].thumbnail_key if record.outputs else upload.thumbnail_key,
+    )

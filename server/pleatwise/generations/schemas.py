@@ -1,0 +1,132 @@
+from datetime import datetime
+from typing import Annotated, Literal, Self
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints, model_validator
+
+from pleatwise.catalog.description import FabricId, FabricResponse
+from pleatwise.core.pagination import Page, PageQuery
+from pleatwise.core.schemas import PrintableAscii, Schema
+from pleatwise.core.text import SearchText, normalize_line
+from pleatwise.generations.direction import interpret_direction
+from pleatwise.generations.models import (
+    FailureReason,
+    GenerationKind,
+    GenerationStage,
+    GenerationStatus,
+)
+from pleatwise.imaging.style import (
+    OPENING_STATES_BY_TREATMENT,
+    HardwareFinish,
+    Heading,
+    Length,
+    Mount,
+    OpeningState,
+    Style,
+    Treatment,
+)
+
+MAX_FABRIC_COUNT = 3
+MAX_VARIANT_COUNT = 4
+MAX_DIRECTION_LENGTH = 200
+
+IdempotencyKey = Annotated[PrintableAscii, StringConstraints(max_length=128)]
+Direction = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=MAX_DIRECTION_LENGTH),
+    AfterValidator(normalize_line),
+]
+
+
+class PreviewChoices(Schema):
+    fabric_ids: list[FabricId] = Field(min_length=1, max_length=MAX_FABRIC_COUNT)
+    treatment: Treatment
+    heading: Heading
+    mount: Mount
+    length: Length
+    opening_state: OpeningState = OpeningState.OPEN
+    hardware_finish: HardwareFinish | None = Field(
+        default=None, description="Defaults to the finish that suits the direction."
+    )
+    direction: Direction | None = Field(
+        default=None, description="modern, traditional, coastal, minimal, or free text."
+    )
+    variants: int = Field(ge=1, le=MAX_VARIANT_COUNT)
+
+    @model_validator(mode="after")
+    def check_combination(self) -> Self:
+        if len(set(self.fabric_ids)) < len(self.fabric_ids):
+            raise ValueError("fabricIds contains a duplicate")
+        if self.opening_state not in OPENING_STATES_BY_TREATMENT[self.treatment]:
+            raise ValueError(
+                f"openingState={self.opening_state} is invalid for treatment={self.treatment}"
+            )
+        self.build_style()
+        return self
+
+    def build_style(self) -> Style:
+        """Raises `ValueError` if the heading or the length does not fit."""
+        look = interpret_direction(self.direction)
+        return Style(
+            treatment=self.treatment,
+            heading=self.heading,
+            mount=self.mount,
+            length=self.length,
+            hardware_finish=self.hardware_finish or look.hardware_finish,
+            fullness=look.fullness,
+        )
+
+
+class PreviewCreate(PreviewChoices):
+    kind: Literal[GenerationKind.PREVIEW] = GenerationKind.PREVIEW
+    project_id: UUID
+
+
+class GenerationQuery(PageQuery):
+    search: SearchText = Field(default="", description="Words of the project's name.")
+
+
+class GenerationOutput(Schema):
+    fabric_id: str
+    opening_state: OpeningState
+    image_key: str
+    thumbnail_key: str
+
+
+class GenerationRecord(Schema):
+    """The fields that a response takes directly from the row."""
+
+    id: UUID
+    project_id: UUID
+    kind: GenerationKind
+    fabric_ids: list[str]
+    treatment: Treatment | None
+    heading: Heading | None
+    mount: Mount | None
+    length: Length | None
+    opening_state: OpeningState | None
+    hardware_finish: HardwareFinish | None
+    direction: str | None
+    variants: int
+    cost: int
+    status: GenerationStatus
+    stage: GenerationStage | None = Field(description="Null once the generation has finished.")
+    outputs: list[GenerationOutput]
+    output_text: str | None
+    error: FailureReason | None
+    created_at: datetime
+    finished_at: datetime | None
+
+
+class GenerationResponse(GenerationRecord):
+    project_name: str | None
+    photo_key: str
+    photo_width: int
+    photo_height: int
+    fabrics: list[FabricResponse] = Field(description="In the order of fabricIds; may be inactive.")
+    output_keys: list[str]
+    thumbnail_key: str = Field(description="Of the first output, or of the photo if there is none.")
+
+
+class GenerationPage(Page[GenerationResponse]):
+    pass

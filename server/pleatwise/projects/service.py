@@ -1,0 +1,84 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from pleatwise.accounts.locking import lock_active_user
+from pleatwise.core.broker import Task
+from pleatwise.core.context import Context
+from pleatwise.core.errors import ServiceUnavailableError
+from pleatwise.core.text import fold_text
+from pleatwise.media.models import Upload
+from pleatwise.projects.analysis import fail_pending_analyses
+from pleatwise.projects.edits import SceneEdits
+from pleatwise.projects.errors import ProjectNotFoundError, UploadNotFoundError
+from pleatwise.projects.models import Project
+from pleatwise.projects.schemas import ProjectCreate, ProjectResponse, ProjectUpdate
+
+
+def create_project(context: Context, user_id: UUID, request: ProjectCreate) -> ProjectResponse:
+    """Create the photo's project and start its analysis. A retry returns the same project."""
+    with context.database.begin() as session:
+        lock_active_user(session, user_id)
+        upload = session.scalar(
+            select(Upload).filter_by(user_id=user_id, photo_key=request.photo_key)
+        )
+        if upload is None:
+            raise UploadNotFoundError
+        existing_project = session.scalar(select(Project).filter_by(upload_id=upload.id))
+        if existing_project is not None:
+            return _build_response(existing_project)
+        project = Project(user_id=user_id, upload=upload)
+        _set_name(project, request.name)
+        session.add(project)
+    try:
+        context.tasks.enqueue_task(Task.ANALYZE_PROJECT, str(project.id))
+    except ServiceUnavailableError:
+        fail_pending_analyses(context, Project.id == project.id)
+    return get_project(context, user_id, project.id)
+
+
+def get_project(context: Context, user_id: UUID, project_id: UUID) -> ProjectResponse:
+    with context.database() as session:
+        return _build_response(fetch_owned_project(session, user_id, project_id))
+
+
+def update_project(
+    context: Context, user_id: UUID, project_id: UUID, update: ProjectUpdate
+) -> ProjectResponse:
+    with context.database.begin() as session:
+        lock_active_user(session, user_id)
+        project = fetch_owned_project(session, user_id, project_id)
+        if "name" in update.model_fields_set:
+            _set_name(project, update.name)
+        changes = update.model_dump(include=set(SceneEdits.model_fields), exclude_unset=True)
+        edits = project.edits | changes
+        project.edits = {field: value for field, value in edits.items() if value is not None}
+        return _build_response(project)
+
+
+def fetch_owned_project(session: Session, user_id: UUID, project_id: UUID) -> Project:
+    project = session.scalar(select(Project).filter_by(id=project_id, user_id=user_id))
+    if project is None:
+        raise ProjectNotFoundError
+    return project
+
+
+def _set_name(project: Project, name: str | None) -> None:
+    project.name = name or None
+    project.search_text = fold_text(name or "")
+
+
+def _build_response(project: Project) -> ProjectResponse:
+    return ProjectResponse(
+        id=project.id,
+        name=project.name,
+        photo_key=project.upload.photo_key,
+        thumbnail_key=project.upload.thumbnail_key,
+        photo_width=project.upload.width,
+        photo_height=project.upload.height,
+        analysis_status=project.analysis_status,
+        windows=project.edits.get("windows", project.detected_windows),
+        has_edits=bool(project.edits),
+        created_at=project.created_at,
+    )

@@ -1,0 +1,41 @@
+"""The release entry point of workers and the scheduler: `celery --app pleatwise.worker`."""
+
+from functools import cache
+
+from celery import signals
+
+from pleatwise.bootstrap import create_context
+from pleatwise.core.broker import Queue, create_celery
+from pleatwise.core.logs import configure_logging
+from pleatwise.core.settings import Settings
+from pleatwise.imaging.generator import ImageGenerator
+from pleatwise.imaging.local_generator import LocalImageGenerator
+from pleatwise.imaging.render.preview import warm_up_renderer
+from pleatwise.jobs import Jobs, register_jobs
+from pleatwise.purchases.stores import create_stores
+
+# The first start on a machine compiles the renderer's kernels.
+PROCESS_START_TIMEOUT_SECONDS = 300
+
+
+@cache
+def load_generator() -> ImageGenerator:
+    warm_up_renderer()
+    return LocalImageGenerator()
+
+
+settings = Settings()
+app = create_celery(settings)
+app.conf.worker_proc_alive_timeout = PROCESS_START_TIMEOUT_SECONDS
+register_jobs(app, Jobs(create_context(settings, app), create_stores(settings), load_generator))
+
+
+@signals.setup_logging.connect
+def set_up_logging(**_: object) -> None:
+    configure_logging()
+
+
+@signals.worker_process_init.connect
+def preload_generator(**_: object) -> None:
+    if Queue.RENDER in app.amqp.queues.consume_from:
+        load_generator()
