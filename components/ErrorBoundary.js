@@ -1,0 +1,36 @@
+import { Component } from 'react';
+
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+import { i18n } from '../locales';
+
+/** Reports a render error and offers to mount `children` again, which returns to Home. */
+export class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.props.onError(error);
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+
+    return (
+      <Screen>
+        <EmptyState
+          icon="alert-triangle"
+          title={i18n.t('crash.title')}
+          message={i18n.t('crash.message')}
+          action={{
+            label: i18n.t('crash.action'),
+            onPress: () => this.setState({ hasError: false })
+          }}
+        />
+      </Screen>
+    );
+  }
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from './Badge';
+import { ListRow } from './ListRow';
+import { Thumbnail } from './Thumbnail';
+import { formatDay } from '../libs/dates';
+import { describeFabrics, isGenerationActive, joinDetails } from '../libs/generation';
+
+/** A generation in a list. Other props go to `ListRow`. */
+export function GenerationRow({ generation, ...rowProps }) {
+  const { t } = useTranslation();
+  const { createdAt, fabrics, heading, projectName, status, thumbnailKey } = generation;
+  const fabricSummary = describeFabrics(fabrics);
+
+  return (
+    <ListRow
+      title={projectName ?? fabricSummary}
+      subtitle={joinDetails(
+        projectName ? fabricSummary : t(`heading.${heading}.summary`),
+        formatDay(createdAt)
+      )}
+      leading={<Thumbnail image={{ mediaKey: thumbnailKey }} recyclingKey={thumbnailKey} />}
+      badge={
+        status !== 'succeeded' && (
+          <Badge
+            label={t(`generation.status.${status}`)}
+            tone={isGenerationActive(generation) ? 'neutral' : 'warning'}
+          />
+        )
+      }
+      {...rowProps}
+    />
+  );
+}

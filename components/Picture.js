@@ -1,0 +1,33 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
+import { colors } from '../constants/theme';
+import { useImageSource } from '../hooks/useImageSource';
+
+const FADE_DURATION_MS = 150;
+
+/**
+ * An image that is cached on disk. `image` is `{ mediaKey }` for the user's stored images,
+ * `{ path }` for public images on the API server, `{ fileName }` for the draft's photo or
+ * `{ asset }` for a bundled image. It is decorative unless it has a `label`.
+ */
+export function Picture({ image, label, style, ...imageProps }) {
+  const source = useImageSource(image);
+
+  return (
+    <Image
+      source={source}
+      accessible={Boolean(label)}
+      accessibilityLabel={label}
+      cachePolicy="memory-disk"
+      draggable={false}
+      transition={FADE_DURATION_MS}
+      style={[styles.picture, style]}
+      {...imageProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { backgroundColor: colors.surfaceMuted }
+});

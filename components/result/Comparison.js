@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PicturePanes } from './PicturePanes';
+import { SwipeComparison } from './SwipeComparison';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { usePhotoSize } from '../../hooks/usePhotoSize';
+import { IconButton } from '../IconButton';
+import { SegmentedControl } from '../SegmentedControl';
+
+const MAX_HEIGHT_FRACTION = 0.52;
+const VIEWS = ['swipe', 'sideBySide'];
+
+/** Compares `left` and `right`, each `{ image, label }`, by swiping or side by side. */
+export function Comparison({ photo, left, right, onExpand }) {
+  const { t } = useTranslation();
+  const [view, setView] = useState(VIEWS[0]);
+  const size = usePhotoSize(photo, { heightFraction: MAX_HEIGHT_FRACTION });
+
+  return (
+    <View style={styles.comparison}>
+      <View style={[styles.stage, { minHeight: size.height }]}>
+        {view === 'swipe' ? (
+          <SwipeComparison left={left} right={right} size={size} />
+        ) : (
+          <PicturePanes panes={[left, right]} aspectRatio={photo.width / photo.height} />
+        )}
+      </View>
+      <View style={styles.controls}>
+        <View style={styles.views}>
+          <SegmentedControl
+            label={t('result.view')}
+            options={VIEWS.map((value) => ({ value, label: t(`result.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        </View>
+        <IconButton
+          icon="maximize-2"
+          label={t('result.fullScreen')}
+          size={sizes.icon}
+          onPress={onExpand}
+          style={styles.expand}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: { gap: spacing.md },
+  stage: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceMuted },
+  controls: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  views: { flex: 1 },
+  expand: {
+    width: sizes.touchTarget + spacing.xs,
+    height: 'auto',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceMuted
+  }
+});

@@ -1,0 +1,90 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Disclaimer } from './Disclaimer';
+import { PicturePanes } from './PicturePanes';
+import { colors, spacing } from '../../constants/theme';
+import { useViewSharing } from '../../hooks/useImageExport';
+import { AppText } from '../AppText';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { SegmentedControl } from '../SegmentedControl';
+
+const LAYOUTS = ['beforeAndAfter', 'previewOnly'];
+
+/** Shows the picture that will be shared: the images, their caption and the disclaimer. */
+export function ShareSheet({ photo, imageKey, title, subtitle, onClose }) {
+  const { t } = useTranslation();
+  const cardRef = useRef(null);
+  const sharing = useViewSharing(cardRef);
+  const [layout, setLayout] = useState(LAYOUTS[0]);
+  const [loadStates, setLoadStates] = useState({});
+
+  const before = { image: photo, label: t('result.before') };
+  const after = { image: { mediaKey: imageKey }, label: t('result.after') };
+  const panes = layout === 'beforeAndAfter' ? [before, after] : [after];
+  const paneStates = panes.map(({ image }) => loadStates[image.mediaKey]);
+  const hasLoadFailed = paneStates.includes('failed');
+
+  function selectLayout(value) {
+    // The photo's pane mounts and loads again when it returns.
+    if (value === 'previewOnly') setLoadStates({ [imageKey]: loadStates[imageKey] });
+    setLayout(value);
+  }
+
+  const footer = (
+    <>
+      {hasLoadFailed && <Notice tone="error" message={t('share.loadFailed')} />}
+      {sharing.isError && <Notice tone="error" message={t('share.failed')} />}
+      <Button
+        icon="share-2"
+        label={t('share.submit')}
+        isDisabled={hasLoadFailed}
+        isLoading={sharing.isPending || paneStates.includes(undefined)}
+        onPress={() => sharing.mutate(undefined, { onSuccess: onClose })}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet title={t('share.title')} footer={footer} onClose={onClose}>
+      <SegmentedControl
+        label={t('share.layout')}
+        options={LAYOUTS.map((value) => ({ value, label: t(`share.layouts.${value}`) }))}
+        value={layout}
+        onChange={selectLayout}
+      />
+      <View ref={cardRef} collapsable={false} style={styles.card}>
+        <PicturePanes
+          panes={panes}
+          aspectRatio={photo.width / photo.height}
+          isStacked={photo.width >= photo.height}
+          onLoadEnd={(mediaKey, state) =>
+            setLoadStates((states) => ({ ...states, [mediaKey]: state }))
+          }
+        />
+        <View style={styles.caption}>
+          <View style={styles.titleRow}>
+            <View style={styles.titles}>
+              <AppText variant="title">{title}</AppText>
+              <AppText variant="caption">{subtitle}</AppText>
+            </View>
+            <AppText variant="captionStrong" color="primary">
+              {t('common.appName')}
+            </AppText>
+          </View>
+          <Disclaimer />
+        </View>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: colors.surface },
+  caption: { gap: spacing.sm, padding: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  titles: { flex: 1 }
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { SelectionRing } from '../SelectionRing';
+import { Thumbnail } from '../Thumbnail';
+import { Touchable } from '../Touchable';
+
+export function VariantPicker({ variants, selectedIndex, onSelect }) {
+  const { t } = useTranslation();
+
+  return (
+    <View role="radiogroup" aria-label={t('review.previews')} style={styles.variants}>
+      {variants.map(({ imageKey, thumbnailKey, label }, index) => (
+        <Touchable
+          key={imageKey}
+          role="radio"
+          aria-checked={index === selectedIndex}
+          aria-label={t('result.variant', { number: index + 1, label })}
+          onPress={() => onSelect(index)}
+        >
+          <Thumbnail image={{ mediaKey: thumbnailKey }} />
+          {index === selectedIndex && <SelectionRing />}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  variants: { flexDirection: 'row', gap: spacing.md }
+});

@@ -1,0 +1,60 @@
+import { formatDirection, parseDirection, resolveHardwareFinish } from './style';
+import { DEFAULT_STYLE_BY_TREATMENT } from '../constants/treatments';
+
+export const EMPTY_DRAFT = {
+  /** `{ width, height }` with `fileName` if the photo is on the device, or else `mediaKey`. */
+  photo: null,
+  projectId: null,
+  name: '',
+  fabrics: [],
+  style: DEFAULT_STYLE_BY_TREATMENT.drapery,
+  direction: { choice: null, text: '' },
+  /** Null until the user picks a count. */
+  variantCount: null,
+  /** `{ idempotencyKey, requestJson }` of the last attempt to generate. */
+  submission: null
+};
+
+export function getVariantCount(draft) {
+  return draft.variantCount ?? draft.fabrics.length;
+}
+
+export function buildGenerationRequest(draft) {
+  return {
+    projectId: draft.projectId,
+    fabricIds: draft.fabrics.map((fabric) => fabric.id),
+    ...draft.style,
+    hardwareFinish: resolveHardwareFinish(draft.style, draft.direction),
+    direction: formatDirection(draft.direction),
+    variants: getVariantCount(draft)
+  };
+}
+
+export function getGenerationPhoto({ photoKey, photoWidth, photoHeight }) {
+  return { mediaKey: photoKey, width: photoWidth, height: photoHeight };
+}
+
+/** Returns a draft with the photo and choices of a preview, without its inactive fabrics. */
+export function createDraftFromGeneration(generation) {
+  const { treatment, heading, mount, length, openingState, hardwareFinish } = generation;
+  const direction = parseDirection(generation.direction);
+  const defaultFinish = resolveHardwareFinish({ hardwareFinish: null }, direction);
+
+  return {
+    ...EMPTY_DRAFT,
+    photo: getGenerationPhoto(generation),
+    projectId: generation.projectId,
+    name: generation.projectName ?? '',
+    fabrics: generation.fabrics.filter((fabric) => fabric.active),
+    style: {
+      treatment,
+      heading,
+      mount,
+      length,
+      openingState,
+      hardwareFinish: hardwareFinish === defaultFinish ? null : hardwareFinish
+    },
+    direction,
+    variantCount: generation.variants === generation.fabrics.length ? null : generation.variants
+  };
+}

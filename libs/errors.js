@@ -1,0 +1,16 @@
+import { i18n } from '../locales';
+
+/** An expected failure. `code` selects the user's message under `errors` in the locale file. */
+export class AppError extends Error {
+  constructor(code, { status = null, cause } = {}) {
+    super(`code=${code} status=${status}`, { cause });
+    this.name = 'AppError';
+    this.code = code;
+    this.status = status;
+  }
+}
+
+/** Returns the user's message for anything that has a `code`, and a general one otherwise. */
+export function getErrorMessage(error) {
+  return i18n.t([`errors.${error?.code}`, 'errors.unknown']);
+}

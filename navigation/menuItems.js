@@ -1,0 +1,3 @@
+import { ROUTES } from './routes';
+
+export const MENU_ITEMS = [{ route: ROUTES.home, icon: 'home', labelKey: 'menu.home' }];

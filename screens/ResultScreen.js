@@ -1,0 +1,97 @@
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../components/Button';
+import { ListRowSkeletons } from '../components/ListRow';
+import { QueryFallback } from '../components/QueryFallback';
+import { Disclaimer } from '../components/result/Disclaimer';
+import { GenerationFailure } from '../components/result/GenerationFailure';
+import { GenerationProgress } from '../components/result/GenerationProgress';
+import { PreviewResult } from '../components/result/PreviewResult';
+import { ScrollScreen } from '../components/Screen';
+import { Skeleton } from '../components/Skeleton';
+import { aspectRatios, radii, spacing } from '../constants/theme';
+import { useDraftActions } from '../hooks/useDraftActions';
+import { useGeneration } from '../hooks/useGenerations';
+import { createDraftFromGeneration } from '../libs/draft';
+import { isGenerationActive } from '../libs/generation';
+import { openStep } from '../navigation/projectSteps';
+import { ROUTES } from '../navigation/routes';
+
+function ResultSkeleton() {
+  return (
+    <>
+      <Skeleton style={styles.pictureSkeleton} />
+      <ListRowSkeletons count={1} />
+    </>
+  );
+}
+
+export function ResultScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useGeneration(route.params.generationId);
+  const { startDraft } = useDraftActions();
+  const generation = query.data;
+  const projectName = generation?.projectName;
+
+  useLayoutEffect(() => {
+    if (projectName) navigation.setOptions({ title: projectName });
+  }, [navigation, projectName]);
+
+  /** Opens `step` with this generation's photo and choices. Nothing is charged before Review. */
+  async function reopenAt(step) {
+    const draft = createDraftFromGeneration(generation);
+    const needsFabric = step === ROUTES.review && draft.fabrics.length === 0;
+    if (await startDraft(draft)) openStep(navigation, needsFabric ? ROUTES.fabric : step);
+  }
+
+  if (!generation) {
+    return (
+      <ScrollScreen>
+        <QueryFallback query={query} skeleton={<ResultSkeleton />} />
+      </ScrollScreen>
+    );
+  }
+
+  if (isGenerationActive(generation)) {
+    return (
+      <ScrollScreen key="progress">
+        <GenerationProgress generation={generation} />
+      </ScrollScreen>
+    );
+  }
+
+  if (generation.status !== 'succeeded') {
+    const footer =
+      generation.error === 'no_window' ? (
+        <Button label={t('common.changePhoto')} onPress={() => reopenAt(ROUTES.photo)} />
+      ) : (
+        <Button label={t('common.tryAgain')} onPress={() => reopenAt(ROUTES.review)} />
+      );
+    return (
+      <ScrollScreen footer={footer}>
+        <GenerationFailure generation={generation} />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScrollScreen isPadded={false} footer={<Disclaimer />}>
+      <PreviewResult
+        generation={generation}
+        onExpand={(image, label) => navigation.navigate(ROUTES.viewer, { image, label })}
+        onRegenerate={() => reopenAt(ROUTES.review)}
+        onChangeFabrics={() => reopenAt(ROUTES.fabric)}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pictureSkeleton: {
+    aspectRatio: aspectRatios.photo,
+    marginBottom: spacing.lg,
+    borderRadius: radii.card
+  }
+});

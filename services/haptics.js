@@ -1,0 +1,7 @@
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+
+export const haptics = {
+  signalSelection: () => selectionAsync(),
+  signalSuccess: () => notificationAsync(NotificationFeedbackType.Success),
+  signalWarning: () => notificationAsync(NotificationFeedbackType.Warning)
+};

@@ -1,0 +1,67 @@
+import { Asset } from 'expo-asset';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+// The system may empty the cache directory at any time, so the draft's photo is a document.
+const draftDirectory = new Directory(Paths.document, 'draft');
+const downloadDirectory = new Directory(Paths.cache, 'downloads');
+
+function deleteIfPresent(entry) {
+  if (entry.exists) entry.delete();
+}
+
+/**
+ * Draft photos are addressed by file name, because iOS moves the app's container on an update and
+ * a stored absolute URI would then be invalid.
+ */
+export const photoFiles = {
+  /** Resolves to the file's size and its first `headerLength` bytes. */
+  async inspectFile(uri, headerLength) {
+    const file = new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      return { byteCount: file.size, header: await handle.readBytes(headerLength) };
+    } finally {
+      handle.close();
+    }
+  },
+
+  /** Copies a bundled image to a readable file and resolves to `{ uri, width, height }`. */
+  async loadBundledPhoto(assetModule) {
+    const { localUri, width, height } = await Asset.fromModule(assetModule).downloadAsync();
+    return { uri: localUri, width, height };
+  },
+
+  /** Moves the JPEG at `uri` to permanent storage and resolves to its file name. */
+  async storeDraftPhoto(uri) {
+    const fileName = `${randomUUID()}.jpg`;
+    draftDirectory.create({ idempotent: true });
+    await new File(uri).move(new File(draftDirectory, fileName));
+    return fileName;
+  },
+
+  getDraftPhotoUri: (fileName) => new File(draftDirectory, fileName).uri,
+
+  deleteDraftPhoto: (fileName) => deleteIfPresent(new File(draftDirectory, fileName)),
+
+  /** Resolves to the value that `FormData.append` takes for the draft photo. */
+  async createUploadPart(fileName) {
+    return { uri: photoFiles.getDraftPhotoUri(fileName), name: fileName, type: 'image/jpeg' };
+  },
+
+  /** Downloads an image source to the cache directory and resolves to the file's URI. */
+  async downloadImage({ uri, headers }, fileName) {
+    downloadDirectory.create({ idempotent: true });
+    const destination = new File(downloadDirectory, fileName);
+    const file = await File.downloadFileAsync(uri, destination, { headers, idempotent: true });
+    return file.uri;
+  },
+
+  deleteAll() {
+    // The picker and the manipulator keep their own copies of room photos in the cache directory.
+    const libraryDirectories = ['ImagePicker', 'ImageManipulator'].map(
+      (name) => new Directory(Paths.cache, name)
+    );
+    [draftDirectory, downloadDirectory, ...libraryDirectories].forEach(deleteIfPresent);
+  }
+};
