@@ -1,0 +1,126 @@
+const path = require('node:path');
+
+const playwright = require('@playwright/test');
+
+const { createAccount, setGeneratorMode } = require('../../support/server');
+
+const { expect } = playwright;
+const FIXTURE_DIRECTORY = path.join(__dirname, '..', '..', 'fixtures');
+const SCREENSHOT_DIRECTORY = path.join(__dirname, '..', '..', '..', 'screenshots');
+const SETTLE_DELAY_MS = 900;
+
+/** The browser preview of the app, driven through roles and labels. */
+class AppPage {
+  constructor(page, projectName) {
+    this.page = page;
+    this.projectName = projectName;
+  }
+
+  async open() {
+    await this.page.goto(process.env.TEST_APP_URL);
+  }
+
+  /** Runs `edit(argument)` on the app's origin while the app is closed, then opens the app. */
+  async editStorage(edit, argument) {
+    await this.page.goto(`${process.env.TEST_APP_URL}/status`);
+    await this.page.evaluate(edit, argument);
+    await this.open();
+  }
+
+  clearQueryCache() {
+    return this.editStorage(() => localStorage.removeItem('queryCache'));
+  }
+
+  /** Leaves requests to the API's `pathname` unanswered. */
+  holdRequests(pathname) {
+    return this.page.route(
+      (url) => url.pathname === pathname,
+      () => {}
+    );
+  }
+
+  failRequests(pathname) {
+    return this.page.route(
+      (url) => url.pathname === pathname,
+      (route) => route.abort()
+    );
+  }
+
+  /** Opens Home for a new account. `accountOptions` are those of `createAccount`. */
+  async openSignedIn(accountOptions) {
+    const account = await createAccount(accountOptions);
+    await this.editStorage((token) => {
+      localStorage.clear();
+      localStorage.setItem('accessToken', token);
+    }, account.token);
+    await expect(this.getControl('New project')).toBeVisible();
+    return account;
+  }
+
+  getControl(name, role = 'button') {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getText(text) {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  press(name, role) {
+    return this.getControl(name, role).click();
+  }
+
+  fill(label, text) {
+    return this.getControl(label, 'textbox').fill(text);
+  }
+
+  waitForText(text) {
+    return expect(this.getText(text)).toBeVisible();
+  }
+
+  scrollTo(text) {
+    return this.getText(text).evaluate((element) => {
+      element.style.scrollMarginTop = '16px';
+      element.scrollIntoView({ container: 'nearest' });
+    });
+  }
+
+  /** Picks `file`, a path that is absolute or relative to test/fixtures, on the Photo step. */
+  async pickPhoto(file) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.press('Library');
+    await (await fileChooser).setFiles(path.resolve(FIXTURE_DIRECTORY, file));
+  }
+
+  async selectFabric(name) {
+    await this.fill('Search fabrics', name);
+    await this.press(new RegExp(`^${name},`), 'checkbox');
+  }
+
+  /** Goes from Home to Review with the default style. */
+  async openReviewStep(fabricNames, file = 'room-800x600.jpg') {
+    await this.press('New project');
+    await this.pickPhoto(file);
+    for (const name of fabricNames) await this.selectFabric(name);
+    await this.press('Continue');
+    await this.waitForText('Choose a style');
+    await this.press('Continue');
+  }
+
+  /** Writes screenshots/<project>/<name>.png once the images and animations have settled. */
+  async capture(name) {
+    await this.page.waitForTimeout(SETTLE_DELAY_MS);
+    await this.page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await this.page.screenshot({
+      path: path.join(SCREENSHOT_DIRECTORY, this.projectName, `${name}.png`)
+    });
+  }
+}
+
+const test = playwright.test.extend({
+  app: async ({ page }, runTest, testInfo) => {
+    await setGeneratorMode('real');
+    await runTest(new AppPage(page, testInfo.project.name));
+  }
+});
+
+module.exports = { expect, test };

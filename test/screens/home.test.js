@@ -1,0 +1,103 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  fillField,
+  press,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+  setOnline
+} from '../support/app';
+import { createAccount } from '../support/server';
+import { createTestServices } from '../support/services';
+import { openFabricStep, openStyleStep } from '../support/steps';
+
+const DRAFT_ROW = /Continue your project/;
+
+/** Leaves a draft with a photo, and the app on Sign in because its token was revoked. */
+async function expireSessionWithDraft() {
+  const { account, services } = await renderSignedInApp();
+  await openFabricStep();
+  await account.api.post('/auth/sign-out');
+  await restartApp(services);
+  await screen.findByRole('button', { name: 'Sign in' });
+  return { account, services };
+}
+
+async function signIn({ email, password }) {
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await press('Sign in');
+  await screen.findByRole('button', { name: 'New project' });
+}
+
+test('Home shows the balance and the three most recent generations', async () => {
+  await renderSignedInApp({ balance: 7, generationCount: 5 });
+
+  expect(await screen.findAllByRole('button', { name: /Today/ })).toHaveLength(3);
+  expect(screen.getByRole('button', { name: /7 credits/ })).toBeOnTheScreen();
+});
+
+test('a recent result opens offline after a restart', async () => {
+  const { services } = await renderSignedInApp({ generationCount: 1 });
+  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toMatch('outputs'));
+
+  await setOnline(services, false);
+  await restartApp(services);
+  await press(/Today/);
+
+  expect(await screen.findByRole('slider')).toBeOnTheScreen();
+});
+
+test('the draft survives a restart', async () => {
+  const { services } = await renderSignedInApp();
+  const [fabricName] = await openStyleStep();
+  await press('Ripple fold', 'radio');
+
+  await restartApp(services);
+  await press(new RegExp(`Continue your project.*${fabricName}`));
+
+  expect(await screen.findByRole('radio', { name: 'Ripple fold' })).toBeChecked();
+});
+
+test('New project keeps the unfinished draft unless the user confirms', async () => {
+  const { services } = await renderSignedInApp();
+  await openFabricStep();
+  await restartApp(services);
+  services.dialogs.confirm.mockResolvedValue(false);
+
+  await press('New project');
+
+  expect(services.dialogs.confirm).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('button', { name: DRAFT_ROW })).toBeOnTheScreen();
+});
+
+test('a draft stored as version 1 opens', async () => {
+  const account = await createAccount();
+  const storedDraft = require('../fixtures/draft-v1.json');
+  await AsyncStorage.setItem('draft', JSON.stringify(storedDraft));
+  await renderApp(createTestServices(account.token));
+
+  await press(/Continue your project.*Study/);
+
+  expect(await screen.findByRole('radio', { name: 'Relaxed' })).toBeChecked();
+  expect(screen.getByLabelText('Describe the look')).toHaveDisplayValue('Quiet and warm');
+});
+
+test('an expired session keeps the draft for the same user', async () => {
+  const { account } = await expireSessionWithDraft();
+
+  await signIn(account);
+
+  expect(screen.getByRole('button', { name: DRAFT_ROW })).toBeOnTheScreen();
+});
+
+test('another user gets neither the draft nor its photo', async () => {
+  const { services } = await expireSessionWithDraft();
+
+  await signIn(await createAccount());
+
+  expect(screen.queryByRole('button', { name: DRAFT_ROW })).toBeNull();
+  expect(services.photoFiles.draftPhotos.size).toBe(0);
+});

@@ -1,0 +1,157 @@
+const { test } = require('../browser/support/app');
+const { setGeneratorMode } = require('../support/server');
+
+const FABRIC_NAMES = ['Oat Linen', 'Harbor Velvet', 'Sage Stripe'];
+
+async function openSampleRoom(app) {
+  await app.press('New project');
+  await app.press('Sample room');
+  await app.press('Living room');
+  await app.waitForText('Choose fabrics');
+}
+
+test('Home', async ({ app, page, context }) => {
+  await app.openSignedIn();
+  await app.waitForText('No previews yet');
+  await app.capture('home-empty');
+  await app.press('Open menu');
+  await app.capture('menu');
+
+  await app.holdRequests('/generations');
+  await app.clearQueryCache();
+  await app.scrollTo('Recent');
+  await app.capture('home-loading');
+  await app.failRequests('/generations');
+  await app.clearQueryCache();
+  await app.scrollTo('Try again');
+  await app.capture('home-error');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await app.openSignedIn({ generationCount: 4 });
+  await app.waitForText('See all');
+  await app.capture('home-filled');
+  await context.setOffline(true);
+  await app.capture('home-offline');
+});
+
+test('Photo', async ({ app, page }) => {
+  await app.openSignedIn();
+  await app.press('New project');
+  await app.capture('photo-empty');
+  await app.pickPhoto('room-400x300.jpg');
+  await app.waitForText('Photo too small');
+  await app.capture('photo-too-small');
+  await app.press('Sample room');
+  await app.capture('photo-samples');
+  await app.press('Bedroom');
+  await app.waitForText('Choose fabrics');
+  await app.press('Back');
+  await app.capture('photo-filled');
+  await page.reload();
+  await app.waitForText('Continue your project');
+  await app.capture('home-draft');
+});
+
+test('Fabric', async ({ app }) => {
+  await app.openSignedIn();
+  await openSampleRoom(app);
+  await app.capture('fabric-filled');
+  for (const name of FABRIC_NAMES) await app.selectFabric(name);
+  await app.press('Clear search');
+  await app.capture('fabric-selected');
+  await app.press('Selected: Sage Stripe');
+  await app.capture('fabric-details');
+  await app.press('Close');
+  await app.press('Color');
+  await app.capture('fabric-colors');
+  await app.press('Blue', 'radio');
+  await app.press('Sheer', 'checkbox');
+  await app
+    .getControl(/, Sheer$/, 'checkbox')
+    .first()
+    .click();
+  await app.capture('fabric-limit');
+  await app.fill('Search fabrics', 'tartan dinosaur');
+  await app.waitForText('No fabrics match');
+  await app.capture('fabric-empty');
+});
+
+test('Fabric without a connection to the server', async ({ app }) => {
+  await app.openSignedIn();
+  await app.holdRequests('/fabrics');
+  await app.failRequests('/uploads');
+  await openSampleRoom(app);
+  await app.waitForText('Upload failed, try again');
+  await app.capture('fabric-loading-upload-failed');
+});
+
+test('Style', async ({ app }) => {
+  await app.openSignedIn();
+  await openSampleRoom(app);
+  await app.selectFabric('Harbor Velvet');
+  await app.press('Continue');
+  await app.capture('style-drapery');
+  await app.scrollTo('Mount');
+  await app.capture('style-mount');
+  await app.press('In my own words', 'checkbox');
+  await app.fill('Describe the look', 'Calm and collected, like a boutique hotel');
+  await app.scrollTo('Hardware');
+  await app.capture('style-direction');
+  await app.press('Roman shade', 'radio');
+  await app.press('Inside', 'radio');
+  await app.scrollTo('Fold');
+  await app.capture('style-roman');
+});
+
+test('Review', async ({ app, context }) => {
+  await app.openSignedIn({ balance: 2 });
+  await app.openReviewStep(FABRIC_NAMES);
+  await app.waitForText(/^Window found|windows found/);
+  await app.capture('review-low-balance');
+  await app.press('2 previews', 'radio');
+  await app.scrollTo('Edit fabrics');
+  await app.capture('review-filled');
+  await context.setOffline(true);
+  await app.scrollTo('Project name');
+  await app.capture('review-offline');
+});
+
+test('Result', async ({ app }) => {
+  await app.openSignedIn();
+  await openSampleRoom(app);
+  for (const name of FABRIC_NAMES) await app.selectFabric(name);
+  await app.press('Continue');
+  await app.waitForText('Choose a style');
+  await app.press('Continue');
+  await app.press('Generate');
+  await app.waitForText('Regenerate');
+  await app.capture('result');
+  await app.press('Harbor Velvet', 'radio');
+  await app.press('Side by side', 'radio');
+  await app.capture('result-side-by-side');
+  await app.press('Share');
+  await app.capture('result-share');
+  await app.press('Close');
+  await app.press('View full screen');
+  await app.press('Zoom in');
+  await app.capture('result-zoomed');
+});
+
+for (const [mode, name, text] of [
+  ['no_window', 'result-no-window', 'was returned to you'],
+  ['error', 'result-refunded', 'was returned to you'],
+  ['hang', 'result-generating', 'Creating your preview']
+]) {
+  test(`Result with the generator in mode ${mode}`, async ({ app }) => {
+    await setGeneratorMode(mode);
+    await app.openSignedIn();
+    await app.openReviewStep(['Oat Linen']);
+    if (mode === 'no_window') {
+      await app.waitForText('No window found in this photo');
+      await app.capture('review-no-window');
+    }
+    await app.press('Generate');
+    await app.waitForText(text);
+    await app.capture(name);
+  });
+}

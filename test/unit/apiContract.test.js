@@ -1,0 +1,39 @@
+import { COLOR_FAMILY_SAMPLES, OPACITIES } from '../../constants/fabrics';
+import * as treatments from '../../constants/treatments';
+import { GENERATION_STAGES } from '../../libs/generation';
+import { i18n } from '../../locales';
+
+const { schemas } = require('../../server/openapi.json').components;
+
+test.each([
+  ['ColorFamily', Object.keys(COLOR_FAMILY_SAMPLES)],
+  ['GenerationStage', GENERATION_STAGES],
+  ['HardwareFinish', treatments.HARDWARE_FINISHES],
+  ['Heading', Object.values(treatments.HEADINGS_BY_TREATMENT).flat()],
+  ['Length', treatments.LENGTHS],
+  ['Mount', treatments.MOUNTS],
+  ['Opacity', OPACITIES],
+  ['OpeningState', treatments.OPENING_STATES_BY_TREATMENT.drapery],
+  ['Treatment', treatments.TREATMENTS]
+])("the app offers exactly the API's values of %s", (schemaName, values) => {
+  expect(new Set(values)).toEqual(new Set(schemas[schemaName].enum));
+});
+
+test.each([
+  ['ColorFamily', 'colorFamily.*'],
+  ['Fiber', 'fiber.*'],
+  ['GenerationStage', 'generation.stage.*'],
+  ['GenerationStatus', 'generation.status.*'],
+  ['HardwareFinish', 'hardwareFinish.*.description'],
+  ['Heading', 'heading.*.description'],
+  ['Length', 'length.*.description'],
+  ['Mount', 'mount.*.description'],
+  ['Opacity', 'opacity.*.description'],
+  ['OpeningState', 'openingState.*.description'],
+  ['Pattern', 'pattern.*'],
+  ['Treatment', 'treatment.*.description']
+])('every value of %s has its text at %s', (schemaName, keyPattern) => {
+  const keys = schemas[schemaName].enum.map((value) => keyPattern.replace('*', value));
+
+  expect(keys.filter((key) => !i18n.exists(key))).toEqual([]);
+});
