@@ -6,7 +6,7 @@ import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.material import Material, Opacity, Sheen
-from pleatwise.imaging.render.curves import interpolate_linearly, smooth_step
+from pleatwise.imaging.render.curves import create_noise, interpolate_linearly, smooth_step
 from pleatwise.imaging.render.horizons import Horizons, compute_horizons
 from pleatwise.imaging.render.lighting import WallLight
 from pleatwise.imaging.render.mesh import (
@@ -17,19 +17,24 @@ from pleatwise.imaging.render.mesh import (
     stack_components,
 )
 
-KEY_LIGHT_SHARE = 0.42
+KEY_LIGHT_SHARE = 0.46
 KEY_LIGHT_HALF_ANGLE = 0.5
 KEY_LIGHT_ELEVATION = 0.45
+CEILING_LIGHT_ELEVATION = 0.95
 WINDOW_LIGHT_STRENGTH = 0.4
 WINDOW_LIGHT_HALF_ANGLE = 0.4
-INTER_REFLECTION = 0.62
-FLOOR_SHADE = 0.16
-GLOW_STRENGTHS = {Opacity.SHEER: 0.62, Opacity.FILTERING: 0.42, Opacity.BLACKOUT: 0.0}
+INTER_REFLECTION = 0.42
+PALE_ROOM_FILL = 0.14
+TONE_CONTRAST = 1.25
+FLOOR_SHADE = 0.12
+RECESS_SHADE = 0.5
+RECESS_SHADE_WIDTH_M = 0.025
+GLOW_STRENGTHS = {Opacity.SHEER: 0.62, Opacity.FILTERING: 0.62, Opacity.BLACKOUT: 0.0}
 GLOW_TINT = np.array([1.0, 0.95, 0.86], np.float32)
 NEAR_GLOW_BLUR_M = 0.018
 FAR_GLOW_BLUR_M = 0.075
-SHEER_TRANSPARENCY = 0.56
-SHEER_FILL = 0.45
+SHEER_TRANSPARENCY = 0.54
+SHEER_FILL = 0.2
 HIGHLIGHT_KNEE = 0.86
 
 
@@ -42,9 +47,9 @@ class VertexShading:
     transparency: FloatArray
 
 
-def get_key_direction(light: WallLight) -> FloatArray:
-    side = np.copysign(0.35 + 0.45 * abs(light.side), light.side)
-    return normalize_vectors(np.array([side, KEY_LIGHT_ELEVATION, 1], np.float32))
+def get_key_direction(light: WallLight, elevation: float = KEY_LIGHT_ELEVATION) -> FloatArray:
+    side = np.copysign(0.5 + 0.35 * abs(light.side), light.side)
+    return normalize_vectors(np.array([side, elevation, 1], np.float32))
 
 
 def shade_cloth(
@@ -57,21 +62,25 @@ def shade_cloth(
     views = normalize_vectors(camera[:, None, None] - cloth.positions)
     facing = np.abs(compute_dot_products(cloth.normals, views))
 
-    key_direction = get_key_direction(light)
+    # Horizontal folds are modeled by light from the ceiling, vertical ones by light from the side.
+    is_drapery = cloth.fold_axis == COLUMN_AXIS
+    key_direction = get_key_direction(
+        light, KEY_LIGHT_ELEVATION if is_drapery else CEILING_LIGHT_ELEVATION
+    )
     key = front.compute_irradiance(key_direction, KEY_LIGHT_HALF_ANGLE)
     # Light comes from the room, not from the wall, so the sides of a fold get less of it.
-    ambient = front.visibility * (0.72 + 0.28 * cloth.normals[2] + 0.1 * cloth.normals[1])
+    ambient = front.visibility * (0.8 + 0.2 * cloth.normals[2] + 0.1 * cloth.normals[1])
     direct = (1 - KEY_LIGHT_SHARE) * ambient + KEY_LIGHT_SHARE / key_direction[2] * key
     window_direction, window_light = _compute_window_light(cloth, front, light)
-    direct += window_light
-    if material.opacity is Opacity.SHEER:
-        direct = interpolate_linearly(direct, 0.95, SHEER_FILL)
+    direct = direct**TONE_CONTRAST + window_light
     # What a fold hides is more cloth, so troughs are lit in the fabric's own color.
-    bounce = INTER_REFLECTION * albedo * (1 - front.visibility)
-    irradiance = direct + np.maximum(1 - direct, 0) * 0.62 * bounce / (1 - 0.62 * bounce)
+    fill = INTER_REFLECTION * albedo * (0.4 + 0.6 * albedo) + PALE_ROOM_FILL * light.paleness
+    if material.opacity is Opacity.SHEER:
+        fill = fill + SHEER_FILL
+    irradiance = direct + np.maximum(1 - direct, 0) * fill * (0.35 + 0.65 * np.sqrt(ambient))
 
     illumination = np.moveaxis(light.grid.sample_map(light.illumination, x, y), 2, 0)
-    illumination = illumination * (1 - FLOOR_SHADE * (1 - smooth_step(-0.1, 0.9, y)))
+    illumination = illumination * _compute_surroundings_shade(cloth, light)
     lights = [(key_direction[:, None, None], key), (window_direction, 2.5 * window_light)]
     gloss, specular = _compute_sheen(material.sheen, cloth, views, facing, front.visibility, lights)
     gain = illumination * (irradiance + gloss)
@@ -81,8 +90,22 @@ def shade_cloth(
 
     transparency = np.zeros_like(facing)
     if material.opacity is Opacity.SHEER:
-        transparency = SHEER_TRANSPARENCY ** (cloth.layer_counts / (0.15 + 0.85 * facing))
+        transparency = SHEER_TRANSPARENCY ** (cloth.layer_counts / (0.12 + 0.88 * facing**1.4))
     return VertexShading(_compress_highlights(gain, albedo), offset, transparency)
+
+
+def _compute_surroundings_shade(cloth: Cloth, light: WallLight) -> FloatArray:
+    """Return the share of light left near the floor, and at the edges of a window's recess."""
+    x, y, z = cloth.positions
+    shade = 1 - FLOOR_SHADE * smooth_step(0.9, -0.1, y)
+    if z.min() < 0:
+        clearances = [
+            np.minimum(np.minimum(x - opening.left, opening.right - x), (opening.top - y) / 2)
+            for opening in light.openings
+        ]
+        proximity = np.exp(-np.maximum(np.max(clearances, axis=0), 0) / RECESS_SHADE_WIDTH_M)
+        shade *= 1 - RECESS_SHADE * proximity * smooth_step(0.03, -0.01, z)
+    return shade
 
 
 def _compute_window_light(
@@ -126,9 +149,18 @@ def _compute_sheen(
             highlight += irradiance * np.exp(16 * (cosine - 1))
         return 0.75 * highlight - 0.3 * visibility, 0.02 * highlight
     # Pile scatters light toward the viewer where it is seen from the side.
-    rim = (1 - facing) ** 1.5 * (0.6 * visibility + 0.4 * sum(light for _, light in lights))
+    rim = np.maximum(1 - facing, 0) ** 1.3 * (
+        0.7 * visibility + 0.5 * sum(light for _, light in lights)
+    )
     if sheen is Sheen.VELVET:
-        return 2.0 * rim - 0.2 * visibility * facing, 0.035 * rim
+        across, down = cloth.fabric_coordinates
+        rng = np.random.default_rng(0)
+        nap = create_noise(rng, down[:, 0] / 0.16, across[0] / 0.05)
+        nap += 0.6 * create_noise(rng, down[:, 0] / 0.04, across[0] / 0.025)
+        rim *= 1 + 0.16 * nap
+        # The pile moves light from the face to the rims; it adds little overall.
+        face_loss = min(2.6 * float(np.average(rim, weights=facing * visibility + 1e-6)), 0.36)
+        return 2.3 * rim + (0.045 * nap - face_loss * facing) * visibility, 0.028 * rim
     return 0.12 * rim, 0.006 * rim
 
 
@@ -149,9 +181,9 @@ def _compute_glow(
     daylight = interpolate_linearly(near, far, smooth_step(-0.02, 0.14, z)[..., None])
     exposure = back.visibility * (0.6 + 0.4 * cloth.normals[2])
     if opacity is Opacity.SHEER:
-        passage = (0.5 + 0.5 * exposure) / np.sqrt(cloth.layer_counts)
+        passage = (0.3 + 0.7 * exposure) / np.sqrt(cloth.layer_counts)
     else:
-        passage = (0.1 + 0.9 * exposure) * (0.55 + 0.45 * facing) / cloth.layer_counts**1.2
+        passage = (0.07 + 0.93 * exposure) * (0.4 + 0.6 * facing) / cloth.layer_counts**1.2
     # Light that crosses the fibers is filtered more than light that they reflect.
     peak = max(float(albedo.max()), 0.02)
     dye = (albedo / peak) ** 0.3 * peak**-0.15

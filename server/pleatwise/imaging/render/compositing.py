@@ -7,30 +7,35 @@ from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
 from pleatwise.imaging.color import DECODING_TABLE, ENCODING_TABLE
 from pleatwise.imaging.render.camera_response import CameraResponse
 from pleatwise.imaging.render.kernels import compile_kernel
+from pleatwise.imaging.render.projection import Region
 
 GRAIN_TILE_SIZE_PX = 256
 
 
 def composite_layer(
-    pixels: RgbImage,
+    image: RgbImage,
+    region: Region,
     layer: FloatArray,
     darkness: FloatArray,
     occluder: Mask,
     response: CameraResponse,
-    rng: np.random.Generator,
-) -> RgbImage:
-    """Return `pixels` with `darkness` and the premultiplied `layer` applied behind `occluder`.
+) -> None:
+    """Apply `darkness` and the premultiplied `layer` to `region` of `image`, in place.
 
-    The layer is blurred in place to the photo's sharpness, and takes its grain.
+    Both go behind `occluder`, which has the size of `image`. The layer takes the photo's grain.
     """
-    kernel_size = 2 * round(2.2 * response.blur_px) + 1
-    cv2.GaussianBlur(layer, (kernel_size, kernel_size), response.blur_px, dst=layer)
-    noise = rng.standard_normal((GRAIN_TILE_SIZE_PX, GRAIN_TILE_SIZE_PX), np.float32)
+    noise = np.random.default_rng(0).standard_normal((GRAIN_TILE_SIZE_PX,) * 2, np.float32)
     noise = np.asarray(cv2.GaussianBlur(noise, (0, 0), response.blur_px), np.float32)
     grain = noise * np.float32(response.grain / noise.std())
-    result = pixels.copy()
-    _blend_pixels(result, layer, darkness, occluder.copy(), grain, DECODING_TABLE, ENCODING_TABLE)
-    return result
+    pixels, occlusion = image[region.slices].copy(), occluder[region.slices].copy()
+    _blend_pixels(pixels, layer, darkness, occlusion, grain, DECODING_TABLE, ENCODING_TABLE)
+    image[region.slices] = pixels
+
+
+def match_sharpness(layer: FloatArray, response: CameraResponse) -> None:
+    """Blur `layer`, in place, as much as the photo is blurred."""
+    kernel_size = 2 * round(2 * response.blur_px) + 1
+    cv2.GaussianBlur(layer, (kernel_size, kernel_size), response.blur_px, dst=layer)
 
 
 @compile_kernel

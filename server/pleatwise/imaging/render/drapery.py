@@ -4,8 +4,9 @@ import numpy as np
 
 from pleatwise.imaging.render import hardware
 from pleatwise.imaging.render.mesh import Assembly, Surface
-from pleatwise.imaging.render.panel import Panel, Tailoring, build_panel
+from pleatwise.imaging.render.panel import Panel, build_panel
 from pleatwise.imaging.render.placement import Rod, Span
+from pleatwise.imaging.render.tailoring import Tailoring
 from pleatwise.imaging.style import Heading
 
 RING_SWIVEL_DEVIATION = 0.25

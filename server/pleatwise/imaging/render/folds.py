@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
+from scipy.ndimage import uniform_filter1d
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.render.curves import (
@@ -19,6 +20,7 @@ PLEAT_PROJECTION = 0.036
 POCKET_CENTER_DROP = 0.062
 POCKET_HALF_HEIGHT = 0.028
 GATHERS_PER_FOLD = 3.4
+SPREAD_RANGE_IN_FOLDS = 3.0
 
 
 @dataclass(frozen=True)
@@ -40,8 +42,8 @@ class HeadingShape:
 
 
 HEADING_SHAPES = {
-    Heading.PINCH_PLEAT: HeadingShape(0.118, 0.088, -0.042, 0.1, 0.4, 1.0, 0.5),
-    Heading.RIPPLE_FOLD: HeadingShape(0.115, 0.083, -0.02, 0.03, 0.05, 0.3, 0.5),
+    Heading.PINCH_PLEAT: HeadingShape(0.128, 0.092, -0.042, 0.1, 0.4, 1.0, 0.52),
+    Heading.RIPPLE_FOLD: HeadingShape(0.125, 0.085, -0.02, 0.03, 0.05, 0.33, 0.54),
     Heading.GROMMET: HeadingShape(0.185, 0.125, 0.045, 0.1, 0.1, 0.6, 0.48),
     Heading.ROD_POCKET: HeadingShape(0.125, 0.062, POCKET_CENTER_DROP, 0.092, 0.3, 1.3, 0.52),
 }
@@ -76,22 +78,28 @@ def shape_folds(heading: Heading, grid: FoldGrid) -> tuple[FloatArray, FloatArra
 
 def _shape_body(shape: HeadingShape, grid: FoldGrid) -> tuple[FloatArray, FloatArray]:
     """Return round folds that are regular at the heading and drift apart toward the hem."""
-    freedom = shape.irregularity * (1 - np.exp(-np.maximum(grid.drops - 0.08, 0) / 0.9))
+    freedom = shape.irregularity * (1 - np.exp(-np.maximum(grid.drops - 0.08, 0) / 0.7))
     compression = min(grid.spacing / shape.spacing, 1.0)
     depth = shape.depth * (1.2 - 0.2 * compression)
     angle = 2 * np.pi * grid.phases
     wave = -np.cos(angle) / 2
-    roundness = 1.25 - 0.65 * compression + 0.2 * freedom * grid.create_noise(1.2, 0.8)
-    bias = shape.crest_bias + 0.22 * freedom * grid.create_noise(1.4, 1.0)
-    along = grid.phases + roundness * np.sin(2 * angle) / (4 * np.pi)
-    along -= bias * np.sin(angle) / (2 * np.pi)
-    along += 0.2 * freedom * grid.create_noise(1.5, 1.1)
-    along += 0.2 * freedom * wave * grid.create_noise(1.6, 1.2)
-    along += 0.05 * shape.irregularity * grid.create_noise(9.0, 0.9)
+    roundness = 1.3 - 0.65 * compression + 0.2 * freedom * grid.create_noise(1.2, 0.8)
+    bias = shape.crest_bias + 0.25 * freedom * grid.create_noise(1.4, 1.0)
+    bulge = roundness * np.sin(2 * angle) / (4 * np.pi) - bias * np.sin(angle) / (2 * np.pi)
 
-    forward = depth * wave * np.clip(1 + 0.3 * freedom * grid.create_noise(1.3, 0.8), 0.3, 1.35)
-    forward += 0.014 * freedom * grid.create_noise(1.6, 1.2)
-    forward += 0.0042 * compression * freedom * grid.create_noise(0.6, 0.24)
+    # Folds that swing forward spread out, and hide the neighbors that fall back.
+    swing = freedom * np.tanh(grid.create_noise(3.5, 0.65))
+    phase_step = float(grid.phases[0, 1])
+    spread = np.cumsum(0.6 * phase_step * swing, axis=1) * smooth_step(-0.6, 1.8, grid.drops)
+    spread -= uniform_filter1d(spread, round(SPREAD_RANGE_IN_FOLDS / phase_step), axis=1)
+    along = grid.phases + spread + bulge * (1 + 0.55 * swing)
+    along += 0.07 * freedom * grid.create_noise(1.3, 1.3)
+    along += 0.22 * freedom * wave * grid.create_noise(2.0, 1.4)
+    along += 0.04 * shape.irregularity * grid.create_noise(9.0, 0.9)
+
+    forward = depth * wave * np.clip(1 + 0.33 * freedom * grid.create_noise(1.7, 0.7), 0.3, 1.3)
+    forward += 0.017 * swing + 0.009 * freedom * grid.create_noise(1.6, 1.8)
+    forward += 0.0036 * compression * freedom * grid.create_noise(0.7, 0.22)
     return along, forward
 
 
@@ -109,14 +117,14 @@ def _add_pleats(
 
     projection = PLEAT_PROJECTION * (0.85 + 0.15 * spread)
     pleat_forward = projection * envelope * (0.42 + 0.58 * fingers)
-    fan_radius = (0.006 + 0.018 * spread) * (1 + 0.12 * grid.create_noise(9.0, 1.0))
+    fan_radius = (0.007 + 0.019 * spread) * (1 + 0.12 * grid.create_noise(9.0, 1.0))
     fan_radius = np.minimum(fan_radius / grid.spacing, 0.46)
     base_radius = 0.45 * fan_radius
     radius = interpolate_linearly(base_radius, fan_radius, pleat_forward / projection)
     pleat_along = (
         grid.phases - offset + radius * np.sin(across * 1.2) + (0.5 - base_radius) * beyond
     )
-    space_bow = 0.004 + 0.3 * np.sqrt(max(shape.spacing**2 - grid.spacing**2, 0))
+    space_bow = 0.004 + 0.24 * np.sqrt(max(shape.spacing**2 - grid.spacing**2, 0))
     pleat_forward -= float(space_bow) * np.sin(np.abs(beyond) * np.pi / 2)
 
     below_tack = np.maximum(grid.drops - PLEAT_TACK_DROP, 0)

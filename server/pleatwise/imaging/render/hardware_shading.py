@@ -22,7 +22,7 @@ class Finish:
 
 
 FINISHES = {
-    HardwareFinish.BLACK: Finish((0.012, 0.012, 0.013), (0.04, 0.04, 0.042)),
+    HardwareFinish.BLACK: Finish((0.008, 0.008, 0.009), (0.035, 0.035, 0.037)),
     HardwareFinish.BRASS: Finish((0.05, 0.03, 0.008), (0.56, 0.37, 0.13)),
     HardwareFinish.NICKEL: Finish((0.04, 0.04, 0.04), (0.5, 0.485, 0.455)),
     HardwareFinish.WOOD: Finish((0.17, 0.075, 0.03), (0.025, 0.025, 0.025), grain=0.25),
@@ -44,10 +44,10 @@ def shade_hardware(
 
     environment = 0.14 + 0.7 * smooth_step(-0.25, 0.6, reflections[1])
     environment *= 0.55 + 0.45 * smooth_step(-0.8, 0.2, reflections[2])
-    environment += 1.3 * np.exp(7 * (key_direction @ reflections - 1))
+    environment += 2.2 * np.exp(9 * (key_direction @ reflections - 1))
     # Brushed along its length, a rod draws every light out into a line.
     environment += (
-        0.9 * compute_bell(reflections[1], 0.5, 0.25) * smooth_step(-0.2, 0.5, reflections[2])
+        1.3 * compute_bell(reflections[1], 0.5, 0.25) * smooth_step(-0.2, 0.5, reflections[2])
     )
     environment += 0.3 * min(light.daylight_level, 1.0) * compute_bell(reflections[1], -1, 0.2)
 

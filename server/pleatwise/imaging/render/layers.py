@@ -6,25 +6,27 @@ from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.material import Material
 from pleatwise.imaging.render.cloth_shading import shade_cloth
 from pleatwise.imaging.render.hardware_shading import shade_hardware
-from pleatwise.imaging.render.lighting import WallLight
 from pleatwise.imaging.render.mesh import Assembly, concatenate_vertices, triangulate_grids
 from pleatwise.imaging.render.projection import NEAR_DEPTH_M, Region, project_points
 from pleatwise.imaging.render.rasterizer import ScreenMesh, draw_meshes
-from pleatwise.imaging.render.texture import Ripmap, create_white_ripmap
+from pleatwise.imaging.render.texture import Ripmap, create_fabric_ripmap, create_white_ripmap
+from pleatwise.imaging.render.wall_setup import WallSetup
 from pleatwise.imaging.scene.wall import Wall
 from pleatwise.imaging.style import HardwareFinish
+
+TEXTURE_OVERSAMPLING = 1.3
 
 
 def draw_assembly(
     assembly: Assembly,
     material: Material,
-    texture: Ripmap,
     hardware_finish: HardwareFinish,
-    wall: Wall,
-    light: WallLight,
+    setup: WallSetup,
     region: Region,
 ) -> FloatArray:
     """Return the premultiplied RGBA pixels of `assembly` in `region`."""
+    wall, light = setup.wall, setup.light
+    texture = create_fabric_ripmap(material, TEXTURE_OVERSAMPLING * setup.pixels_per_meter)
     camera = wall.camera_position.astype(np.float32)
     meshes = []
     if assembly.hardware:

@@ -1,5 +1,6 @@
 """Estimates the room light and the daylight at a wall from the photo."""
 
+import math
 from dataclasses import dataclass
 
 import numpy as np
@@ -16,15 +17,18 @@ from pleatwise.imaging.scene.wall import Wall, WindowBounds
 WALL_ALBEDO = 0.62
 WINDOW_WALL_LIGHT_SHARE = 0.95
 EXPOSURE_RANGE = (0.03, 1.06)
-WALL_PERCENTILE = 70
+WALL_PERCENTILE = 60
+PALE_WALL_LEVELS = (0.35, 0.8)
 FALLOFF_BLUR_M = 0.35
 FALLOFF_STRENGTH = 0.5
-FALLOFF_RANGE = (0.62, 1.25)
+FALLOFF_RANGE = (0.68, 1.25)
+LIGHT_GRADIENT = 0.09
 FURNITURE_SHADOW_BLUR_M = 0.11
 FURNITURE_SHADOW_STRENGTH = 0.5
 WALL_BOUNCE_STRENGTH = 0.1
 GLASS_PERCENTILE = 70
 SASH_WIDTH_M = 0.02
+WINDOW_GLARE_WIDTH_M = 0.04
 MIN_TEXEL_COUNT = 20
 DAYLIGHT_TINT_STRENGTH = 0.25
 
@@ -35,12 +39,14 @@ class WallLight:
 
     `illumination` is the RGB value of white cloth that faces the room, and `exposure` its typical
     luminance. `daylight` is the RGB light that leaves the glass; `daylight_level` is 0 at night.
+    `paleness` is 1 in a light room, whose surfaces fill shadows, and 0 in a dark one.
     `side` is the horizontal direction of the room's main light, from -1 (left) to 1 (right).
     """
 
     grid: PlaneGrid
     illumination: FloatArray
     exposure: float
+    paleness: float
     side: float
     daylight: FloatArray
     daylight_level: float
@@ -53,8 +59,8 @@ def estimate_wall_light(
     room: Room, wall: Wall, elevation: Elevation, openings: tuple[WindowBounds, ...]
 ) -> WallLight:
     grid = elevation.grid
-    windows = np.max([elevation.draw_rectangle(window, 0.04) for window in wall.windows], axis=0)
-    is_on_wall = (grid.x > wall.left_limit) & (grid.x < wall.right_limit)
+    windows = elevation.draw_rectangles(wall.windows, WINDOW_GLARE_WIDTH_M)
+    is_on_wall = (grid.x > wall.left_limit) & (grid.x < wall.right_limit) & (grid.y > 0)
     paint = elevation.visibility * (1 - windows) * (is_on_wall & (grid.y < wall.ceiling_height))
     brightness = (compute_luminance(elevation.colors) + elevation.colors.max(axis=2)) / 2
     wall_level = _compute_percentile(brightness, paint, WALL_PERCENTILE, room.response.white_level)
@@ -63,11 +69,14 @@ def estimate_wall_light(
 
     falloff = _estimate_falloff(grid, brightness, paint)
     furniture = grid.blur_map(elevation.foreground, FURNITURE_SHADOW_BLUR_M)
-    shading = np.minimum(exposure * falloff, EXPOSURE_RANGE[1])
+    side = _estimate_side(grid, falloff, wall)
+    shading = np.minimum(exposure * falloff, EXPOSURE_RANGE[1]) * _compute_gradient(
+        grid, wall, side
+    )
     shading *= 1 - FURNITURE_SHADOW_STRENGTH * furniture
     tint = room.response.tint * _average_tint(elevation.colors, paint) ** WALL_BOUNCE_STRENGTH
 
-    panes = [elevation.draw_rectangle(opening, -SASH_WIDTH_M) for opening in openings]
+    panes = [elevation.draw_rectangles([opening], -SASH_WIDTH_M) for opening in openings]
     daylight = sum(_estimate_daylight(elevation, pane, exposure) for pane in panes)
     daylight = np.asarray(daylight, np.float32)
     glass = np.max(panes, axis=0)
@@ -75,7 +84,8 @@ def estimate_wall_light(
         grid=grid,
         illumination=(shading[..., None] * tint / compute_luminance(tint)).astype(np.float32),
         exposure=exposure,
-        side=_estimate_side(grid, falloff, wall),
+        paleness=float(smooth_step(*PALE_WALL_LEVELS, wall_level)),
+        side=side,
         daylight=daylight,
         daylight_level=float(compute_luminance(daylight).sum() / max(glass.sum(), 1)),
         glass=glass,
@@ -94,13 +104,20 @@ def _estimate_falloff(grid: PlaneGrid, brightness: FloatArray, paint: FloatArray
     return np.asarray(np.clip(np.exp(FALLOFF_STRENGTH * smooth), *FALLOFF_RANGE))
 
 
+def _compute_gradient(grid: PlaneGrid, wall: Wall, side: float) -> FloatArray:
+    """Return a gentle slope of light toward `side`, without which flat cloth looks pasted on."""
+    left, right = wall.windows[0].left, wall.windows[-1].right
+    across = np.tanh((2 * grid.x - left - right) / (right - left))
+    return np.asarray(1 + math.copysign(LIGHT_GRADIENT, side) * across)
+
+
 def _estimate_side(grid: PlaneGrid, falloff: FloatArray, wall: Wall) -> float:
-    """Light comes from the brighter end of the wall, and from the open side of a corner."""
+    """Light comes from the brighter end of the wall; on an even wall it crosses the view."""
     left, right = (float(half.mean()) for half in np.array_split(falloff, 2, axis=1))
     center = float(grid.x.mean())
     camera_x, _, camera_z = wall.camera_position
     camera_side = np.tanh((camera_x - center) / max(abs(camera_z), 0.5))
-    return float(np.tanh(8 * (right - left) + 0.5 * camera_side))
+    return float(np.tanh(8 * (right - left) - 0.3 * camera_side))
 
 
 def _estimate_daylight(elevation: Elevation, pane: FloatArray, exposure: float) -> FloatArray:

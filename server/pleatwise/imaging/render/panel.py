@@ -16,9 +16,9 @@ from pleatwise.imaging.render.mesh import (
     stack_components,
 )
 from pleatwise.imaging.render.placement import Span
-from pleatwise.imaging.render.sewing import SIDE_HEM_WIDTH, create_wrinkles
+from pleatwise.imaging.render.tailoring import SIDE_HEM_WIDTH, Tailoring
 from pleatwise.imaging.render.tieback import gather_into_tieback
-from pleatwise.imaging.style import Heading, Mount, OpeningState, Style
+from pleatwise.imaging.style import Heading, Mount, OpeningState
 
 BOTTOM_HEM_HEIGHT = 0.1
 HEADER_ZONE_HEIGHT = 0.16
@@ -28,22 +28,12 @@ SEAM_WIDTH = 0.003
 MAX_COLUMNS_PER_FOLD = 40
 MIN_COLUMNS_PER_FOLD = 12
 MIN_FOLD_COUNT = 2
+SHEER_FULLNESS = 1.2
 CENTER_OVERLAP = 0.03
 MIN_WALL_DISTANCE = 0.012
 HALF_OPEN_RATIO = 0.72
 MAX_STACK_WIDTH_AT_FULL_RATIO = 0.5
 INSIDE_DEPTH_SCALE = 0.7
-
-
-@dataclass(frozen=True)
-class Tailoring:
-    """What all cloth of a preview shares. `coarseness` multiplies the distance of vertices."""
-
-    style: Style
-    opening_state: OpeningState
-    wrinkle_scale: float
-    coarseness: float
-    rng: np.random.Generator
 
 
 @dataclass(frozen=True, eq=False)
@@ -59,8 +49,9 @@ def build_panel(span: Span, is_left: bool, tailoring: Tailoring) -> Panel:
     style = tailoring.style
     shape = HEADING_SHAPES[style.heading]
     closed_width = span.width / 2 + CENTER_OVERLAP
-    width = _choose_width(closed_width, shape.stack_ratio, tailoring.opening_state)
-    fold_count = max(round(closed_width * style.fullness / shape.spacing), MIN_FOLD_COUNT)
+    width = _choose_width(closed_width, shape.stack_ratio, tailoring.variant.opening_state)
+    fullness = style.fullness * (SHEER_FULLNESS if tailoring.is_sheer else 1)
+    fold_count = max(round(closed_width * fullness / shape.spacing), MIN_FOLD_COUNT)
     columns_per_fold = max(
         4 * round(MAX_COLUMNS_PER_FOLD / tailoring.coarseness / 4), MIN_COLUMNS_PER_FOLD
     )
@@ -79,14 +70,14 @@ def build_panel(span: Span, is_left: bool, tailoring: Tailoring) -> Panel:
     seam_weight = compute_bell(grid.drops, length - hem_height, 0.025) + compute_bell(
         edge_distance, SIDE_HEM_WIDTH, 0.025
     )
-    wrinkles = create_wrinkles(tailoring.rng, drops, across.mean(axis=0), seam_weight)
-    wrinkles *= tailoring.wrinkle_scale * smooth_step(0, 0.3, grid.drops)
+    wrinkles = tailoring.create_wrinkles(drops, across.mean(axis=0), seam_weight)
+    wrinkles *= smooth_step(0, 0.3, grid.drops)
     positions += Surface(positions).normals * (wrinkles + np.float32(0.0007) * is_hem)
 
     # The pattern is laid out from the leading edge, so the two panels match where they meet.
     coordinates = stack_components(across - across[0, -1], grid.drops)
     cloths = [Cloth(positions, coordinates, layer_counts.astype(np.float32), COLUMN_AXIS)]
-    if tailoring.opening_state is OpeningState.TIED_BACK:
+    if tailoring.variant.opening_state is OpeningState.TIED_BACK:
         cloths = gather_into_tieback(cloths[0], width)
     return Panel([_attach_to_side(cloth, span, is_left) for cloth in cloths], fold_count)
 
@@ -130,7 +121,7 @@ def _hang_cloth(grid: FoldGrid, span: Span, top: float, tailoring: Tailoring) ->
     # The edges keep most of their place, so a closed pair leaves no gap.
     along -= 0.8 * interpolate_linearly(along[:, :1], along[:, -1:] - fold_count, progress)
     x = along * grid.spacing
-    if tailoring.opening_state in (OpeningState.OPEN, OpeningState.HALF_OPEN):
+    if tailoring.variant.opening_state in (OpeningState.OPEN, OpeningState.HALF_OPEN):
         flare = 0.04 * smooth_step(0, 2.4, grid.drops) * (1.3 * progress - 0.3)
         x += flare * min(2 * fold_count * grid.spacing, 1.0)
 
@@ -155,7 +146,7 @@ def _measure_fabric_width(positions: FloatArray, fold_count: int) -> FloatArray:
     row_count = positions.shape[ROW_AXIS]
     segments = measure_segments(positions, COLUMN_AXIS).reshape(row_count, fold_count, -1)
     fold_lengths = segments.sum(axis=2, keepdims=True)
-    segments *= np.median(fold_lengths.mean(axis=1)) / fold_lengths
+    segments *= fold_lengths[row_count // 2 :].mean() / fold_lengths
     return np.pad(np.cumsum(segments.reshape(row_count, -1), axis=1), ((0, 0), (1, 0)))
 
 

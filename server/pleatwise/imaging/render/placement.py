@@ -9,12 +9,14 @@ from pleatwise.imaging.scene.wall import Wall, WindowBounds
 from pleatwise.imaging.style import Length, Mount, Style
 
 ROD_HEIGHT_ABOVE_CASING = 0.17
-ROD_CEILING_CLEARANCE = 0.065
+ROD_CEILING_CLEARANCE = 0.07
 ROD_WALL_DISTANCE = 0.095
 INSIDE_ROD_DROP = 0.035
 INSIDE_ROD_WALL_DISTANCE = -0.01
 ROD_EXTENSION_RATIO = 0.2
 ROD_EXTENSION_RANGE = (0.2, 0.38)
+MAX_REUSED_OFFSET = 0.8
+OLD_ROD_DROP = 0.04
 FINIAL_CLEARANCE = 0.11
 CORNER_CLEARANCE = 0.02
 MAX_GAP_ON_ONE_ROD = 1.0
@@ -40,6 +42,7 @@ class Span:
     bottom: float
     top: float
     z: float
+    sill_height: float = 0.0
 
     @property
     def width(self) -> float:
@@ -69,7 +72,7 @@ def limit_windows(wall: Wall) -> Wall:
     return replace(wall, windows=tuple(windows))
 
 
-def place_rods(wall: Wall, style: Style) -> list[Rod]:
+def place_rods(wall: Wall, style: Style, old_curtains: WindowBounds | None) -> list[Rod]:
     """Return the rods of `wall`. For an inside mount, its windows must be the bare openings."""
     if style.mount is Mount.INSIDE:
         spans = [_fill_opening(window, INSIDE_ROD_WALL_DISTANCE) for window in wall.windows]
@@ -77,7 +80,7 @@ def place_rods(wall: Wall, style: Style) -> list[Rod]:
             Rod((replace(span, top=span.top - INSIDE_ROD_DROP),), False, False) for span in spans
         ]
     groups = _group_windows(wall.windows, MAX_GAP_ON_ONE_ROD)
-    return [_place_rod(wall, group, style.length) for group in groups]
+    return [_place_rod(wall, group, style.length, old_curtains) for group in groups]
 
 
 def place_shades(wall: Wall, style: Style) -> list[Span]:
@@ -92,20 +95,32 @@ def place_shades(wall: Wall, style: Style) -> list[Span]:
         right = min(window.right + SHADE_SIDE_OVERLAP, right_limit - SHADE_GAP)
         top = min(window.top + SHADE_TOP_OVERLAP, wall.ceiling_height - SHADE_GAP)
         bottom = _find_hem_height(window, style.length)
-        spans.append(_create_span(left, right, bottom, top, SHADE_WALL_DISTANCE))
+        span = _create_span(left, right, bottom, top, SHADE_WALL_DISTANCE)
+        spans.append(replace(span, sill_height=window.bottom))
     return spans
 
 
-def _place_rod(wall: Wall, windows: list[WindowBounds], length: Length) -> Rod:
+def _place_rod(
+    wall: Wall, windows: list[WindowBounds], length: Length, old_curtains: WindowBounds | None
+) -> Rod:
     bays = [_merge_windows(group) for group in _group_windows(windows, MAX_GAP_BEHIND_ONE_PAIR)]
     bounds = _merge_windows(bays)
     widest_bay = max(bay.right - bay.left for bay in bays)
     extension = float(np.clip(ROD_EXTENSION_RATIO * widest_bay, *ROD_EXTENSION_RANGE))
-    left_reach, has_free_left_end = _fit_rod_end(extension, bounds.left - wall.left_limit)
-    right_reach, has_free_right_end = _fit_rod_end(extension, wall.right_limit - bounds.right)
+    extensions, rise = [extension, extension], ROD_HEIGHT_ABOVE_CASING
+    if old_curtains is not None:
+        # New panels take the place of the old ones, which leaves the least wall to repaint.
+        old_extensions = (bounds.left - old_curtains.left, old_curtains.right - bounds.right)
+        extensions = [
+            old if extension < old < MAX_REUSED_OFFSET else extension for old in old_extensions
+        ]
+        old_rise = old_curtains.top - OLD_ROD_DROP - bounds.top
+        rise = old_rise if rise < old_rise < MAX_REUSED_OFFSET else rise
+    left_reach, has_free_left_end = _fit_rod_end(extensions[0], bounds.left - wall.left_limit)
+    right_reach, has_free_right_end = _fit_rod_end(extensions[1], wall.right_limit - bounds.right)
     midpoints = [(first.right + second.left) / 2 for first, second in pairwise(bays)]
     edges = [bounds.left - left_reach, *midpoints, bounds.right + right_reach]
-    top = min(bounds.top + ROD_HEIGHT_ABOVE_CASING, wall.ceiling_height - ROD_CEILING_CLEARANCE)
+    top = min(bounds.top + rise, wall.ceiling_height - ROD_CEILING_CLEARANCE)
     bottom = _find_hem_height(bounds, length)
     pairs = [_create_span(*sides, bottom, top, ROD_WALL_DISTANCE) for sides in pairwise(edges)]
     return Rod(tuple(pairs), has_free_left_end, has_free_right_end)

@@ -10,7 +10,9 @@ from pleatwise.imaging.scene.wall import Wall
 
 NEAR_DEPTH_M = 0.05
 MIN_TEXEL_SIZE_M = 0.008
-MAX_TEXEL_COUNT = 90_000
+MAX_COARSE_TEXEL_SIZE_M = 0.025
+PIXELS_PER_TEXEL = 3
+MAX_TEXEL_COUNT = 80_000
 # OpenCV puts a pixel's center at (0, 0); `Wall.projection` puts it at (0.5, 0.5).
 TO_OPENCV_PIXELS = np.array([[1, 0, -0.5], [0, 1, -0.5], [0, 0, 1]])
 
@@ -47,12 +49,17 @@ def find_region(points: FloatArray, width: int, height: int) -> Region | None:
     return Region(left, top, right - left, bottom - top) if right > left and bottom > top else None
 
 
-def measure_pixel_density(wall: Wall, x: float, y: float) -> float:
-    """Return the pixels that a vertical meter spans at (`x`, `y`) on `wall`."""
-    point = wall.projection @ [x, y, 0, 1]
-    depth = max(point[2], 4 * NEAR_DEPTH_M)
-    upward = wall.projection[:, 1]
-    return max(float(np.linalg.norm(upward[:2] - point[:2] / depth * upward[2]) / depth), 1.0)
+def measure_pixel_density(wall: Wall) -> float:
+    """Return the most pixels that a vertical meter spans at any window of `wall`."""
+    points = [
+        (x, (window.bottom + window.top) / 2, 0, 1)
+        for window in wall.windows
+        for x in (window.left, window.right)
+    ]
+    projected = np.array(points) @ wall.projection.T
+    depths, upward = np.maximum(projected[:, 2:], 4 * NEAR_DEPTH_M), wall.projection[:, 1]
+    slopes = (upward[:2] - projected[:, :2] / depths * upward[2]) / depths
+    return max(float(np.linalg.norm(slopes, axis=1).max()), 1.0)
 
 
 @dataclass(frozen=True, eq=False)
@@ -78,33 +85,45 @@ class PlaneGrid:
     def sample_map(self, values: FloatArray, x: FloatArray, y: FloatArray) -> FloatArray:
         """Return the map `values` at the plane coordinates (`x`, `y`)."""
         columns, rows = (x - self.x.min()) / self.texel_size, (y - self.y.min()) / self.texel_size
-        samples = cv2.remap(values, columns, rows, cv2.INTER_LINEAR, None, cv2.BORDER_REPLICATE)
-        return np.asarray(samples, np.float32)
+        return sample_image(values, columns, rows)
 
     def blur_map(self, values: FloatArray, sigma_m: float) -> FloatArray:
         return blur_image(values, sigma_m / self.texel_size)
 
     def warp_map(self, values: FloatArray, region: Region) -> FloatArray:
-        """Return the single-channel map `values` as the photo sees it in `region`, 0 elsewhere."""
+        """Return the map `values` as the photo sees it in `region`, 0 elsewhere."""
         size = self.texel_size
         to_plane = np.array([[size, 0, self.x.min()], [0, size, self.y.min()], [0, 0, 1]])
         to_region = np.array([[1, 0, -region.left], [0, 1, -region.top], [0, 0, 1]])
         matrix = TO_OPENCV_PIXELS @ to_region @ self.homography @ to_plane
-        visible = np.where(self.project_texels()[2] > NEAR_DEPTH_M, values, 0).astype(np.float32)
+        visible = values.astype(np.float32)
+        visible[self.project_texels()[2] <= NEAR_DEPTH_M] = 0
         warped = cv2.warpPerspective(visible, matrix, (region.width, region.height))
         return np.asarray(warped, np.float32)
 
 
 def create_plane_grid(
-    homography: FloatArray, x_range: tuple[float, float], y_range: tuple[float, float]
+    homography: FloatArray,
+    x_range: tuple[float, float],
+    y_range: tuple[float, float],
+    pixels_per_meter: float,
 ) -> PlaneGrid:
     area = (x_range[1] - x_range[0]) * (y_range[1] - y_range[0])
-    texel_size = max(MIN_TEXEL_SIZE_M, float(np.sqrt(area / MAX_TEXEL_COUNT)))
+    texel_size = max(
+        MIN_TEXEL_SIZE_M,
+        min(PIXELS_PER_TEXEL / pixels_per_meter, MAX_COARSE_TEXEL_SIZE_M),
+        float(np.sqrt(area / MAX_TEXEL_COUNT)),
+    )
     x, y = (
         np.arange(start, end + texel_size, texel_size).astype(np.float32)
         for start, end in (x_range, y_range)
     )
     return PlaneGrid(homography, x[None, :], y[:, None], texel_size)
+
+
+def sample_image(image: FloatArray, columns: FloatArray, rows: FloatArray) -> FloatArray:
+    samples = cv2.remap(image, columns, rows, cv2.INTER_LINEAR, None, cv2.BORDER_REPLICATE)
+    return np.asarray(samples, np.float32)
 
 
 def blur_image(image: FloatArray, sigma_px: float) -> FloatArray:

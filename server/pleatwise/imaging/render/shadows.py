@@ -10,7 +10,7 @@ from pleatwise.imaging.render.cloth_shading import get_key_direction
 from pleatwise.imaging.render.curves import smooth_step
 from pleatwise.imaging.render.lighting import WallLight
 from pleatwise.imaging.render.mesh import Assembly, Surface, concatenate_vertices, triangulate_grids
-from pleatwise.imaging.render.projection import PlaneGrid, create_plane_grid
+from pleatwise.imaging.render.projection import PlaneGrid, create_plane_grid, measure_pixel_density
 from pleatwise.imaging.render.rasterizer import ScreenMesh, draw_meshes
 from pleatwise.imaging.render.texture import create_white_ripmap
 from pleatwise.imaging.scene.wall import Wall
@@ -71,7 +71,7 @@ def _cast_on_wall(assembly: Assembly, density: float, light: WallLight) -> Shado
         origins = (x + distance * key_x / key_z * 0.6, y + distance * key_y / key_z)
         darkness += KEY_SHADOW_STRENGTH * grid.sample_map(grid.blur_map(caster, blur / 2), *origins)
     # Glass and the view through it take no shadow.
-    return Shadow(grid, darkness * (1 - grid.blur_map(light.glass, 0.01)))
+    return Shadow(grid, darkness * (1 - grid.blur_map(light.glass, 0.01)) * (grid.y > 0))
 
 
 def _flatten_grids(grids: list[FloatArray], grid: PlaneGrid, transparency: float) -> ScreenMesh:
@@ -101,7 +101,9 @@ def _cast_on_floor(hems: list[FloatArray], density: float, wall: Wall) -> Shadow
     x, y, z = np.concatenate(hems, axis=1)
     x_range = (float(x.min()) - FLOOR_SHADOW_REACH_M, float(x.max()) + FLOOR_SHADOW_REACH_M)
     z_range = (0.0, max(float(z.max()), 0.0) + FLOOR_SHADOW_REACH_M)
-    grid = create_plane_grid(wall.projection[:, [0, 2, 3]], x_range, z_range)
+    grid = create_plane_grid(
+        wall.projection[:, [0, 2, 3]], x_range, z_range, measure_pixel_density(wall)
+    )
     hem_z = np.full(grid.x.size, -np.inf, np.float32)
     proximity = np.zeros_like(hem_z)
     columns = ((x - x_range[0]) / grid.texel_size).round().astype(np.intp)

@@ -4,13 +4,17 @@ from dataclasses import dataclass
 
 import cv2
 import numpy as np
+from scipy.ndimage import gaussian_filter
 
 from pleatwise.imaging.arrays import FloatArray
-from pleatwise.imaging.color import decode_srgb
+from pleatwise.imaging.color import compute_luminance, decode_srgb
 from pleatwise.imaging.material import Material
 from pleatwise.imaging.render.mesh import IndexArray
 
 LEVEL_COUNT = 7
+WEAVE_BLUR_TEXELS = 3
+WEAVE_RELIEF = 1.3
+MAX_WEAVE_CONTRAST = 0.12
 MAX_BASE_SIZE_TEXELS = 768
 
 
@@ -36,11 +40,20 @@ def create_fabric_ripmap(material: Material, pixels_per_meter: float) -> Ripmap:
     height, width = material.texture.shape[:2]
     tile_size_px = np.array([material.tile_width_m, material.tile_height_m]) * pixels_per_meter
     base_size = np.clip(tile_size_px, 1, np.minimum([width, height], MAX_BASE_SIZE_TEXELS))
-    return _create_ripmap(_resize_tile(decode_srgb(material.texture), *base_size.astype(int)))
+    tile = _resize_tile(decode_srgb(material.texture), *base_size.astype(int))
+    return _create_ripmap(_add_weave_relief(tile))
 
 
 def create_white_ripmap() -> Ripmap:
     return _create_ripmap(np.ones((1, 1, 3), np.float32))
+
+
+def _add_weave_relief(tile: FloatArray) -> FloatArray:
+    """Raise the faint contrast between yarns, which shade each other; a print's edges are kept."""
+    luminance = compute_luminance(tile) + 1e-3
+    detail = luminance / gaussian_filter(luminance, WEAVE_BLUR_TEXELS, mode="wrap") - 1
+    relief = WEAVE_RELIEF * detail * np.exp(-np.square(detail / MAX_WEAVE_CONTRAST))
+    return np.asarray(tile * (1 + relief - relief.mean())[..., None], np.float32)
 
 
 def _create_ripmap(tile: FloatArray) -> Ripmap:

@@ -26,7 +26,7 @@ def gather_into_tieback(panel: Cloth, width: float) -> list[Cloth]:
     progress = x / width
 
     above = np.clip((drops - 0.08 * length) / (0.92 * tie_drop - 0.05 * length), 0, 1)
-    sweep = (1 - above**2.3) ** 0.85
+    sweep = 0.38 * (1 - smooth_step(0, 1.25, above) / 0.896) + 0.62 * (1 - above**2.2) ** 0.9
     tail = 1 - np.exp(-np.maximum(drops - tie_drop - BAND_HEIGHT_M / 3, 0) / 0.22)
     widths = tie_width + (width - tie_width) * sweep + (tail_width - tie_width) * tail
     pinch = compute_bell(drops, tie_drop, 0.16 * min(length, 1.0))

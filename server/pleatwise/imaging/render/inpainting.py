@@ -1,0 +1,116 @@
+"""Repaints the wall, floor and windows that old curtains hid.
+
+Seen straight on, baseboards, moldings and rails are rows, so each row is continued sideways.
+"""
+
+import cv2
+import numpy as np
+from scipy import ndimage
+
+from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.render.curves import interpolate_linearly, smooth_step
+from pleatwise.imaging.render.old_curtains import Selection, measure_bounds
+from pleatwise.imaging.render.room import Elevation
+from pleatwise.imaging.scene.wall import Wall, WindowBounds
+
+LOGARITHM_OFFSET = 0.01
+MIN_ROW_SAMPLE_COUNT = 6
+MAX_ROW_DEVIATION = 0.3
+STREAK_BLUR_ROWS = 12
+STREAK_CONTRAST_RANGE = (0.08, 0.25)
+OUTLIER_SCALE = 0.45
+SOURCE_REACH_M = 0.5
+WINDOW_GLARE_WIDTH_M = 0.05
+CASING_WIDTH_M = 0.05
+MIN_MIRRORED_WIDTH_M = 0.25
+MAX_HIDDEN_SHARE_OF_COLUMN = 0.35
+DEFAULT_WALL_LEVEL = 0.5
+DEFAULT_GLASS_LEVEL = 0.9
+
+
+def inpaint_elevation(elevation: Elevation, wall: Wall, removed: Selection) -> FloatArray:
+    """Return the colors of `elevation` with the texels in `removed` repainted."""
+    x = elevation.grid.x
+    is_known = (elevation.visibility > 0.9) & ~removed
+    bounds = measure_bounds(elevation, removed)
+    is_source = is_known & (elevation.draw_rectangles(wall.windows, WINDOW_GLARE_WIDTH_M) == 0)
+    is_source &= elevation.bare_surface > 0.5
+    is_source &= x > max(wall.left_limit, bounds.left - SOURCE_REACH_M)
+    is_source &= x < min(wall.right_limit, bounds.right + SOURCE_REACH_M)
+    fill = _continue_rows(elevation.colors, is_source, DEFAULT_WALL_LEVEL)
+    for window in wall.windows:
+        _paint_window(fill, elevation, window, is_known)
+    return np.where(removed[..., None], fill, elevation.colors)
+
+
+def _paint_window(
+    fill: FloatArray, elevation: Elevation, window: WindowBounds, is_known: Selection
+) -> None:
+    """Paint `window` into `fill`: the visible view mirrored outward, inside a plain casing."""
+    is_window = elevation.draw_rectangles([window]) > 0.5
+    if not is_window.any():
+        return
+    area = np.ix_(is_window.any(axis=1), is_window.any(axis=0))
+    colors, is_source = elevation.colors[area], is_known[area]
+    view = _continue_rows(colors, is_source, DEFAULT_GLASS_LEVEL)
+    view = np.where(is_source[..., None], colors, view)
+
+    casing_width = round(CASING_WIDTH_M / elevation.grid.texel_size)
+    is_clear = is_source.mean(axis=0) > 1 - MAX_HIDDEN_SHARE_OF_COLUMN
+    clear_columns = np.flatnonzero(is_clear)
+    if len(clear_columns) * elevation.grid.texel_size > MIN_MIRRORED_WIDTH_M:
+        first, end = clear_columns[0], clear_columns[-1] + 1
+        view = np.pad(
+            view[:, first:end], ((0, 0), (first, len(is_clear) - end), (0, 0)), "symmetric"
+        )
+    casing_rows = np.r_[: casing_width + 1, -casing_width - 1 : 0] % len(colors)
+    casing_colors = colors[casing_rows][is_source[casing_rows]]
+    if len(casing_colors) > 0 and casing_width > 0:
+        view[:, :casing_width] = view[:, -casing_width:] = np.median(casing_colors, axis=0)
+    fill[area] = view
+
+
+def _continue_rows(colors: FloatArray, is_source: Selection, default_level: float) -> FloatArray:
+    """Return each row's typical color, shaded to meet the source texels around it."""
+    if not is_source.any():
+        return np.full_like(colors, default_level)
+    logarithms = np.log(colors + LOGARITHM_OFFSET)
+    row_colors = _compute_row_medians(logarithms, is_source)
+    deviations = np.abs(logarithms - row_colors[:, None]).max(axis=2, keepdims=True)
+    # A row that crosses pictures or shelves has no typical color, and takes its neighbors'.
+    is_uniform = _compute_row_medians(deviations, is_source)[:, 0] < MAX_ROW_DEVIATION
+    rows = np.flatnonzero(is_uniform & (is_source.sum(axis=1) >= MIN_ROW_SAMPLE_COUNT))
+    if len(rows) == 0:
+        base = np.median(logarithms[is_source], axis=0)
+    else:
+        channels = [
+            np.interp(np.arange(len(colors)), rows, values) for values in row_colors[rows].T
+        ]
+        base = _suppress_streaks(np.stack(channels, axis=1, dtype=np.float32))[:, None]
+    residuals = logarithms - base
+    weights = is_source * np.exp(-np.square(np.abs(residuals).max(axis=2) / OUTLIER_SCALE))
+    filled = np.exp(base + _diffuse_values(residuals, weights)) - LOGARITHM_OFFSET
+    return np.asarray(np.clip(filled, 0, 1), np.float32)
+
+
+def _suppress_streaks(row_colors: FloatArray) -> FloatArray:
+    """Smooth faint differences between rows, and keep the strong ones that trim makes."""
+    smooth = ndimage.gaussian_filter1d(row_colors, STREAK_BLUR_ROWS, axis=0)
+    contrast = np.abs(row_colors - smooth).max(axis=1, keepdims=True)
+    return interpolate_linearly(smooth, row_colors, smooth_step(*STREAK_CONTRAST_RANGE, contrast))
+
+
+def _compute_row_medians(values: FloatArray, is_source: Selection) -> FloatArray:
+    ordered = np.sort(np.where(is_source[..., None], values, values.max()), axis=1)
+    return np.asarray(ordered[np.arange(len(values)), is_source.sum(axis=1) // 2])
+
+
+def _diffuse_values(values: FloatArray, weights: FloatArray) -> FloatArray:
+    """Spread RGB `values` smoothly into the texels of low weight, through an image pyramid."""
+    if min(weights.shape) <= 2:
+        return np.broadcast_to(np.average(values, (0, 1), weights + 1e-9), values.shape)
+    coarse_weights = np.asarray(cv2.pyrDown(weights), np.float32)
+    coarse = cv2.pyrDown(values * weights[..., None]) / (coarse_weights[..., None] + 1e-9)
+    coarse = _diffuse_values(coarse.astype(np.float32), np.minimum(1.5 * coarse_weights, 1))
+    upsampled = cv2.pyrUp(np.ascontiguousarray(coarse, np.float32), dstsize=weights.shape[::-1])
+    return interpolate_linearly(upsampled, values, weights[..., None])

@@ -1,0 +1,116 @@
+"""Finds the curtains that already hang on a wall. The scene's mask is a seed, often a partial one."""
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+from scipy import ndimage
+
+from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.color import compute_luminance
+from pleatwise.imaging.render.room import Elevation
+from pleatwise.imaging.scene.wall import Wall, WindowBounds
+
+MAX_WINDOW_DISTANCE_M = 0.4
+MIN_SEED_AREA_M2 = 0.035
+MIN_SEED_HEIGHT_M = 0.35
+MIN_UNSEEDED_HEIGHT_M = 0.9
+MIN_PROBABILITY = 0.6
+# Lower limits, upper limits and bin counts of lightness, two chroma axes and fold contrast.
+FEATURE_MINIMA = np.array([0, -0.6, -0.6, 0], np.float32)
+FEATURE_MAXIMA = np.array([1, 0.6, 0.6, 0.1], np.float32)
+FEATURE_BIN_COUNTS = (12, 16, 16, 5)
+MIN_FOLD_CONTRAST = 0.012
+MARGIN_M = 0.035
+ROD_SEARCH_HEIGHT_M = 0.14
+ROD_OVERHANG_M = 0.2
+ROD_MAX_THICKNESS_M = 0.07
+MIN_ROD_CONTRAST = 0.07
+
+Selection = NDArray[np.bool_]
+
+
+def find_old_curtains(elevation: Elevation, wall: Wall) -> Selection:
+    """Return the texels that show old curtains, their rod and their contact shadow."""
+    texel_size = elevation.grid.texel_size
+    is_near_window = elevation.draw_rectangles(wall.windows, MAX_WINDOW_DISTANCE_M) > 0.5
+    is_visible = elevation.visibility > 0.5
+    candidates = (elevation.curtain > 0.5) & is_visible
+    seeds = _select_components(candidates, is_near_window, MIN_SEED_HEIGHT_M / texel_size)
+    if seeds.sum() * texel_size**2 < MIN_SEED_AREA_M2:
+        return np.zeros_like(seeds)
+
+    fold_contrast = _measure_fold_contrast(elevation)
+    probability = _compare_with_seeds(elevation, fold_contrast, seeds, is_visible & ~seeds)
+    probability = ndimage.gaussian_filter(probability, (0.05 / texel_size, 0.015 / texel_size))
+    is_below_ceiling = elevation.grid.y < wall.ceiling_height
+    is_similar = (probability > MIN_PROBABILITY) & is_visible & is_below_ceiling
+    # The other panel of a pair may have no seed; it looks the same, is tall and has folds.
+    has_folds = is_similar & (fold_contrast > MIN_FOLD_CONTRAST)
+    seeds |= _select_components(has_folds, is_near_window, MIN_UNSEEDED_HEIGHT_M / texel_size)
+    is_tall = ndimage.binary_opening(is_similar, np.ones((round(0.2 / texel_size) + 1, 1)))
+    cloth = _select_components(is_tall | seeds, seeds, 0)
+    cloth = _close_gaps(cloth, 0.12 / texel_size, 0.4 / texel_size)
+    removed = cloth | _find_rod(elevation, wall, cloth)
+    return np.asarray(ndimage.maximum_filter(removed, 2 * round(MARGIN_M / texel_size) + 1))
+
+
+def measure_bounds(elevation: Elevation, selection: Selection) -> WindowBounds:
+    x, y = elevation.grid.x[0, selection.any(axis=0)], elevation.grid.y[selection.any(axis=1), 0]
+    return WindowBounds(float(x[0]), float(x[-1]), float(y[0]), float(y[-1]))
+
+
+def _select_components(selection: Selection, anchors: Selection, min_height: float) -> Selection:
+    """Return the components of `selection` that touch `anchors` and span `min_height` rows."""
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(selection.astype(np.uint8))
+    is_kept = np.zeros(len(statistics), bool)
+    is_kept[labels[anchors & selection]] = True
+    return np.asarray((is_kept & (statistics[:, cv2.CC_STAT_HEIGHT] >= min_height))[labels])
+
+
+def _close_gaps(selection: Selection, width: float, height: float) -> Selection:
+    size = (round(height) | 1, round(width) | 1)
+    return np.asarray(ndimage.minimum_filter(ndimage.maximum_filter(selection, size), size))
+
+
+def _measure_fold_contrast(elevation: Elevation) -> FloatArray:
+    """Return the local strength of vertical streaks, relative to the brightness."""
+    texels_per_meter = 1 / elevation.grid.texel_size
+    lightness = np.log(compute_luminance(elevation.colors) + 0.02) / 2
+    streaks = ndimage.uniform_filter1d(lightness, round(0.15 * texels_per_meter) + 1, axis=0)
+    slopes = np.abs(np.gradient(streaks, axis=1)).astype(np.float32) * (0.01 * texels_per_meter)
+    # A median ignores single edges, such as a casing's.
+    return np.asarray(cv2.medianBlur(slopes, 5), np.float32)
+
+
+def _compare_with_seeds(
+    elevation: Elevation, fold_contrast: FloatArray, seeds: Selection, others: Selection
+) -> FloatArray:
+    """Return how much more common each texel's look is in `seeds` than in `others`, from 0 to 1."""
+    red, green, blue = np.moveaxis(np.sqrt(elevation.colors), 2, 0)
+    lightness = (red + green + blue) / 3
+    chroma = [(red - green) / (lightness + 0.1), (green - blue) / (lightness + 0.1)]
+    features = np.dstack([lightness, *chroma, fold_contrast])
+    bins = (features - FEATURE_MINIMA) / (FEATURE_MAXIMA - FEATURE_MINIMA) * FEATURE_BIN_COUNTS
+    indices = np.ravel_multi_index(tuple(bins.astype(np.intp).T), FEATURE_BIN_COUNTS, "clip").T
+
+    def estimate_density(selection: Selection) -> FloatArray:
+        counts = np.bincount(indices[selection], minlength=int(np.prod(FEATURE_BIN_COUNTS)))
+        density = counts.reshape(FEATURE_BIN_COUNTS) / max(counts.sum(), 1)
+        return np.asarray(ndimage.gaussian_filter(density, (1.0, 0.6, 0.6, 0.6)).ravel())
+
+    seed_density, other_density = estimate_density(seeds), estimate_density(others)
+    return np.asarray((seed_density / (seed_density + other_density + 1e-6))[indices], np.float32)
+
+
+def _find_rod(elevation: Elevation, wall: Wall, cloth: Selection) -> Selection:
+    """Return the thin horizontal objects at the top of `cloth`."""
+    grid, bounds = elevation.grid, measure_bounds(elevation, cloth)
+    lowest = max(min(window.top for window in wall.windows), bounds.top - 2 * ROD_SEARCH_HEIGHT_M)
+    highest = min(bounds.top + ROD_SEARCH_HEIGHT_M, wall.ceiling_height)
+    strip = WindowBounds(
+        bounds.left - ROD_OVERHANG_M, bounds.right + ROD_OVERHANG_M, lowest, highest
+    )
+    lightness = np.sqrt(compute_luminance(elevation.colors))
+    size = (round(ROD_MAX_THICKNESS_M / grid.texel_size) + 2, 1)
+    contrast = ndimage.grey_closing(lightness, size) - ndimage.grey_opening(lightness, size)
+    return np.asarray((contrast > MIN_ROD_CONTRAST) & (elevation.draw_rectangles([strip]) > 0.5))

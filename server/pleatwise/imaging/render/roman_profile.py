@@ -1,0 +1,110 @@
+"""The side profile of a roman shade, from the headrail down. Lengths are meters."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from scipy.interpolate import make_interp_spline
+
+from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.render.mesh import stack_components
+from pleatwise.imaging.style import Heading
+
+RING_ROW_SPACING = 0.2
+HOBBLE_SPACING = 0.155
+HOBBLE_OVERLAP = 0.035
+HOBBLE_BULGE = 0.046
+FULL_SIZE_LENGTH = 0.36
+MAX_STACK_FOLD_COUNT = 4
+POINTS_PER_CONTROL = 12
+
+ControlPoints = list[tuple[float, float]]
+
+
+@dataclass(frozen=True)
+class StackShape:
+    """The folds of the raised fabric. Each shows `reveal` below the one in front of it."""
+
+    fold_height: float
+    bulge: float
+    reveal: float
+    min_fold_count: int
+
+
+STACK_SHAPES = {
+    Heading.FLAT: StackShape(0.125, 0.05, 0.032, 0),
+    Heading.HOBBLED: StackShape(0.11, 0.055, 0.03, 0),
+    Heading.RELAXED: StackShape(0.12, 0.062, 0.014, 2),
+}
+
+
+@dataclass(frozen=True, eq=False)
+class Profile:
+    """Columns of the distance below the top, in front of the face, and along the fabric.
+
+    The stack starts `stack_start` along the fabric.
+    """
+
+    drops: FloatArray
+    forward: FloatArray
+    down: FloatArray
+    stack_start: float
+
+
+def create_profile(
+    heading: Heading, length: float, raised_length: float, step: float, rng: np.random.Generator
+) -> Profile:
+    """Return a profile that is `length` tall, has `raised_length` stacked, and rows `step` apart."""
+    shape = STACK_SHAPES[heading]
+    fold_count = int(np.ceil(raised_length / RING_ROW_SPACING))
+    fold_count = min(max(fold_count, shape.min_fold_count), MAX_STACK_FOLD_COUNT)
+    scale = min(length / FULL_SIZE_LENGTH, 1.0)
+    fold_height, reveal = scale * shape.fold_height, scale * shape.reveal
+    face_length = length - (fold_height + fold_count * reveal if fold_count else 0.02 * scale)
+
+    controls = _outline_face(heading, face_length, scale, rng)
+    stack_index = len(controls)
+    for index in range(fold_count):
+        start = face_length + (index + rng.uniform(-0.2, 0.2)) * reveal
+        bulge = shape.bulge * (1 - 0.2 * index) * rng.uniform(0.92, 1.08)
+        controls += _outline_loop(start, fold_height, -0.003 * index, bulge)
+    hem_drops = np.linspace(controls[-1][0], length, 5)[1:]
+    controls += [(drop, -0.003 * fold_count - 0.002) for drop in hem_drops]
+
+    spline = make_interp_spline(np.arange(len(controls)), controls, k=2)
+    points = spline(np.linspace(0, len(controls) - 1, len(controls) * POINTS_PER_CONTROL))
+    arc_lengths = np.pad(np.cumsum(np.linalg.norm(np.diff(points, axis=0), axis=1)), (1, 0))
+    down = np.linspace(0, arc_lengths[-1], 8 + int(arc_lengths[-1] / step))
+    drops, forward = (np.interp(down, arc_lengths, values) for values in points.T)
+    columns = stack_components(drops, forward, down)[..., None]
+    stack_start = float(arc_lengths[stack_index * POINTS_PER_CONTROL])
+    return Profile(columns[0], columns[1], columns[2], stack_start)
+
+
+def _outline_face(
+    heading: Heading, length: float, scale: float, rng: np.random.Generator
+) -> ControlPoints:
+    """Return (drop, forward) points over the headrail and down to the stack."""
+    controls = [(0.0, -0.03), (0.0, -0.018), (0.0, -0.006), (0.006 * scale, 0.0)]
+    start, end = 0.015 * scale, length - 0.01 * scale
+    if heading is not Heading.HOBBLED:
+        return controls + [(drop, 0.0) for drop in np.linspace(start, end, 2 + int(length / 0.04))]
+    loop_count = max(round(length / HOBBLE_SPACING), 1)
+    height = (end - start) / loop_count + HOBBLE_OVERLAP * scale
+    for drop in np.linspace(start, end, loop_count, endpoint=False):
+        controls += _outline_loop(drop, height, 0, HOBBLE_BULGE * rng.uniform(0.88, 1.12))
+    return controls
+
+
+def _outline_loop(start: float, height: float, base: float, bulge: float) -> ControlPoints:
+    """Return a teardrop fold that hangs from `start` and turns back up behind itself."""
+    teardrop = [
+        (0, 0),
+        (0.25, 0.3),
+        (0.52, 0.78),
+        (0.76, 1),
+        (0.94, 0.84),
+        (1, 0.52),
+        (0.94, 0.24),
+        (0.8, 0.1),
+    ]
+    return [(start + drop * height, base + forward * bulge) for drop, forward in teardrop]

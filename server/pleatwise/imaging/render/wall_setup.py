@@ -1,0 +1,53 @@
+"""Prepares a wall once for all variants: clears it of old curtains and measures its light."""
+
+from dataclasses import dataclass, replace
+
+import numpy as np
+
+from pleatwise.imaging.arrays import Mask, RgbImage
+from pleatwise.imaging.render.compositing import composite_layer
+from pleatwise.imaging.render.inpainting import inpaint_elevation
+from pleatwise.imaging.render.lighting import WallLight, estimate_wall_light
+from pleatwise.imaging.render.old_curtains import Selection, find_old_curtains, measure_bounds
+from pleatwise.imaging.render.openings import find_opening
+from pleatwise.imaging.render.projection import find_region, measure_pixel_density
+from pleatwise.imaging.render.room import Elevation, Room, create_elevation
+from pleatwise.imaging.scene.wall import Wall, WindowBounds
+
+SEAM_BLUR_M = 0.009
+
+
+@dataclass(frozen=True, eq=False)
+class WallSetup:
+    """`pixels_per_meter` is the largest scale at the windows. `old_curtains` bounds the removal."""
+
+    wall: Wall
+    light: WallLight
+    pixels_per_meter: float
+    old_curtains: WindowBounds | None
+
+
+def prepare_wall(backdrop: RgbImage, foreground: Mask, room: Room, wall: Wall) -> WallSetup:
+    """Remove the old curtains of `wall` from `backdrop`, in place, and return the wall's setup."""
+    elevation = create_elevation(room, wall)
+    removed = find_old_curtains(elevation, wall)
+    old_curtains = None
+    if removed.any():
+        old_curtains = measure_bounds(elevation, removed)
+        elevation = replace(elevation, colors=inpaint_elevation(elevation, wall, removed))
+        _paste_texels(backdrop, foreground, room, elevation, removed)
+    openings = tuple(find_opening(elevation, window) for window in wall.windows)
+    light = estimate_wall_light(room, wall, elevation, openings)
+    return WallSetup(wall, light, measure_pixel_density(wall), old_curtains)
+
+
+def _paste_texels(
+    backdrop: RgbImage, foreground: Mask, room: Room, elevation: Elevation, selection: Selection
+) -> None:
+    grid = elevation.grid
+    alpha = np.clip(2 * grid.blur_map(selection.astype(np.float32), SEAM_BLUR_M) - 1, 0, 1)
+    region = find_region(grid.project_texels()[:, selection], *room.size)
+    if region is not None:
+        layer = grid.warp_map(np.dstack([elevation.colors * alpha[..., None], alpha]), region)
+        darkness = np.zeros(layer.shape[:2], np.float32)
+        composite_layer(backdrop, region, layer, darkness, foreground, room.response)
