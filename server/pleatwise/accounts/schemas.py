@@ -4,7 +4,7 @@ from functools import partial
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
 
 from pleatwise.accounts.models import Role
 from pleatwise.core.schemas import Schema
@@ -13,11 +13,15 @@ MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 256
 
 
+def _strip_text(value: object) -> object:
+    return value.strip() if isinstance(value, str) else value
+
+
 def _keep_digits(code: str) -> str:
     return "".join(str(int(character)) for character in code if character.isdecimal())
 
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, BeforeValidator(_strip_text), AfterValidator(str.lower)]
 Code = Annotated[str, StringConstraints(max_length=32), AfterValidator(_keep_digits)]
 # Keyboards differ in whether they send an accented letter composed or decomposed.
 _compose_characters = AfterValidator(partial(unicodedata.normalize, "NFC"))

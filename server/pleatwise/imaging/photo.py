@@ -1,11 +1,12 @@
 """Decodes photos to upright sRGB pixels, and encodes pixels without metadata."""
 
+import struct
 from io import BytesIO
 from pathlib import Path
 
 import numpy as np
 import pillow_heif
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from pleatwise.imaging.arrays import RgbImage
 
@@ -18,7 +19,24 @@ JPEG_QUALITY = 92
 # Pillow's JPEG plugin also opens MPO files.
 _PHOTO_FORMATS = ("JPEG", "PNG", "HEIF")
 # The decoders report corrupt data with any of these.
-_DECODER_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+_DECODER_ERRORS = (
+    OSError,
+    ValueError,
+    SyntaxError,
+    EOFError,
+    RuntimeError,
+    LookupError,
+    struct.error,
+)
+_TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 pillow_heif.register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 
@@ -116,13 +134,21 @@ def _read_pixels(image: Image.Image, size: tuple[int, int]) -> RgbImage:
     image.load()
     icc_profile = image.info.get("icc_profile")
     resized = _expand_to_8_bits(image).resize(size, Image.Resampling.LANCZOS, reducing_gap=2.0)
-    resized.info = image.info
-    upright = ImageOps.exif_transpose(resized)
+    transposition = _read_transposition(image)
+    upright = resized if transposition is None else resized.transpose(transposition)
     alpha = upright.getchannel("A") if upright.mode in ("LA", "RGBA") else None
     color = _convert_to_srgb(upright.convert(upright.mode.removesuffix("A")), icc_profile)
     if alpha is not None:
         color = Image.composite(color, Image.new("RGB", color.size, "white"), alpha)
     return np.array(color)
+
+
+def _read_transposition(image: Image.Image) -> Image.Transpose | None:
+    """Return what makes `image` upright. Corrupt EXIF is no reason to refuse its pixels."""
+    try:
+        return _TRANSPOSITIONS.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    except _DECODER_ERRORS:
+        return None
 
 
 def _expand_to_8_bits(image: Image.Image) -> Image.Image:

@@ -4,7 +4,6 @@ from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
-from sqlalchemy.orm import Session
 
 from pleatwise.accounts.locking import lock_active_user
 from pleatwise.core.context import Context
@@ -31,6 +30,7 @@ _API_ERRORS: dict[type[photo.PhotoError], type[DomainError]] = {
 def create_upload(context: Context, user_id: UUID, file: BinaryIO) -> Upload:
     """Store the photo in `file` upright, in sRGB, downscaled and without metadata."""
     UPLOADS_PER_ACCOUNT.record_hit(context, str(user_id))
+    _check_photo_limit(context, user_id)
     image = _decode_upload(file)
     upload = Upload(
         user_id=user_id,
@@ -46,7 +46,6 @@ def create_upload(context: Context, user_id: UUID, file: BinaryIO) -> Upload:
     files.write_files(context, user_id, contents)
     with context.database.begin() as session:
         lock_active_user(session, user_id)
-        _check_photo_limit(session, user_id, context.settings.max_photos_per_account)
         session.add(upload)
         session.flush()
         files.attach_files(session, contents.keys(), upload_id=upload.id)
@@ -74,7 +73,9 @@ def _decode_upload(file: BinaryIO) -> RgbImage:
         raise _API_ERRORS[type(error)](str(error)) from error
 
 
-def _check_photo_limit(session: Session, user_id: UUID, max_count: int) -> None:
-    photo_count = session.scalars(select(func.count()).where(Upload.user_id == user_id)).one()
+def _check_photo_limit(context: Context, user_id: UUID) -> None:
+    max_count = context.settings.max_photos_per_account
+    with context.database() as session:
+        photo_count = session.scalars(select(func.count()).where(Upload.user_id == user_id)).one()
     if photo_count >= max_count:
         raise errors.PhotoLimitReachedError(f"The account already stores {max_count} photos")
