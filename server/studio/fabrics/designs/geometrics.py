@@ -43,15 +43,15 @@ def paint_lattice(repeat: Tile, palette: RgbImage, _rng: np.random.Generator) ->
     is_rail = np.abs(np.minimum(rising, falling) - 0.055) < 0.02
     is_knot = np.maximum(rising, falling) < 0.075
     is_dot = np.minimum(rising, falling) > 0.455
-    return np.where((is_rail | is_knot | is_dot)[..., None], palette[1], palette[0])
+    return palette.take((is_rail | is_knot | is_dot).astype(int), axis=0)
 
 
 def paint_herringbone(repeat: Tile, palette: RgbImage, _rng: np.random.Generator) -> RgbImage:
     x, y = repeat.get_coordinates()
     rise = np.abs(x - 0.5) * repeat.width_m / repeat.height_m
-    is_bar = (y + rise + 0.5 * (x > 0.5)) % 1 < 0.58
+    phase = (y + rise + 0.5 * (x > 0.5)) % 1
     is_column = np.abs(x % 0.5 - 0.25) < 0.24
-    return np.where((is_bar & is_column)[..., None], palette[1], palette[0])
+    return fill_bands(np.where(is_column, phase, 1), [0.58], palette[[1, 0]])
 
 
 def paint_scallops(repeat: Tile, palette: RgbImage, _rng: np.random.Generator) -> RgbImage:
