@@ -9,7 +9,8 @@ from pleatwise.imaging.material import Material, Opacity, Sheen
 
 PLAIN_EXTENT_M = 0.15
 PRINT_EXTENT_M = 0.26
-PRINT_CONTRAST = 4.0
+MAX_PIXELS_PER_TEXEL = 1.5
+PRINT_CONTRAST = 5.0
 """The standard deviation, in 8-bit levels at a 5 mm scale, above which cloth is patterned."""
 
 LIGHT_DIRECTION = np.array([-0.5, -0.3, 0.81], dtype=np.float32)
@@ -43,16 +44,20 @@ def _compute_fold_depth(x: FloatArray, y: FloatArray, is_sheer: bool) -> FloatAr
     return np.asarray(amplitude * (0.65 + 0.5 * y) * folds, dtype=np.float32)
 
 
-def _choose_extent(material: Material) -> float:
-    """Return the swatch's width in meters: close for a weave, wider for a pattern."""
+def _choose_extent(material: Material, size_px: int) -> float:
+    """Return the swatch's width in meters: wide for a pattern, else as close as stays sharp."""
     size = [max(1, round(side / 0.005)) for side in (material.tile_width_m, material.tile_height_m)]
     coarse = cv2.resize(material.texture, size, interpolation=cv2.INTER_AREA)
-    return PRINT_EXTENT_M if np.std(coarse, axis=(0, 1)).max() > PRINT_CONTRAST else PLAIN_EXTENT_M
+    if np.std(coarse, axis=(0, 1)).max() > PRINT_CONTRAST:
+        return PRINT_EXTENT_M
+    texel_size_m = material.tile_width_m / material.texture.shape[1]
+    sharp_extent_m = size_px / MAX_PIXELS_PER_TEXEL * texel_size_m
+    return float(np.clip(sharp_extent_m, PLAIN_EXTENT_M, PRINT_EXTENT_M))
 
 
 def _sample_texture(material: Material, u: FloatArray, v: FloatArray) -> FloatArray:
     """Return linear colors at cloth coordinates that are given in swatch widths."""
-    pixels_per_m = u.shape[0] / _choose_extent(material)
+    pixels_per_m = u.shape[0] / _choose_extent(material, u.shape[0])
     texture = decode_srgb(material.texture)
     tile_size = np.array([material.tile_width_m, material.tile_height_m]) * pixels_per_m
     size = np.clip(np.rint(tile_size), 1, texture.shape[1::-1]).astype(int)
