@@ -9,14 +9,13 @@ import numpy as np
 from numpy.typing import NDArray
 
 from pleatwise.imaging.arrays import FloatArray, Mask
+from pleatwise.imaging.scene.camera import Camera
 
 Point: TypeAlias = tuple[float, float]
 """(x, y) as fractions of the photo's width and height."""
 
 Quad: TypeAlias = tuple[Point, Point, Point, Point]
 """Top-left, top-right, bottom-right and bottom-left corners."""
-
-DEFAULT_FOCAL_LENGTH = 0.7
 
 
 class SurfaceClass(IntEnum):
@@ -30,10 +29,14 @@ class SurfaceClass(IntEnum):
 
 @dataclass(frozen=True)
 class Window:
-    """`corners` enclose the casing and may lie outside the photo. `confidence` is 0 to 1."""
+    """`corners` enclose the casing and may lie outside the photo. `confidence` is 0 to 1.
+
+    `width_m` is the real width with the casing, if the user gave it.
+    """
 
     corners: Quad
     confidence: float = 1.0
+    width_m: float | None = None
 
 
 @dataclass(frozen=True, eq=False)
@@ -54,17 +57,18 @@ class RoomShell:
 class Scene:
     """What a photo shows. The main window comes first.
 
-    `focal_length` is a fraction of the photo's long side. `foreground` (objects in front of a
-    treatment) and `curtain` (existing curtains and rods) have the photo's resolution.
-    `class_map` holds the visible `SurfaceClass` values at a lower resolution.
+    `foreground` (objects in front of a treatment) and `curtain` (existing curtains and rods) have
+    the photo's resolution. `class_map` holds the visible `SurfaceClass` at a lower resolution.
+    `floor_point` is a point that the user put on the floor line of the main window's wall.
     """
 
     windows: tuple[Window, ...]
-    focal_length: float
+    camera: Camera
     foreground: Mask
     curtain: Mask
     class_map: NDArray[np.uint8]
     shell: RoomShell | None
+    floor_point: Point | None = None
 
     @property
     def size(self) -> tuple[int, int]:
@@ -72,11 +76,16 @@ class Scene:
         return self.foreground.shape[1], self.foreground.shape[0]
 
 
+def create_quad(corners: FloatArray) -> Quad:
+    top_left, top_right, bottom_right, bottom_left = ((x, y) for x, y in corners.tolist())
+    return top_left, top_right, bottom_right, bottom_left
+
+
 def create_plain_scene(width: int, height: int, quads: Sequence[Quad]) -> Scene:
     """Return the scene of a bare wall that has one window per item of `quads`."""
     return Scene(
         windows=tuple(Window(quad) for quad in quads),
-        focal_length=DEFAULT_FOCAL_LENGTH,
+        camera=Camera(),
         foreground=np.zeros((height, width), np.uint8),
         curtain=np.zeros((height, width), np.uint8),
         class_map=np.full((1, 1), SurfaceClass.WALL, np.uint8),

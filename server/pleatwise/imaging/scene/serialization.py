@@ -5,17 +5,19 @@ from typing import Any
 
 import numpy as np
 
-from pleatwise.imaging.scene.description import RoomShell, Scene, Window
+from pleatwise.imaging.scene.camera import Camera
+from pleatwise.imaging.scene.description import RoomShell, Scene, Window, create_quad
 
 FORMAT_VERSION = 1
 
 
 def encode_scene(scene: Scene) -> bytes:
+    camera = scene.camera
     arrays: dict[str, Any] = {
         "format_version": FORMAT_VERSION,
         "corners": [window.corners for window in scene.windows],
         "confidences": [window.confidence for window in scene.windows],
-        "focal_length": scene.focal_length,
+        "camera": [camera.focal_length, camera.center_y, *(camera.up or ())],
         "foreground": scene.foreground,
         "curtain": scene.curtain,
         "class_map": scene.class_map,
@@ -32,11 +34,12 @@ def encode_scene(scene: Scene) -> bytes:
 def decode_scene(content: bytes) -> Scene:
     with np.load(BytesIO(content)) as arrays:
         windows = tuple(
-            Window(tuple(map(tuple, corners)), confidence)
+            Window(create_quad(corners), confidence)
             for corners, confidence in zip(
-                arrays["corners"].tolist(), arrays["confidences"].tolist(), strict=True
+                arrays["corners"], arrays["confidences"].tolist(), strict=True
             )
         )
+        focal_length, center_y, *up = arrays["camera"].tolist()
         shell = None
         if "shell_class_map" in arrays:
             shell = RoomShell(
@@ -44,7 +47,7 @@ def decode_scene(content: bytes) -> Scene:
             )
         return Scene(
             windows=windows,
-            focal_length=float(arrays["focal_length"]),
+            camera=Camera(focal_length, center_y, tuple(up) or None),
             foreground=arrays["foreground"],
             curtain=arrays["curtain"],
             class_map=arrays["class_map"],

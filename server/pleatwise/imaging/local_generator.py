@@ -1,0 +1,26 @@
+"""The real `ImageGenerator`: the scene model and the cloth renderer, on this process's CPU."""
+
+from collections.abc import Sequence
+
+from pleatwise.imaging.arrays import RgbImage
+from pleatwise.imaging.generator import Variant
+from pleatwise.imaging.render.preview import render_previews
+from pleatwise.imaging.scene.analysis import analyze_scene
+from pleatwise.imaging.scene.description import Scene
+from pleatwise.imaging.scene.network import SceneNetwork
+from pleatwise.imaging.style import Style
+
+
+class LocalImageGenerator:
+    """Construction loads the scene model, so a process keeps one instance."""
+
+    def __init__(self) -> None:
+        self._network = SceneNetwork()
+
+    def analyze_scene(self, photo: RgbImage) -> Scene:
+        return analyze_scene(photo, self._network)
+
+    def render_previews(
+        self, photo: RgbImage, scene: Scene, style: Style, variants: Sequence[Variant]
+    ) -> list[RgbImage]:
+        return render_previews(photo, scene, style, variants)

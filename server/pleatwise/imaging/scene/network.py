@@ -1,0 +1,72 @@
+"""Runs the scene network."""
+
+from dataclasses import dataclass
+from pathlib import Path
+
+import cv2
+import numpy as np
+import onnxruntime
+
+from pleatwise.imaging.arrays import FloatArray, RgbImage
+from pleatwise.imaging.scene import tensors
+from pleatwise.imaging.scene.description import RoomShell
+from pleatwise.imaging.scene.resizing import resize_image, scale_size
+
+MODEL_PATH = Path(__file__).with_name("scene_model.onnx")
+MAP_LONG_SIDE = 256
+
+INPUT_LONG_SIDES = (224, 288, 352, 480)
+CLASS_WEIGHTS = (0.1, 0.25, 0.35, 0.3)
+"""Larger inputs resolve furniture edges better."""
+LAYOUT_WEIGHTS = (0.35, 0.4, 0.25, 0.0)
+"""Smaller inputs put whole windows and walls within the receptive field."""
+
+
+@dataclass(frozen=True, eq=False)
+class Prediction:
+    """Probability maps whose long side is `MAP_LONG_SIDE`; `classes` has one per class."""
+
+    classes: FloatArray
+    window: FloatArray
+    outline: FloatArray
+    shell: RoomShell
+
+
+class SceneNetwork:
+    def __init__(self, model_path: Path = MODEL_PATH) -> None:
+        options = onnxruntime.SessionOptions()
+        options.intra_op_num_threads = 1
+        self._session = onnxruntime.InferenceSession(model_path, options)
+
+    def predict_maps(self, image: RgbImage) -> Prediction:
+        """Average the network's output over several input sizes and a mirrored input."""
+        map_size = scale_size(image, MAP_LONG_SIDE)
+        channels = np.zeros((tensors.CHANNEL_COUNT, *map_size[::-1]), np.float32)
+        for long_side, class_weight, layout_weight in zip(
+            INPUT_LONG_SIDES, CLASS_WEIGHTS, LAYOUT_WEIGHTS, strict=True
+        ):
+            weights = np.full((tensors.CHANNEL_COUNT, 1, 1), layout_weight, np.float32)
+            weights[tensors.CLASS_CHANNELS] = class_weight
+            output = self._run_mirrored(image, long_side) * weights
+            for total, plane in zip(channels, output, strict=True):
+                total += cv2.resize(plane, map_size, interpolation=cv2.INTER_CUBIC)
+        class_odds = np.exp(channels[tensors.CLASS_CHANNELS])
+        window, outline = 1 / (
+            1 + np.exp(-channels[[tensors.WINDOW_CHANNEL, tensors.OUTLINE_CHANNEL]])
+        )
+        shell = RoomShell(
+            class_map=channels[tensors.SHELL_CHANNELS].argmax(axis=0).astype(np.uint8),
+            height_map=channels[tensors.HEIGHT_CHANNEL].astype(np.float16),
+            yaw_map=channels[tensors.YAW_CHANNEL].astype(np.float16),
+        )
+        return Prediction(class_odds / class_odds.sum(axis=0), window, outline, shell)
+
+    def _run_mirrored(self, image: RgbImage, long_side: int) -> FloatArray:
+        size = scale_size(image, long_side, tensors.INPUT_MULTIPLE)
+        batch = tensors.normalize_image(resize_image(image, size))[None]
+        plain, mirrored = (
+            self._session.run(None, {"image": np.ascontiguousarray(item)})[0][0]
+            for item in (batch, batch[..., ::-1])
+        )
+        mirrored[tensors.YAW_CHANNEL] *= -1
+        return np.asarray((plain + mirrored[..., ::-1]) / 2)

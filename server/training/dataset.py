@@ -1,0 +1,128 @@
+"""Batches that mix synthetic views with labelled real photos."""
+
+import json
+from collections import deque
+from dataclasses import dataclass, replace
+from pathlib import Path
+
+import cv2
+import numpy as np
+import torch
+from numpy.typing import NDArray
+
+from pleatwise.imaging.arrays import RgbImage
+from pleatwise.imaging.scene.description import SurfaceClass
+from pleatwise.imaging.scene.resizing import resize_image
+from pleatwise.imaging.scene.tensors import normalize_image
+from training.augmentation import LabelledImage, add_photo_detail, crop_image, vary_colors
+from training.exposure import expose_view
+from training.exterior import draw_exterior
+from training.photos import read_backgrounds, read_photo
+from training.regions import UNLABELLED, load_class_map
+from training.sampler import Sampler
+from training.view import Label, load_view
+
+CROP_SIZES = [(224, 160), (224, 160), (224, 192), (192, 192), (192, 224), (256, 192)]
+SYNTHETIC_COUNT, WINDOW_PHOTO_COUNT, OTHER_PHOTO_COUNT = 11, 2, 3
+FRESH_EXPOSURES_PER_BATCH = 3
+"""Lighting a view costs as much as training on it, so exposures are reused from a pool."""
+EXPOSURE_POOL_SIZE = 400
+PHOTO_SHORT_SIDE = 256
+DETAIL_STRENGTH_BY_CLASS = np.array([0.12, 0.5, 0.08, 0.2, 0.4, 1], np.float32)
+
+
+@dataclass(frozen=True)
+class RealPhotos:
+    with_windows: list[LabelledImage]
+    without_windows: list[LabelledImage]
+    backgrounds: list[RgbImage]
+
+
+@dataclass(frozen=True)
+class Batch:
+    """The first `SYNTHETIC_COUNT` rows are synthetic."""
+
+    images: torch.Tensor
+    labels: torch.Tensor
+
+
+def load_real_photos(photo_directory: Path) -> RealPhotos:
+    photos = RealPhotos([], [], read_backgrounds(photo_directory))
+    for entry in json.loads((photo_directory / "training/labels.json").read_text()):
+        photo = read_photo(photo_directory / "training" / entry["file"])
+        scale = PHOTO_SHORT_SIDE / min(photo.shape[:2])
+        size = (round(photo.shape[1] * scale), round(photo.shape[0] * scale))
+        class_map = cv2.resize(
+            load_class_map(entry["file"], photo), size, interpolation=cv2.INTER_NEAREST_EXACT
+        )
+        labelled = _label_photo(resize_image(photo, size), np.asarray(class_map, np.uint8))
+        for index, window in enumerate(entry["windows"]):
+            corners = np.rint(np.array(window["corners"]) * size - 0.5).astype(np.int32)
+            cv2.fillPoly(labelled.labels[Label.WINDOW], [corners], index + 1)
+        (photos.with_windows if entry["windows"] else photos.without_windows).append(labelled)
+    return photos
+
+
+class BatchSource:
+    def __init__(self, sampler: Sampler, view_directory: Path, photos: RealPhotos) -> None:
+        self.sampler, self.view_directory, self.photos = sampler, view_directory, photos
+        self.exteriors = [draw_exterior(sampler) for _ in range(300)]
+        self.pending_paths: list[Path] = []
+        self.exposures = deque((self._expose_next_view() for _ in range(60)), EXPOSURE_POOL_SIZE)
+
+    def draw_batch(self) -> Batch:
+        sampler, photos = self.sampler, self.photos
+        self.exposures.extend(self._expose_next_view() for _ in range(FRESH_EXPOSURES_PER_BATCH))
+        sources = sampler.sample(self.exposures, SYNTHETIC_COUNT)
+        sources += sampler.sample(photos.with_windows, WINDOW_PHOTO_COUNT)
+        sources += sampler.sample(photos.without_windows, OTHER_PHOTO_COUNT)
+        if sampler.draw_boolean(0.5):
+            sources[-1] = _label_photo(sampler.choice(photos.backgrounds), UNLABELLED)
+        size = sampler.choice(CROP_SIZES)
+        samples = [self._augment_crop(crop_image(sampler, source, size)) for source in sources]
+        images = torch.from_numpy(np.stack([normalize_image(sample.image) for sample in samples]))
+        labels = torch.from_numpy(np.stack([sample.labels for sample in samples]))
+        return Batch(images.contiguous(memory_format=torch.channels_last), labels)
+
+    def _expose_next_view(self) -> LabelledImage:
+        """List the directory once per epoch, so that views rendered meanwhile join in."""
+        if not self.pending_paths:
+            self.pending_paths = sorted(self.view_directory.glob("*.npy"))
+            self.sampler.shuffle(self.pending_paths)
+        view = load_view(self.pending_paths.pop())
+        exteriors = self.exteriors if self.sampler.draw_boolean(0.6) else self.photos.backgrounds
+        image = expose_view(self.sampler, view, self.sampler.choice(exteriors))
+        return LabelledImage(image, view.labels.copy(), is_real=False)
+
+    def _augment_crop(self, crop: LabelledImage) -> LabelledImage:
+        sampler = self.sampler
+        image, size = crop.image, crop.image.shape[1::-1]
+        if crop.is_real and sampler.draw_boolean(0.3):
+            crop = self._paste_furniture(crop)
+            image = crop.image
+        elif not crop.is_real and sampler.draw_boolean(0.5):
+            strength = cv2.resize(DETAIL_STRENGTH_BY_CLASS[crop.labels[Label.SURFACE_CLASS]], size)
+            photo = sampler.choice(self.photos.without_windows).image
+            image = add_photo_detail(
+                sampler, image, photo, np.asarray(strength * sampler.uniform(0.1, 0.7), np.float32)
+            )
+        return replace(crop, image=vary_colors(sampler, image, 1.0 if crop.is_real else 0.6))
+
+    def _paste_furniture(self, crop: LabelledImage) -> LabelledImage:
+        """Cover a real photo with a synthetic view's furniture, to keep it from being memorized."""
+        height, width = crop.image.shape[:2]
+        donor = crop_image(self.sampler, self.sampler.choice(self.exposures), (width, height))
+        is_furniture = donor.labels[Label.SURFACE_CLASS] == SurfaceClass.FOREGROUND
+        if is_furniture.mean() > 0.35:
+            return crop
+        alpha = cv2.resize(is_furniture.astype(np.float32), (width, height))
+        labels = crop.labels.copy()
+        labels[Label.SURFACE_CLASS][is_furniture] = SurfaceClass.FOREGROUND
+        image = cv2.blendLinear(donor.image, crop.image, alpha, 1 - alpha)
+        return LabelledImage(np.asarray(image, np.uint8), labels, is_real=True)
+
+
+def _label_photo(image: RgbImage, class_map: NDArray[np.uint8] | int) -> LabelledImage:
+    labels = np.zeros((len(Label), *image.shape[:2]), np.uint8)
+    labels[Label.SURFACE_CLASS] = class_map
+    return LabelledImage(image, labels, is_real=True)

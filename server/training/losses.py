@@ -1,0 +1,89 @@
+"""The training objective."""
+
+import math
+
+import torch
+from torch import Tensor
+from torch.nn import functional
+
+from pleatwise.imaging.scene import tensors
+from pleatwise.imaging.scene.description import SurfaceClass
+from training.augmentation import LABEL_SUBSAMPLE_COUNT
+from training.dataset import SYNTHETIC_COUNT
+from training.view import MAX_HEIGHT_M, Label
+
+WINDOW_VICINITY_CELLS = 13
+REAL_CLASS_WEIGHT = 0.6
+"""Region labels of real photos are coarser than rendered labels."""
+
+
+def compute_losses(outputs: Tensor, labels: Tensor) -> dict[str, Tensor]:
+    """Return the weighted terms, whose sum is the loss."""
+    window_numbers = labels[:, Label.WINDOW].float()
+    window = _pool_samples((window_numbers > 0).float())
+    outline = _pool_samples(_find_outlines(window_numbers)).clamp(max=0.5) * 2
+    is_near_window = _dilate_map(window, WINDOW_VICINITY_CELLS)
+    class_weight = 0.7 + is_near_window
+    class_weight[SYNTHETIC_COUNT:] *= REAL_CLASS_WEIGHT
+    class_loss = _compute_cross_entropy(
+        outputs[:, tensors.CLASS_CHANNELS], labels[:, Label.SURFACE_CLASS]
+    )
+    window_loss = functional.binary_cross_entropy_with_logits(
+        outputs[:, tensors.WINDOW_CHANNEL], window, 1 + outline
+    )
+    outline_loss = functional.binary_cross_entropy_with_logits(
+        outputs[:, tensors.OUTLINE_CHANNEL], outline
+    )
+    return {
+        "class": (class_loss * class_weight).mean(),
+        "window": 2 * window_loss,
+        "outline": 2 * outline_loss,
+        **_compute_shell_losses(outputs[:SYNTHETIC_COUNT], labels[:SYNTHETIC_COUNT]),
+    }
+
+
+def _compute_shell_losses(outputs: Tensor, labels: Tensor) -> dict[str, Tensor]:
+    is_wall = _pool_samples((labels[:, Label.SHELL_CLASS] == SurfaceClass.WALL).float())
+    height = _pool_samples(labels[:, Label.HEIGHT] / 255) * MAX_HEIGHT_M
+    yaw = (_pool_samples(labels[:, Label.YAW] / 255) - 0.5) * math.pi
+    height_loss = functional.smooth_l1_loss(
+        outputs[:, tensors.HEIGHT_CHANNEL], height, reduction="none", beta=0.1
+    )
+    yaw_loss = functional.smooth_l1_loss(
+        outputs[:, tensors.YAW_CHANNEL], yaw, reduction="none", beta=0.1
+    )
+    shell_loss = _compute_cross_entropy(
+        outputs[:, tensors.SHELL_CHANNELS], labels[:, Label.SHELL_CLASS]
+    )
+    return {
+        "shell": 0.4 * shell_loss.mean(),
+        "height": 0.4 * (height_loss * is_wall).mean(),
+        "yaw": 0.5 * (yaw_loss * is_wall).mean(),
+    }
+
+
+def _compute_cross_entropy(logits: Tensor, classes: Tensor) -> Tensor:
+    """Return the loss per cell; unlabelled samples match no class and contribute nothing."""
+    class_ids = torch.arange(logits.shape[1], dtype=torch.uint8)[:, None, None]
+    shares = _pool_samples((classes[:, None] == class_ids).float())
+    return -(shares * logits.contiguous().log_softmax(1)).sum(1)
+
+
+def _find_outlines(window_numbers: Tensor) -> Tensor:
+    outlines = torch.zeros_like(window_numbers, dtype=torch.bool)
+    across = window_numbers[..., 1:] != window_numbers[..., :-1]
+    down = window_numbers[:, 1:] != window_numbers[:, :-1]
+    outlines[..., 1:] |= across
+    outlines[..., :-1] |= across
+    outlines[:, 1:] |= down
+    outlines[:, :-1] |= down
+    return outlines.float()
+
+
+def _dilate_map(values: Tensor, size: int) -> Tensor:
+    rows = functional.max_pool2d(values, (1, size), 1, (0, size // 2))
+    return functional.max_pool2d(rows, (size, 1), 1, (size // 2, 0))
+
+
+def _pool_samples(values: Tensor) -> Tensor:
+    return functional.avg_pool2d(values, LABEL_SUBSAMPLE_COUNT)
