@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MAX_FABRIC_COUNT } from '../../constants/limits';
 import { aspectRatios, radii } from '../../constants/theme';
+import { useImageSource } from '../../hooks/useImageSource';
 import { describeRepeat } from '../../libs/fabric';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
@@ -15,6 +16,7 @@ import { Picture } from '../Picture';
 export function FabricDetailSheet({ fabric, isSelected, isSelectionFull, onToggle, onClose }) {
   const { t } = useTranslation();
   const isBlocked = isSelectionFull && !isSelected;
+  const smallSwatchSource = useImageSource({ path: fabric.swatchUrl });
   const repeat = describeRepeat(fabric);
 
   function toggleAndClose() {
@@ -38,15 +40,16 @@ export function FabricDetailSheet({ fabric, isSelected, isSelectionFull, onToggl
     <BottomSheet title={fabric.name} footer={footer} onClose={onClose}>
       <Picture
         image={{ path: fabric.largeSwatchUrl }}
+        placeholder={smallSwatchSource}
+        placeholderContentFit="cover"
         label={t('fabric.swatch', { name: fabric.name })}
         style={[styles.swatch, { backgroundColor: fabric.hex }]}
       />
-      <AppText>{fabric.description}</AppText>
+      <AppText>
+        {fabric.description} {t(`opacity.${fabric.opacity}.description`)}
+      </AppText>
       <Card>
         <DetailRow label={t('fabric.light')} value={t(`opacity.${fabric.opacity}.label`)} />
-        <AppText variant="label" color="textMuted">
-          {t(`opacity.${fabric.opacity}.description`)}
-        </AppText>
         <DetailRow label={t('fabric.cloth')} value={t(`fiber.${fabric.fiber}`)} />
         <DetailRow label={t('fabric.pattern')} value={t(`pattern.${fabric.pattern}`)} />
         {repeat && <DetailRow label={t('fabric.repeat')} value={repeat} />}

@@ -2,12 +2,13 @@ import { G, Path, Rect } from 'react-native-svg';
 
 import { createRange } from './Canvas';
 import { ROOM_COLORS } from './palette';
-import { HEM_HEIGHTS, MOUNT_BOUNDS } from './Room';
+import { GLASS_PANES, HEM_HEIGHTS, MOUNT_BOUNDS } from './Room';
 
 const LOWERED_FRACTIONS = { open: 0.34, half_open: 0.66, closed: 1 };
 const STACK_FOLD_HEIGHT = 3.2;
 const HOBBLE_HEIGHT = 8;
 const RELAXED_SAG = 12;
+const SEAM_SPACING = 11;
 
 /** A horizontal band of cloth whose edges curve down by `sag` at their control points. */
 function buildBandPath({ left, right }, top, bottom, topSag, bottomSag) {
@@ -32,6 +33,12 @@ function listStackBands(bounds, bottom, count, sag) {
   });
 }
 
+function buildSeamsPath({ left, right, top }, bottom) {
+  return createRange(Math.floor((bottom - top) / SEAM_SPACING))
+    .map((index) => `M${left} ${top + (index + 1) * SEAM_SPACING}H${right}`)
+    .join('');
+}
+
 /** A shade over the window of `Room`. */
 export function RomanShade({ paints, style: { heading, mount, length, openingState } }) {
   const bounds = MOUNT_BOUNDS[mount];
@@ -48,6 +55,10 @@ export function RomanShade({ paints, style: { heading, mount, length, openingSta
     <G stroke={paints.shade} strokeWidth={0.3}>
       <Path d={face} fill={ROOM_COLORS.shadow} stroke="none" transform="translate(0.8 1.6)" />
       <Path d={face} fill={paints.base} />
+      {openingState === 'closed' && (
+        <Path d={GLASS_PANES} fill={paints.light} stroke="none" opacity={0.6} />
+      )}
+      <Path d={buildSeamsPath(bounds, bottom - sag)} opacity={0.6} />
       {bands.map((path) => (
         <Path key={path} d={path} fill={paints.loop} />
       ))}

@@ -9,6 +9,7 @@ export const MOUNT_BOUNDS = {
   outside: { left: 27, right: 93, top: 15 }
 };
 export const HEM_HEIGHTS = { sill: 77, apron: 92, floor: 109 };
+export const GLASS_PANES = 'M37 30h22v21h-22zM61 30h22v21h-22zM37 53h22v20h-22zM61 53h22v20h-22z';
 
 const TRIM = { fill: ROOM_COLORS.trim, stroke: ROOM_COLORS.trimLine, strokeWidth: 0.6 };
 

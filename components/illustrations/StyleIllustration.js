@@ -24,7 +24,7 @@ function Drawing({ field, style, paints }) {
 
   const Treatment = style.treatment === 'drapery' ? Drapery : RomanShade;
   const openingState = OPENING_STATES[style.treatment][field] ?? style.openingState;
-  const isCloseUp = field === 'heading';
+  const isCloseUp = field === 'heading' || (field === 'mount' && style.treatment === 'roman');
 
   return (
     <G transform={isCloseUp ? WINDOW_CLOSE_UP : undefined}>

@@ -9,6 +9,13 @@ const FIXTURE_DIRECTORY = path.join(__dirname, '..', '..', 'fixtures');
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '..', '..', '..', 'screenshots');
 const SETTLE_DELAY_MS = 900;
 
+// Runs in the page. Hidden images and those below the fold load lazily.
+function areVisibleImagesLoaded() {
+  return [...document.images]
+    .filter((image) => image.checkVisibility() && image.getBoundingClientRect().top < innerHeight)
+    .every((image) => image.complete);
+}
+
 /** The browser preview of the app, driven through roles and labels. */
 class AppPage {
   constructor(page, projectName) {
@@ -109,7 +116,7 @@ class AppPage {
   /** Writes screenshots/<project>/<name>.png once the images and animations have settled. */
   async capture(name) {
     await this.page.waitForTimeout(SETTLE_DELAY_MS);
-    await this.page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await this.page.waitForFunction(areVisibleImagesLoaded);
     await this.page.screenshot({
       path: path.join(SCREENSHOT_DIRECTORY, this.projectName, `${name}.png`)
     });
