@@ -1,5 +1,6 @@
 """Conversions between 8-bit sRGB and linear light."""
 
+import cv2
 import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
@@ -26,7 +27,8 @@ ENCODING_TABLE = _build_encoding_table()
 
 def decode_srgb(image: RgbImage) -> FloatArray:
     """Return the float32 linear values, from 0 to 1, of an 8-bit sRGB array of any shape."""
-    return DECODING_TABLE.take(image)
+    linear = cv2.LUT(image.reshape(1, -1), DECODING_TABLE)
+    return np.asarray(linear, np.float32).reshape(image.shape)
 
 
 def encode_srgb(linear: FloatArray) -> RgbImage:

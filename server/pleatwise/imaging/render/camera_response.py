@@ -66,6 +66,8 @@ def _estimate_tint(colors: FloatArray) -> FloatArray:
     weights = luminance**2 * np.exp(-np.square(chroma / NEUTRAL_CHROMA_SCALE))
     weights *= np.where(peaks > CLIPPED_LEVEL, 0.05, 1)
     tint = (weights @ (colors / luminance[:, None]) / weights.sum()) ** TINT_STRENGTH
+    # Lamps and daylight range from amber to blue; green or magenta mostly comes from paint.
+    tint[1] = np.sqrt(tint[1] * np.sqrt(tint[0] * tint[2]))
     return np.asarray(tint / compute_luminance(tint), np.float32)
 
 

@@ -27,15 +27,15 @@ INTER_REFLECTION = 0.42
 PALE_ROOM_FILL = 0.14
 TONE_CONTRAST = 1.25
 FLOOR_SHADE = 0.12
+RETURN_SHADE = 0.7
 RECESS_SHADE = 0.5
 RECESS_SHADE_WIDTH_M = 0.025
 GLOW_STRENGTHS = {Opacity.SHEER: 0.62, Opacity.FILTERING: 0.62, Opacity.BLACKOUT: 0.0}
 GLOW_TINT = np.array([1.0, 0.95, 0.86], np.float32)
-NEAR_GLOW_BLUR_M = 0.018
-FAR_GLOW_BLUR_M = 0.075
 SHEER_TRANSPARENCY = 0.54
 SHEER_FILL = 0.2
-HIGHLIGHT_KNEE = 0.86
+# Cloth that glows needs more room for its highlights.
+HIGHLIGHT_KNEES = {Opacity.SHEER: 0.8, Opacity.FILTERING: 0.68, Opacity.BLACKOUT: 0.86}
 
 
 @dataclass(frozen=True, eq=False)
@@ -73,6 +73,8 @@ def shade_cloth(
     direct = (1 - KEY_LIGHT_SHARE) * ambient + KEY_LIGHT_SHARE / key_direction[2] * key
     window_direction, window_light = _compute_window_light(cloth, front, light)
     direct = direct**TONE_CONTRAST + window_light
+    if not is_drapery:
+        direct *= 1 - RETURN_SHADE * cloth.normals[0] ** 2
     # What a fold hides is more cloth, so troughs are lit in the fabric's own color.
     fill = INTER_REFLECTION * albedo * (0.4 + 0.6 * albedo) + PALE_ROOM_FILL * light.paleness
     if material.opacity is Opacity.SHEER:
@@ -91,7 +93,8 @@ def shade_cloth(
     transparency = np.zeros_like(facing)
     if material.opacity is Opacity.SHEER:
         transparency = SHEER_TRANSPARENCY ** (cloth.layer_counts / (0.12 + 0.88 * facing**1.4))
-    return VertexShading(_compress_highlights(gain, albedo), offset, transparency)
+    gain = _compress_highlights(gain, albedo, HIGHLIGHT_KNEES[material.opacity])
+    return VertexShading(gain, offset, transparency)
 
 
 def _compute_surroundings_shade(cloth: Cloth, light: WallLight) -> FloatArray:
@@ -175,8 +178,7 @@ def _compute_glow(
     """Return the gain from the daylight that passes through the cloth."""
     x, y, z = cloth.positions
     near, far = (
-        light.grid.sample_map(light.grid.blur_map(light.daylight, blur), x, y)
-        for blur in (NEAR_GLOW_BLUR_M, FAR_GLOW_BLUR_M)
+        light.grid.sample_map(values, x, y) for values in (light.near_daylight, light.far_daylight)
     )
     daylight = interpolate_linearly(near, far, smooth_step(-0.02, 0.14, z)[..., None])
     exposure = back.visibility * (0.6 + 0.4 * cloth.normals[2])
@@ -192,9 +194,9 @@ def _compute_glow(
     return np.asarray(GLOW_STRENGTHS[opacity] * np.moveaxis(daylight, 2, 0) * passage * dye)
 
 
-def _compress_highlights(gain: FloatArray, albedo: FloatArray) -> FloatArray:
+def _compress_highlights(gain: FloatArray, albedo: FloatArray, knee: float) -> FloatArray:
     """Roll bright cloth off toward white as a camera does, so that its folds do not clip."""
     color = np.maximum(gain * albedo, 1e-6)
-    excess = np.maximum(color - HIGHLIGHT_KNEE, 0) / (1 - HIGHLIGHT_KNEE)
-    compressed = np.minimum(color, HIGHLIGHT_KNEE) + (1 - HIGHLIGHT_KNEE) * excess / (1 + excess)
+    excess = np.maximum(color - knee, 0) / (1 - knee)
+    compressed = np.minimum(color, knee) + (1 - knee) * excess / (1 + excess)
     return np.asarray(np.maximum(gain, 0) * compressed / color)

@@ -32,10 +32,11 @@ def create_noise(rng: np.random.Generator, rows: FloatArray, columns: FloatArray
     columns = columns.ravel() - columns.min() + rng.random()
     lattice = rng.standard_normal((int(columns.max()) + 4, int(rows.max()) + 4), np.float32)
     lattice /= B_SPLINE_NOISE_DEVIATION
-    return _evaluate_spline(np.ascontiguousarray(_evaluate_spline(lattice, columns).T), rows)
+    return evaluate_spline(np.ascontiguousarray(evaluate_spline(lattice, columns).T), rows)
 
 
-def _evaluate_spline(control_rows: FloatArray, coordinates: FloatArray) -> FloatArray:
+def evaluate_spline(control_rows: FloatArray, coordinates: FloatArray) -> FloatArray:
+    """Return a uniform cubic B-spline; coordinate i is shaped by the rows i to i + 3."""
     indices = coordinates.astype(np.intp)
     weights = B_SPLINE_BASIS @ np.vander(coordinates - indices, 4, increasing=True).T
     result = np.zeros((len(indices), control_rows.shape[1]), np.float32)

@@ -29,7 +29,7 @@ class HeadingShape:
 
     `top_offset` is the cloth's top relative to the rod's axis. `crest_bias` widens crests at the
     expense of troughs. `irregularity` scales the random variation. `stack_ratio` is an open
-    panel's width over its closed width.
+    panel's width over its closed width. `columns_per_fold` is the mesh's full resolution.
     """
 
     spacing: float
@@ -39,13 +39,14 @@ class HeadingShape:
     crest_bias: float
     irregularity: float
     stack_ratio: float
+    columns_per_fold: int
 
 
 HEADING_SHAPES = {
-    Heading.PINCH_PLEAT: HeadingShape(0.128, 0.092, -0.042, 0.1, 0.4, 1.0, 0.52),
-    Heading.RIPPLE_FOLD: HeadingShape(0.125, 0.085, -0.02, 0.03, 0.05, 0.33, 0.54),
-    Heading.GROMMET: HeadingShape(0.185, 0.125, 0.045, 0.1, 0.1, 0.6, 0.48),
-    Heading.ROD_POCKET: HeadingShape(0.125, 0.062, POCKET_CENTER_DROP, 0.092, 0.3, 1.3, 0.52),
+    Heading.PINCH_PLEAT: HeadingShape(0.128, 0.092, -0.042, 0.1, 0.4, 1.0, 0.52, 40),
+    Heading.RIPPLE_FOLD: HeadingShape(0.125, 0.085, -0.02, 0.03, 0.05, 0.33, 0.54, 28),
+    Heading.GROMMET: HeadingShape(0.185, 0.125, 0.045, 0.1, 0.1, 0.6, 0.48, 32),
+    Heading.ROD_POCKET: HeadingShape(0.125, 0.062, POCKET_CENTER_DROP, 0.092, 0.3, 1.3, 0.52, 40),
 }
 
 

@@ -4,7 +4,12 @@ import numpy as np
 from numpy.typing import ArrayLike
 
 from pleatwise.imaging.arrays import FloatArray
-from pleatwise.imaging.render.mesh import Surface, normalize_vectors, stack_components
+from pleatwise.imaging.render.mesh import (
+    Surface,
+    compute_cross_products,
+    normalize_vectors,
+    stack_components,
+)
 from pleatwise.imaging.render.placement import Rod
 
 ROD_RADIUS = 0.0135
@@ -109,9 +114,13 @@ def _build_torus(center: ArrayLike, axis: FloatArray, radius: float, wire_radius
 
 def _revolve_profile(profile: ArrayLike, origin: ArrayLike, axis: FloatArray) -> Surface:
     distances, radii = np.asarray(profile).T
-    first = normalize_vectors(np.cross(axis, Z_AXIS if abs(axis[1]) > 0.9 else Y_AXIS))
+    first = normalize_vectors(
+        compute_cross_products(axis, Z_AXIS if abs(axis[1]) > 0.9 else Y_AXIS)
+    )
     angles = np.linspace(0, 2 * np.pi, SIDE_COUNT + 1)
-    circle = np.outer(first, np.cos(angles)) + np.outer(np.cross(axis, first), np.sin(angles))
+    circle = np.outer(first, np.cos(angles)) + np.outer(
+        compute_cross_products(axis, first), np.sin(angles)
+    )
     centers = np.asarray(origin)[:, None] + np.outer(axis, distances)
     return Surface((centers[:, None, :] + circle[:, :, None] * radii).astype(np.float32))
 

@@ -72,17 +72,21 @@ def _search_horizons(
     _, section_count, vertex_count = positions.shape
     for section in range(section_count):
         for side in range(2):
-            sign = 2 * side - 1
+            sign = np.float32(2 * side - 1)
+            front, back = sines[side, section], sines[2 + side, section]
             for offset in SEARCH_OFFSETS:
-                step = sign * offset
-                for index in range(max(0, -step), min(vertex_count, vertex_count - step)):
-                    along, height = 0.0, 0.0
+                for start in range(vertex_count - offset):
+                    index = np.uint64(start + offset * (1 - side))
+                    other = np.uint64(start + offset * side)
+                    along = height = np.float32(0)
                     for axis in range(3):
-                        chord = positions[axis, section, index + step]
-                        chord -= positions[axis, section, index]
+                        chord = positions[axis, section, other] - positions[axis, section, index]
                         along += chord * tangents[axis, section, index]
                         height += chord * normals[axis, section, index]
-                    if abs(height) > MIN_OCCLUDER_HEIGHT_M:
-                        sine = sign * along / np.sqrt(along * along + height * height)
-                        slot = side if height > 0 else 2 + side
-                        sines[slot, section, index] = min(sines[slot, section, index], sine)
+                    sine = sign * along / np.sqrt(along * along + height * height)
+                    is_front, is_back = (
+                        height > MIN_OCCLUDER_HEIGHT_M,
+                        height < -MIN_OCCLUDER_HEIGHT_M,
+                    )
+                    front[index] = sine if is_front & (sine < front[index]) else front[index]
+                    back[index] = sine if is_back & (sine < back[index]) else back[index]

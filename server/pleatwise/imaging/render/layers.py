@@ -1,65 +1,104 @@
 """Draws a shaded assembly as the photo's camera sees it."""
 
+import math
+
+import cv2
 import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.material import Material
 from pleatwise.imaging.render.cloth_shading import shade_cloth
 from pleatwise.imaging.render.hardware_shading import shade_hardware
-from pleatwise.imaging.render.mesh import Assembly, concatenate_vertices, triangulate_grids
-from pleatwise.imaging.render.projection import NEAR_DEPTH_M, Region, project_points
-from pleatwise.imaging.render.rasterizer import ScreenMesh, draw_meshes
+from pleatwise.imaging.render.mesh import (
+    Assembly,
+    Cloth,
+    Surface,
+    concatenate_vertices,
+    triangulate_grids,
+)
+from pleatwise.imaging.render.projection import NEAR_DEPTH_M, Region, find_region, project_points
+from pleatwise.imaging.render.rasterizer import (
+    ATTRIBUTE_COUNT,
+    OFFSET_COLUMN,
+    ScreenMesh,
+    draw_meshes,
+)
+from pleatwise.imaging.render.tailoring import Tailoring
 from pleatwise.imaging.render.texture import Ripmap, create_fabric_ripmap, create_white_ripmap
 from pleatwise.imaging.render.wall_setup import WallSetup
-from pleatwise.imaging.scene.wall import Wall
 from pleatwise.imaging.style import HardwareFinish
 
 TEXTURE_OVERSAMPLING = 1.3
+# Cloth that covers more pixels than this is drawn smaller and enlarged, which bounds the time.
+MAX_CLOTH_PIXEL_COUNT = 1_700_000
+ENLARGEMENT_BLUR_PX = 0.6
+OUTLINE_STRIDE = 8
 
 
 def draw_assembly(
-    assembly: Assembly,
-    material: Material,
-    hardware_finish: HardwareFinish,
-    setup: WallSetup,
-    region: Region,
+    assembly: Assembly, tailoring: Tailoring, setup: WallSetup, region: Region, blur_px: float
 ) -> FloatArray:
-    """Return the premultiplied RGBA pixels of `assembly` in `region`."""
-    wall, light = setup.wall, setup.light
-    texture = create_fabric_ripmap(material, TEXTURE_OVERSAMPLING * setup.pixels_per_meter)
-    camera = wall.camera_position.astype(np.float32)
-    meshes = []
-    if assembly.hardware:
-        grids = [part.positions for part in assembly.hardware]
-        normals = concatenate_vertices([part.normals for part in assembly.hardware])
-        colors = shade_hardware(
-            concatenate_vertices(grids), normals, hardware_finish, light, camera
-        )
-        values = np.pad(colors, ((5, 1), (0, 0)))
-        meshes.append(_project_mesh(grids, values, create_white_ripmap(), wall, region))
+    """Return a premultiplied RGBA layer, blurred by `blur_px`, to be stretched over `region`."""
+    to_region = np.array([[1, 0, -region.left], [0, 1, -region.top], [0, 0, 1]])
+    projection = to_region @ setup.wall.projection
+    scale = _choose_scale(assembly, projection, region)
+    width, height = math.ceil(region.width * scale), math.ceil(region.height * scale)
+    projection = np.diag([width / region.width, height / region.height, 1]) @ projection
 
-    tile_size = np.array([material.tile_width_m, material.tile_height_m], np.float32)
-    cloth_values = []
+    meshes = [_shade_cloths(assembly.cloths, tailoring.variant.material, setup, projection, scale)]
+    if assembly.hardware:
+        finish = tailoring.style.hardware_finish
+        meshes.insert(0, _shade_parts(assembly.hardware, finish, setup, projection))
+    layer = draw_meshes(meshes, width, height)
+    if scale == 1 or blur_px > ENLARGEMENT_BLUR_PX:
+        kernel_size = 2 * round(2 * blur_px) + 1
+        cv2.GaussianBlur(layer, (kernel_size, kernel_size), blur_px * scale, dst=layer)
+    return layer
+
+
+def _choose_scale(assembly: Assembly, projection: FloatArray, region: Region) -> float:
+    pixel_count = 1
     for cloth in assembly.cloths:
-        shading = shade_cloth(cloth, material, texture.mean_color, light, camera)
+        vertices = cloth.positions[:, ::OUTLINE_STRIDE, ::OUTLINE_STRIDE].reshape(3, -1)
+        bounds = find_region(project_points(projection, vertices), region.width, region.height)
+        pixel_count += 0 if bounds is None else bounds.width * bounds.height
+    return min(math.sqrt(MAX_CLOTH_PIXEL_COUNT / pixel_count), 1)
+
+
+def _shade_cloths(
+    cloths: list[Cloth], material: Material, setup: WallSetup, projection: FloatArray, scale: float
+) -> ScreenMesh:
+    texture = create_fabric_ripmap(material, TEXTURE_OVERSAMPLING * scale * setup.pixels_per_meter)
+    tile_size = np.array([material.tile_width_m, material.tile_height_m], np.float32)
+    values = []
+    for cloth in cloths:
+        shading = shade_cloth(cloth, material, texture.mean_color, setup.light, setup.camera)
         tiles = cloth.fabric_coordinates / tile_size[:, None, None]
-        cloth_values.append(
-            np.concatenate([tiles, shading.gain, shading.offset, shading.transparency[None]])
-        )
-    grids = [cloth.positions for cloth in assembly.cloths]
-    meshes.append(_project_mesh(grids, concatenate_vertices(cloth_values), texture, wall, region))
-    return draw_meshes(meshes, region.width, region.height)
+        values.append(np.concatenate([tiles, shading.gain, shading.offset, [shading.transparency]]))
+    grids = [cloth.positions for cloth in cloths]
+    return _project_mesh(grids, concatenate_vertices(values), texture, projection)
+
+
+def _shade_parts(
+    parts: list[Surface], finish: HardwareFinish, setup: WallSetup, projection: FloatArray
+) -> ScreenMesh:
+    grids = [part.positions for part in parts]
+    normals = concatenate_vertices([part.normals for part in parts])
+    colors = shade_hardware(concatenate_vertices(grids), normals, finish, setup.light, setup.camera)
+    values = np.zeros((ATTRIBUTE_COUNT + 1, colors.shape[1]), np.float32)
+    values[OFFSET_COLUMN:ATTRIBUTE_COUNT] = colors
+    return _project_mesh(grids, values, create_white_ripmap(), projection)
 
 
 def _project_mesh(
-    grids: list[FloatArray], values: FloatArray, texture: Ripmap, wall: Wall, region: Region
+    grids: list[FloatArray], values: FloatArray, texture: Ripmap, projection: FloatArray
 ) -> ScreenMesh:
-    """`values` holds the rows of `ScreenMesh.attributes`, then the transparency."""
-    x, y, depth = project_points(wall.projection, concatenate_vertices(grids))
+    """`values` holds the columns of `ScreenMesh.attributes`, then the transparency."""
+    x, y, depth = project_points(projection, concatenate_vertices(grids))
     triangles = triangulate_grids(grids)
     is_visible = depth > NEAR_DEPTH_M
     if not is_visible.all():
         triangles = triangles[is_visible[triangles].all(axis=1)]
     nearness = 1 / np.maximum(depth, NEAR_DEPTH_M)
-    points = np.stack([x - region.left, y - region.top, nearness, values[-1]], 1, dtype=np.float32)
+    points = np.stack([x, y, nearness, values[-1]], axis=1, dtype=np.float32)
     return ScreenMesh(points, np.ascontiguousarray(values[:-1].T, np.float32), triangles, texture)

@@ -30,6 +30,8 @@ GLASS_PERCENTILE = 70
 SASH_WIDTH_M = 0.02
 WINDOW_GLARE_WIDTH_M = 0.04
 MIN_TEXEL_COUNT = 20
+NEAR_DAYLIGHT_BLUR_M = 0.018
+FAR_DAYLIGHT_BLUR_M = 0.075
 DAYLIGHT_TINT_STRENGTH = 0.25
 
 
@@ -38,7 +40,8 @@ class WallLight:
     """Maps on `grid`, in the photo's linear units.
 
     `illumination` is the RGB value of white cloth that faces the room, and `exposure` its typical
-    luminance. `daylight` is the RGB light that leaves the glass; `daylight_level` is 0 at night.
+    luminance. `near_daylight` and `far_daylight` are the RGB light from the glass, next to it and
+    0.15 m away; `daylight_level` is its mean, which is 0 at night.
     `paleness` is 1 in a light room, whose surfaces fill shadows, and 0 in a dark one.
     `side` is the horizontal direction of the room's main light, from -1 (left) to 1 (right).
     """
@@ -48,7 +51,8 @@ class WallLight:
     exposure: float
     paleness: float
     side: float
-    daylight: FloatArray
+    near_daylight: FloatArray
+    far_daylight: FloatArray
     daylight_level: float
     glass: FloatArray
     openings: tuple[WindowBounds, ...]
@@ -86,7 +90,8 @@ def estimate_wall_light(
         exposure=exposure,
         paleness=float(smooth_step(*PALE_WALL_LEVELS, wall_level)),
         side=side,
-        daylight=daylight,
+        near_daylight=grid.blur_map(daylight, NEAR_DAYLIGHT_BLUR_M),
+        far_daylight=grid.blur_map(daylight, FAR_DAYLIGHT_BLUR_M),
         daylight_level=float(compute_luminance(daylight).sum() / max(glass.sum(), 1)),
         glass=glass,
         openings=openings,

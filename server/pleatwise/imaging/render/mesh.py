@@ -25,7 +25,7 @@ class Surface:
     @cached_property
     def normals(self) -> FloatArray:
         down, right = (np.gradient(self.positions, axis=axis) for axis in (ROW_AXIS, COLUMN_AXIS))
-        return normalize_vectors(np.cross(down, right, axis=0))
+        return normalize_vectors(compute_cross_products(down, right))
 
 
 @dataclass(frozen=True, eq=False)
@@ -59,6 +59,11 @@ def stack_components(*components: ArrayLike) -> FloatArray:
 
 def compute_dot_products(first: FloatArray, second: FloatArray) -> FloatArray:
     return np.asarray(first[0] * second[0] + first[1] * second[1] + first[2] * second[2])
+
+
+def compute_cross_products(first: FloatArray, second: FloatArray) -> FloatArray:
+    """Return what `np.cross` does for `axis=0`, which is several times slower."""
+    return np.array([first[i - 2] * second[i - 1] - first[i - 1] * second[i - 2] for i in range(3)])
 
 
 def normalize_vectors(vectors: FloatArray) -> FloatArray:

@@ -1,4 +1,4 @@
-"""Finds the curtains that already hang on a wall. The scene's mask is a seed, often a partial one."""
+"""Finds the curtains that already hang on a wall, from the scene's mask, which may be partial."""
 
 import cv2
 import numpy as np
@@ -20,7 +20,8 @@ FEATURE_MINIMA = np.array([0, -0.6, -0.6, 0], np.float32)
 FEATURE_MAXIMA = np.array([1, 0.6, 0.6, 0.1], np.float32)
 FEATURE_BIN_COUNTS = (12, 16, 16, 5)
 MIN_FOLD_CONTRAST = 0.012
-MARGIN_M = 0.035
+# Vertical and horizontal; the first takes in rings above and the hem's shadow below.
+MARGINS_M = (0.06, 0.025)
 ROD_SEARCH_HEIGHT_M = 0.14
 ROD_OVERHANG_M = 0.2
 ROD_MAX_THICKNESS_M = 0.07
@@ -51,7 +52,8 @@ def find_old_curtains(elevation: Elevation, wall: Wall) -> Selection:
     cloth = _select_components(is_tall | seeds, seeds, 0)
     cloth = _close_gaps(cloth, 0.12 / texel_size, 0.4 / texel_size)
     removed = cloth | _find_rod(elevation, wall, cloth)
-    return np.asarray(ndimage.maximum_filter(removed, 2 * round(MARGIN_M / texel_size) + 1))
+    size = [2 * round(margin / texel_size) + 3 for margin in MARGINS_M]
+    return np.asarray(ndimage.maximum_filter(removed, size))
 
 
 def measure_bounds(elevation: Elevation, selection: Selection) -> WindowBounds:
@@ -61,7 +63,8 @@ def measure_bounds(elevation: Elevation, selection: Selection) -> WindowBounds:
 
 def _select_components(selection: Selection, anchors: Selection, min_height: float) -> Selection:
     """Return the components of `selection` that touch `anchors` and span `min_height` rows."""
-    _, labels, statistics, _ = cv2.connectedComponentsWithStats(selection.astype(np.uint8))
+    _, label_image, statistics, _ = cv2.connectedComponentsWithStats(selection.astype(np.uint8))
+    labels = np.asarray(label_image, np.intp)
     is_kept = np.zeros(len(statistics), bool)
     is_kept[labels[anchors & selection]] = True
     return np.asarray((is_kept & (statistics[:, cv2.CC_STAT_HEIGHT] >= min_height))[labels])

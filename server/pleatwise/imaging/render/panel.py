@@ -25,7 +25,6 @@ HEADER_ZONE_HEIGHT = 0.16
 HEADER_ROW_STEP = 0.005
 BODY_ROW_STEP = 0.014
 SEAM_WIDTH = 0.003
-MAX_COLUMNS_PER_FOLD = 40
 MIN_COLUMNS_PER_FOLD = 12
 MIN_FOLD_COUNT = 2
 SHEER_FULLNESS = 1.2
@@ -53,7 +52,7 @@ def build_panel(span: Span, is_left: bool, tailoring: Tailoring) -> Panel:
     fullness = style.fullness * (SHEER_FULLNESS if tailoring.is_sheer else 1)
     fold_count = max(round(closed_width * fullness / shape.spacing), MIN_FOLD_COUNT)
     columns_per_fold = max(
-        4 * round(MAX_COLUMNS_PER_FOLD / tailoring.coarseness / 4), MIN_COLUMNS_PER_FOLD
+        4 * round(shape.columns_per_fold / tailoring.coarseness / 4), MIN_COLUMNS_PER_FOLD
     )
     phases = np.linspace(0, fold_count, fold_count * columns_per_fold + 1, dtype=np.float32)
     top = span.top + shape.top_offset

@@ -2,14 +2,13 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from functools import reduce
 
 import numpy as np
 
 from pleatwise.imaging.arrays import Mask, RgbImage
 from pleatwise.imaging.generator import NoWindowError, Variant
 from pleatwise.imaging.material import Material, Opacity
-from pleatwise.imaging.render.compositing import composite_layer, match_sharpness
+from pleatwise.imaging.render.compositing import composite_layer
 from pleatwise.imaging.render.drapery import build_drapery
 from pleatwise.imaging.render.layers import draw_assembly
 from pleatwise.imaging.render.mesh import Assembly, concatenate_vertices
@@ -26,7 +25,7 @@ from pleatwise.imaging.scene.wall import Wall
 from pleatwise.imaging.style import Heading, Mount, OpeningState, Style, Treatment
 
 FULL_DETAIL_PIXELS_PER_METER = 350
-FULL_DETAIL_AREA_M2 = 5.0
+FULL_DETAIL_AREA_M2 = 4.0
 MAX_COARSENESS = 6.0
 SIDE_EXTENSIONS_M = 0.5
 
@@ -74,7 +73,8 @@ def _build_assembly(setup: WallSetup, tailoring: Tailoring) -> Assembly:
     if style.mount is Mount.INSIDE:
         wall = replace(wall, windows=setup.light.openings)
     if style.treatment is Treatment.ROMAN:
-        return Assembly([build_shade(span, tailoring) for span in place_shades(wall, style)])
+        spans = place_shades(wall, style)
+        return Assembly([cloth for span in spans for cloth in build_shade(span, tailoring)])
     return build_drapery(place_rods(wall, style, setup.old_curtains), tailoring)
 
 
@@ -90,10 +90,5 @@ def _dress_wall(
     region = find_region(np.hstack(extents), *room.size)
     if region is None:
         return
-    finish = tailoring.style.hardware_finish
-    layer = draw_assembly(assembly, material, finish, setup, region)
-    match_sharpness(layer, room.response)
-    darkness = reduce(
-        np.maximum, (shadow.grid.warp_map(shadow.darkness, region) for shadow in shadows)
-    )
-    composite_layer(preview, region, layer, darkness, foreground, room.response)
+    layer = draw_assembly(assembly, tailoring, setup, region, room.response.blur_px)
+    composite_layer(preview, region, layer, shadows, foreground, room.response)

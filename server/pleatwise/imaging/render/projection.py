@@ -1,6 +1,7 @@
 """Mappings between wall coordinates, raster maps on a plane, and the photo's pixels."""
 
 from dataclasses import dataclass
+from functools import cached_property
 
 import cv2
 import numpy as np
@@ -41,7 +42,7 @@ def project_points(projection: FloatArray, positions: FloatArray) -> FloatArray:
 
 def find_region(points: FloatArray, width: int, height: int) -> Region | None:
     """Return the part of a photo that bounds the result of `project_points`, if there is one."""
-    pixels = points[:2, points[2] > NEAR_DEPTH_M]
+    pixels = points[:2].compress(points[2] > NEAR_DEPTH_M, axis=1)
     if pixels.size == 0:
         return None
     left, top = np.clip(np.floor(pixels.min(axis=1)), 0, [width, height]).astype(int).tolist()
@@ -75,8 +76,9 @@ class PlaneGrid:
     def shape(self) -> tuple[int, int]:
         return self.y.size, self.x.size
 
-    def project_texels(self) -> FloatArray:
-        """Return pixel x, pixel y and depth of every texel, in the shape (3, rows, columns)."""
+    @cached_property
+    def projected_texels(self) -> FloatArray:
+        """The pixel x, pixel y and depth of every texel, in the shape (3, rows, columns)."""
         x, y = np.broadcast_arrays(self.x, self.y)
         positions = np.stack([x.ravel(), y.ravel(), np.zeros_like(x.ravel())])
         projection = np.insert(self.homography, 2, 0, axis=1)
@@ -97,7 +99,7 @@ class PlaneGrid:
         to_region = np.array([[1, 0, -region.left], [0, 1, -region.top], [0, 0, 1]])
         matrix = TO_OPENCV_PIXELS @ to_region @ self.homography @ to_plane
         visible = values.astype(np.float32)
-        visible[self.project_texels()[2] <= NEAR_DEPTH_M] = 0
+        visible[self.projected_texels[2] <= NEAR_DEPTH_M] = 0
         warped = cv2.warpPerspective(visible, matrix, (region.width, region.height))
         return np.asarray(warped, np.float32)
 

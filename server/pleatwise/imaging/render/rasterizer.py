@@ -3,6 +3,7 @@
 import math
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 
 import numpy as np
 
@@ -19,6 +20,8 @@ MIN_TRIANGLE_AREA_PX = 1e-5
 MAX_TEXELS_PER_PIXEL = 1.5
 # Samples on triangles this close in index are adjacent on the surface, and share one color.
 SHARED_COLOR_INDEX_RANGE = 3
+GAIN_COLUMN = 2
+OFFSET_COLUMN = 5
 ATTRIBUTE_COUNT = 8
 
 
@@ -173,63 +176,55 @@ def _shade_samples(
     band: FloatArray,
 ) -> None:
     """Texture the samples of `_rasterize_triangles` and blend their mean over `band`."""
-    half, share = np.float32(0.5), np.float32(1 / SAMPLE_COUNT)
+    one, half, share = np.float32(1), np.float32(0.5), np.float32(1 / SAMPLE_COUNT)
+    triangle, dx, dy = np.uint32(0), one, one
+
+    def evaluate_plane(column: int) -> Any:
+        x_change, y_change = planes[triangle, 1, column] * dx, planes[triangle, 2, column] * dy
+        return planes[triangle, 0, column] + x_change + y_change
+
+    def locate_texels(axis: int) -> tuple[Any, Any, Any]:
+        coordinate = evaluate_plane(axis)
+        position = (coordinate - np.floor(coordinate)) * np.float32(tiles[triangle, axis, 1]) + half
+        first = tiles[triangle, axis, 0] + np.int32(position)
+        return np.uint32(first), np.uint32(first + 1), position - np.floor(position)
+
+    def shade_channel(
+        channel: int, columns: tuple[Any, Any, Any], rows: tuple[Any, Any, Any]
+    ) -> Any:
+        upper, lower = texels[rows[0], columns[0], channel], texels[rows[1], columns[0], channel]
+        upper += (texels[rows[0], columns[1], channel] - upper) * columns[2]
+        lower += (texels[rows[1], columns[1], channel] - lower) * columns[2]
+        albedo = upper + (lower - upper) * rows[2]
+        return albedo * evaluate_plane(GAIN_COLUMN + channel) + evaluate_plane(
+            OFFSET_COLUMN + channel
+        )
+
     for y in range(band.shape[0]):
         for x in range(band.shape[1]):
-            sample, total_coverage = 0, np.float32(0)
-            red, green, blue, alpha = band[y, x, 0], band[y, x, 1], band[y, x, 2], band[y, x, 3]
-            background = (red, green, blue)
-            while sample < SAMPLE_COUNT:
-                subrow = y * SAMPLE_COUNT + sample
-                index = indices[np.uint32(subrow), x]
+            red = green = blue = alpha = np.float32(0)
+            pixel_red = pixel_green = pixel_blue = np.float32(0)
+            shaded_index = -1 - SHARED_COLOR_INDEX_RANGE
+            for sample in range(SAMPLE_COUNT):
+                subrow = np.uint32(y * SAMPLE_COUNT + sample)
+                index = indices[subrow, x]
                 if index < 0:
-                    sample += 1
                     continue
-                triangle = np.uint32(index)
-                dx = np.float32(x + SAMPLE_OFFSETS[sample]) - corners[triangle, 0, 0]
-                dy = (np.float32(subrow) + half) * share - corners[triangle, 0, 1]
-                coverage = np.float32(0)
-                while sample < SAMPLE_COUNT:
-                    position = np.uint32(y * SAMPLE_COUNT + sample), x
-                    other = indices[position]
-                    if other < 0 or abs(other - index) > SHARED_COLOR_INDEX_RANGE:
-                        break
-                    coverage += share - share * transparency[position]
-                    sample += 1
-
-                u = (
-                    planes[triangle, 0, 0]
-                    + planes[triangle, 1, 0] * dx
-                    + planes[triangle, 2, 0] * dy
-                )
-                v = (
-                    planes[triangle, 0, 1]
-                    + planes[triangle, 1, 1] * dx
-                    + planes[triangle, 2, 1] * dy
-                )
-                u = (u - np.floor(u)) * np.float32(tiles[triangle, 0, 1]) + half
-                v = (v - np.floor(v)) * np.float32(tiles[triangle, 1, 1]) + half
-                left = np.uint32(tiles[triangle, 0, 0] + np.int32(u))
-                top = np.uint32(tiles[triangle, 1, 0] + np.int32(v))
-                right, bottom = np.uint32(left + 1), np.uint32(top + 1)
-                u, v = u - np.floor(u), v - np.floor(v)
-                for channel in range(3):
-                    upper, lower = texels[top, left, channel], texels[bottom, left, channel]
-                    upper += (texels[top, right, channel] - upper) * u
-                    lower += (texels[bottom, right, channel] - lower) * u
-                    gain, offset = (
-                        planes[triangle, 0, 2 + channel],
-                        planes[triangle, 0, 5 + channel],
-                    )
-                    gain += (
-                        planes[triangle, 1, 2 + channel] * dx
-                        + planes[triangle, 2, 2 + channel] * dy
-                    )
-                    offset += (
-                        planes[triangle, 1, 5 + channel] * dx
-                        + planes[triangle, 2, 5 + channel] * dy
-                    )
-                    color = (upper + (lower - upper) * v) * gain + offset
-                    band[y, x, channel] += (color - background[channel]) * coverage
-                total_coverage += coverage
-            band[y, x, 3] = alpha + total_coverage * (np.float32(1) - alpha)
+                if abs(index - shaded_index) > SHARED_COLOR_INDEX_RANGE:
+                    shaded_index, triangle = index, np.uint32(index)
+                    dx = np.float32(x + SAMPLE_OFFSETS[sample]) - corners[triangle, 0, 0]
+                    dy = (np.float32(subrow) + half) * share - corners[triangle, 0, 1]
+                    columns, rows = locate_texels(0), locate_texels(1)
+                    red = shade_channel(0, columns, rows)
+                    green = shade_channel(1, columns, rows)
+                    blue = shade_channel(2, columns, rows)
+                coverage = share * (one - transparency[subrow, x])
+                pixel_red += red * coverage
+                pixel_green += green * coverage
+                pixel_blue += blue * coverage
+                alpha += coverage
+            if alpha > 0:
+                band[y, x, 0] = pixel_red + band[y, x, 0] * (one - alpha)
+                band[y, x, 1] = pixel_green + band[y, x, 1] * (one - alpha)
+                band[y, x, 2] = pixel_blue + band[y, x, 2] * (one - alpha)
+                band[y, x, 3] = alpha + band[y, x, 3] * (one - alpha)

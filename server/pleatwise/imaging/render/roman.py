@@ -4,7 +4,12 @@ import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.generator import Variant
-from pleatwise.imaging.render.curves import compute_bell, create_noise, smooth_step
+from pleatwise.imaging.render.curves import (
+    compute_bell,
+    create_noise,
+    interpolate_linearly,
+    smooth_step,
+)
 from pleatwise.imaging.render.mesh import ROW_AXIS, Cloth, Surface, stack_components
 from pleatwise.imaging.render.placement import MIN_EXTENT, Span
 from pleatwise.imaging.render.roman_profile import (
@@ -25,9 +30,18 @@ RELAXED_SAG_RATIO = 0.115
 MAX_SINGLE_CURVE_WIDTH = 1.35
 ROW_STEP = 0.004
 COLUMN_STEP = 0.014
+RETURN_ROW_STEP = 0.012
+RETURN_COLUMN_COUNT = 3
+RETURN_INSET = 0.006
 
 
-def build_shade(span: Span, tailoring: Tailoring) -> Cloth:
+def build_shade(span: Span, tailoring: Tailoring) -> list[Cloth]:
+    """Return the shade's face and its two returns."""
+    face = _build_face(span, tailoring)
+    return [face, *(_build_return(face, span, is_left) for is_left in (True, False))]
+
+
+def _build_face(span: Span, tailoring: Tailoring) -> Cloth:
     heading = tailoring.style.heading
     full_length = span.top - span.bottom
     length = _choose_length(span, tailoring.variant)
@@ -66,6 +80,22 @@ def build_shade(span: Span, tailoring: Tailoring) -> Cloth:
     return Cloth(
         positions, stack_components(across, down), layer_counts.astype(np.float32), ROW_AXIS
     )
+
+
+def _build_return(face: Cloth, span: Span, is_left: bool) -> Cloth:
+    """Return the flap that closes one side of the shade, from its folds back to the wall."""
+    _, edge_y, edge_z = face.positions[:, :, 0 if is_left else -1]
+    y = np.linspace(edge_y.max(), edge_y.min(), 3 + int(np.ptp(edge_y) / RETURN_ROW_STEP))
+    rows = np.rint((y[0] - edge_y) / (y[0] - y[1])).astype(np.intp)
+    back = min(span.z - RETURN_INSET, 0.0)
+    front = np.full_like(y, back + 1e-3)
+    np.maximum.at(front, rows, edge_z - RETURN_INSET)
+    weights = np.linspace(0, 1, RETURN_COLUMN_COUNT)[:: 1 if is_left else -1]
+    z = interpolate_linearly(back, front[:, None], weights)
+    x = span.left + RETURN_INSET if is_left else span.right - RETURN_INSET
+    across = (z - span.z - span.width / 2) * (1 if is_left else -1)
+    coordinates = stack_components(across, span.top - y[:, None])
+    return Cloth(stack_components(x, y[:, None], z), coordinates, np.full_like(z, 2), ROW_AXIS)
 
 
 def _choose_length(span: Span, variant: Variant) -> float:

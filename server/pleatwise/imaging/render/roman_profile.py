@@ -3,9 +3,9 @@
 from dataclasses import dataclass
 
 import numpy as np
-from scipy.interpolate import make_interp_spline
 
 from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.render.curves import evaluate_spline
 from pleatwise.imaging.render.mesh import stack_components
 from pleatwise.imaging.style import Heading
 
@@ -53,7 +53,7 @@ class Profile:
 def create_profile(
     heading: Heading, length: float, raised_length: float, step: float, rng: np.random.Generator
 ) -> Profile:
-    """Return a profile that is `length` tall, has `raised_length` stacked, and rows `step` apart."""
+    """Return a profile `length` tall, with `raised_length` stacked and rows `step` apart."""
     shape = STACK_SHAPES[heading]
     fold_count = int(np.ceil(raised_length / RING_ROW_SPACING))
     fold_count = min(max(fold_count, shape.min_fold_count), MAX_STACK_FOLD_COUNT)
@@ -70,13 +70,15 @@ def create_profile(
     hem_drops = np.linspace(controls[-1][0], length, 5)[1:]
     controls += [(drop, -0.003 * fold_count - 0.002) for drop in hem_drops]
 
-    spline = make_interp_spline(np.arange(len(controls)), controls, k=2)
-    points = spline(np.linspace(0, len(controls) - 1, len(controls) * POINTS_PER_CONTROL))
+    # Repeated end points make the spline reach them.
+    control_rows = np.pad(np.array(controls, np.float32), ((2, 3), (0, 0)), "edge")
+    coordinates = np.linspace(0, len(controls) + 1, (len(controls) + 1) * POINTS_PER_CONTROL)
+    points = evaluate_spline(control_rows, coordinates)
     arc_lengths = np.pad(np.cumsum(np.linalg.norm(np.diff(points, axis=0), axis=1)), (1, 0))
     down = np.linspace(0, arc_lengths[-1], 8 + int(arc_lengths[-1] / step))
     drops, forward = (np.interp(down, arc_lengths, values) for values in points.T)
     columns = stack_components(drops, forward, down)[..., None]
-    stack_start = float(arc_lengths[stack_index * POINTS_PER_CONTROL])
+    stack_start = float(arc_lengths[(stack_index + 1) * POINTS_PER_CONTROL])
     return Profile(columns[0], columns[1], columns[2], stack_start)
 
 
@@ -101,10 +103,10 @@ def _outline_loop(start: float, height: float, base: float, bulge: float) -> Con
         (0, 0),
         (0.25, 0.3),
         (0.52, 0.78),
-        (0.76, 1),
-        (0.94, 0.84),
-        (1, 0.52),
-        (0.94, 0.24),
-        (0.8, 0.1),
+        (0.78, 1.06),
+        (0.97, 0.88),
+        (1.03, 0.52),
+        (0.96, 0.2),
+        (0.74, 0.06),
     ]
     return [(start + drop * height, base + forward * bulge) for drop, forward in teardrop]

@@ -95,7 +95,7 @@ def create_elevation(room: Room, wall: Wall) -> Elevation:
         (-FLOOR_MARGIN_M, top),
         measure_pixel_density(wall),
     )
-    x, y, depth = grid.project_texels()
+    x, y, depth = grid.projected_texels
     x, y = x / room.size[0], y / room.size[1]
     is_in_photo = (depth > NEAR_DEPTH_M) & (np.minimum(x, y) > 0) & (np.maximum(x, y) < 1)
     x, y = np.clip(x, 0, 1), np.clip(y, 0, 1)

@@ -11,7 +11,12 @@ from pleatwise.imaging.render.curves import smooth_step
 from pleatwise.imaging.render.lighting import WallLight
 from pleatwise.imaging.render.mesh import Assembly, Surface, concatenate_vertices, triangulate_grids
 from pleatwise.imaging.render.projection import PlaneGrid, create_plane_grid, measure_pixel_density
-from pleatwise.imaging.render.rasterizer import ScreenMesh, draw_meshes
+from pleatwise.imaging.render.rasterizer import (
+    ATTRIBUTE_COUNT,
+    OFFSET_COLUMN,
+    ScreenMesh,
+    draw_meshes,
+)
 from pleatwise.imaging.render.texture import create_white_ripmap
 from pleatwise.imaging.scene.wall import Wall
 
@@ -36,7 +41,7 @@ class Shadow:
 
     def project_extent(self) -> FloatArray:
         """Return the projected texels that are darkened, in the shape (3, count)."""
-        return self.grid.project_texels()[:, self.darkness > 0]
+        return self.grid.projected_texels[:, self.darkness > 0]
 
 
 def cast_shadows(
@@ -80,9 +85,9 @@ def _flatten_grids(grids: list[FloatArray], grid: PlaneGrid, transparency: float
     columns, rows = (x - grid.x.min()) / grid.texel_size, (y - grid.y.min()) / grid.texel_size
     points = np.column_stack([columns + 0.5, rows + 0.5, 1 + z, np.full_like(z, transparency)])
     distances = [distance for distance, _ in WALL_SHADOW_BLURS]
-    attributes = np.zeros((len(z), 8), np.float32)
+    attributes = np.zeros((len(z), ATTRIBUTE_COUNT), np.float32)
     for channel, weights in enumerate(np.eye(len(distances))):
-        attributes[:, 5 + channel] = np.interp(z, distances, weights)
+        attributes[:, OFFSET_COLUMN + channel] = np.interp(z, distances, weights)
     triangles = triangulate_grids(grids)
     return ScreenMesh(points.astype(np.float32), attributes, triangles, create_white_ripmap())
 

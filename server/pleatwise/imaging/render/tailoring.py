@@ -40,6 +40,5 @@ class Tailoring:
         scale = (
             SHEER_WRINKLE_SCALE if self.is_sheer else WRINKLE_SCALES[self.variant.material.sheen]
         )
-        return scale * (
-            0.0007 * dents - 0.00055 * patches * creases + 0.0005 * seam_weight * puckers
-        )
+        wrinkles = 0.0007 * dents - 0.00055 * patches * creases + 0.0005 * seam_weight * puckers
+        return np.asarray(scale * wrinkles, np.float32)

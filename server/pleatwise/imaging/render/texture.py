@@ -1,6 +1,7 @@
 """Prefiltered textures. Folds foreshorten one axis only, so each axis has its own levels."""
 
 from dataclasses import dataclass
+from functools import cache
 
 import cv2
 import numpy as np
@@ -44,6 +45,7 @@ def create_fabric_ripmap(material: Material, pixels_per_meter: float) -> Ripmap:
     return _create_ripmap(_add_weave_relief(tile))
 
 
+@cache
 def create_white_ripmap() -> Ripmap:
     return _create_ripmap(np.ones((1, 1, 3), np.float32))
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 
 import numpy as np
 
-from pleatwise.imaging.arrays import Mask, RgbImage
+from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
 from pleatwise.imaging.render.compositing import composite_layer
 from pleatwise.imaging.render.inpainting import inpaint_elevation
 from pleatwise.imaging.render.lighting import WallLight, estimate_wall_light
@@ -26,6 +26,10 @@ class WallSetup:
     pixels_per_meter: float
     old_curtains: WindowBounds | None
 
+    @property
+    def camera(self) -> FloatArray:
+        return self.wall.camera_position.astype(np.float32)
+
 
 def prepare_wall(backdrop: RgbImage, foreground: Mask, room: Room, wall: Wall) -> WallSetup:
     """Remove the old curtains of `wall` from `backdrop`, in place, and return the wall's setup."""
@@ -46,8 +50,7 @@ def _paste_texels(
 ) -> None:
     grid = elevation.grid
     alpha = np.clip(2 * grid.blur_map(selection.astype(np.float32), SEAM_BLUR_M) - 1, 0, 1)
-    region = find_region(grid.project_texels()[:, selection], *room.size)
+    region = find_region(grid.projected_texels[:, selection], *room.size)
     if region is not None:
         layer = grid.warp_map(np.dstack([elevation.colors * alpha[..., None], alpha]), region)
-        darkness = np.zeros(layer.shape[:2], np.float32)
-        composite_layer(backdrop, region, layer, darkness, foreground, room.response)
+        composite_layer(backdrop, region, layer, [], foreground, room.response)

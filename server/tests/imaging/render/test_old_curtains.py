@@ -1,0 +1,98 @@
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from pleatwise.imaging.material import Opacity
+from pleatwise.imaging.style import Heading, Length, Mount, OpeningState
+from tests.imaging.render.rooms import WALL_COLOR, Room, create_solid, select_red_pixels
+
+ROD_COLOR = (20, 20, 20)
+
+
+def get_panel_slices(room):
+    window = room.window
+    return [
+        room.get_slices(edge - 0.25, edge + 0.25, 0.02, window.top + 0.15)
+        for edge in (window.left, window.right)
+    ]
+
+
+def create_curtained_room():
+    """Return a room with two red panels on a dark rod, and an empty curtain mask."""
+    room = Room()
+    window = room.window
+    rod = room.get_slices(
+        window.left - 0.35, window.right + 0.35, window.top + 0.15, window.top + 0.18
+    )
+    room.photo[rod] = ROD_COLOR
+    folds = 0.8 + 0.2 * np.sin(np.arange(room.photo.shape[1]) * 0.7)
+    for rows, columns in get_panel_slices(room):
+        room.photo[rows, columns] = folds[columns, None] * (170, 40, 40)
+    return room
+
+
+def mark_curtains(room, selections):
+    curtain = np.zeros_like(room.scene.curtain)
+    for selection in selections:
+        curtain[selection] = 255
+    room.scene = replace(room.scene, curtain=curtain)
+
+
+def render_raised_shade(room):
+    return room.render_preview(
+        create_solid("#4060a0"),
+        Heading.FLAT,
+        OpeningState.OPEN,
+        mount=Mount.INSIDE,
+        length=Length.SILL,
+    )
+
+
+@pytest.mark.parametrize("opening_state", OpeningState)
+def test_old_curtains_show_neither_around_nor_through_a_sheer(opening_state):
+    room = create_curtained_room()
+    mark_curtains(room, get_panel_slices(room))
+    preview = room.render_preview(
+        create_solid("#f0f0f0", Opacity.SHEER), opening_state=opening_state
+    )
+    assert (preview[..., 0].astype(int) - preview[..., 1]).max() < 10
+
+
+def test_wall_is_repainted_in_its_own_color():
+    room = create_curtained_room()
+    mark_curtains(room, get_panel_slices(room))
+    window = room.window
+    wall = render_raised_shade(room)[
+        room.get_slices(window.left - 0.3, window.right, 0.1, window.bottom - 0.1)
+    ]
+    assert np.abs(wall - np.array(WALL_COLOR)).max() <= 3
+
+
+def test_baseboard_continues_behind_old_curtains():
+    room = create_curtained_room()
+    rows, _ = room.get_slices(0, 1, 0, 0.14)
+    baseboard = room.photo[rows]
+    baseboard[~select_red_pixels(baseboard)] = (60, 60, 60)
+    mark_curtains(room, get_panel_slices(room))
+    assert render_raised_shade(room)[rows][3:-3].max() < 80
+
+
+def test_old_rod_is_removed():
+    room = create_curtained_room()
+    mark_curtains(room, get_panel_slices(room))
+    above_window = room.get_slices(-3, 3, room.window.top + 0.1, room.window.top + 0.3)
+    assert render_raised_shade(room)[above_window].min() > 190
+
+
+def test_partial_mask_removes_both_panels():
+    room = create_curtained_room()
+    mark_curtains(room, [room.get_slices(room.window.left - 0.15, room.window.left + 0.1, 1, 1.7)])
+    assert not select_red_pixels(render_raised_shade(room)).any()
+
+
+def test_small_false_detection_changes_nothing():
+    room = Room()
+    expected = render_raised_shade(room)
+    mark_curtains(room, [room.get_slices(room.window.left - 0.1, room.window.left, 1, 1.15)])
+    assert np.array_equal(render_raised_shade(room), expected)
