@@ -10,6 +10,8 @@ from pleatwise.imaging.color import compute_luminance
 
 WHITE_PERCENTILE = 93
 BLACK_PERCENTILE = 0.5
+PEAK_PERCENTILE = 99.5
+MIN_PEAK_LEVEL = 0.6
 MAX_BLACK_LEVEL = 0.012
 CLIPPED_LEVEL = 0.97
 NEUTRAL_CHROMA_SCALE = 0.45
@@ -29,12 +31,14 @@ class CameraResponse:
     """`tint` is the color of a white surface, with a luminance of 1.
 
     `white_level` and `black_level` are the linear values of the room's lightest and darkest
-    surfaces. `grain` is the standard deviation of noise in sRGB, from 0 to 1.
+    surfaces, and `peak_level` that of the photo's highlights.
+    `grain` is the standard deviation of noise in sRGB, from 0 to 1.
     """
 
     tint: FloatArray
     white_level: float
     black_level: float
+    peak_level: float
     grain: float
     blur_px: float
 
@@ -53,6 +57,7 @@ def measure_camera_response(photo: RgbImage, room_colors: FloatArray) -> CameraR
         tint=_estimate_tint(room_colors),
         white_level=float(white_level),
         black_level=float(min(black_level / 2, MAX_BLACK_LEVEL)) if has_shadows else 0.0,
+        peak_level=max(float(np.percentile(scanlines, PEAK_PERCENTILE)) ** 2.2, MIN_PEAK_LEVEL),
         grain=_estimate_grain(scanlines),
         blur_px=_estimate_blur(scanlines),
     )

@@ -10,7 +10,7 @@ from scipy import ndimage
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.render.curves import interpolate_linearly, smooth_step
 from pleatwise.imaging.render.old_curtains import Selection, measure_bounds
-from pleatwise.imaging.render.room import Elevation
+from pleatwise.imaging.render.room import WINDOW_GLARE_WIDTH_M, Elevation
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 
 LOGARITHM_OFFSET = 0.01
@@ -20,7 +20,6 @@ STREAK_BLUR_ROWS = 12
 STREAK_CONTRAST_RANGE = (0.08, 0.25)
 OUTLIER_SCALE = 0.45
 SOURCE_REACH_M = 0.5
-WINDOW_GLARE_WIDTH_M = 0.05
 CASING_WIDTH_M = 0.05
 MIN_MIRRORED_WIDTH_M = 0.25
 MAX_HIDDEN_SHARE_OF_COLUMN = 0.35

@@ -7,7 +7,7 @@ import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.material import Material
-from pleatwise.imaging.render.cloth_shading import shade_cloth
+from pleatwise.imaging.render.cloth_shading import ClothShader
 from pleatwise.imaging.render.hardware_shading import shade_hardware
 from pleatwise.imaging.render.mesh import (
     Assembly,
@@ -26,6 +26,7 @@ from pleatwise.imaging.render.rasterizer import (
 from pleatwise.imaging.render.tailoring import Tailoring
 from pleatwise.imaging.render.texture import Ripmap, create_fabric_ripmap, create_white_ripmap
 from pleatwise.imaging.render.wall_setup import WallSetup
+from pleatwise.imaging.render.window_light import find_bare_glass
 from pleatwise.imaging.style import HardwareFinish
 
 TEXTURE_OVERSAMPLING = 1.3
@@ -70,9 +71,11 @@ def _shade_cloths(
 ) -> ScreenMesh:
     texture = create_fabric_ripmap(material, TEXTURE_OVERSAMPLING * scale * setup.pixels_per_meter)
     tile_size = np.array([material.tile_width_m, material.tile_height_m], np.float32)
+    albedo, bare_glass = texture.mean_color[:, None, None], find_bare_glass(cloths, setup.light)
+    shader = ClothShader(material, albedo, setup.light, setup.camera, bare_glass)
     values = []
     for cloth in cloths:
-        shading = shade_cloth(cloth, material, texture.mean_color, setup.light, setup.camera)
+        shading = shader.shade_cloth(cloth)
         tiles = cloth.fabric_coordinates / tile_size[:, None, None]
         values.append(np.concatenate([tiles, shading.gain, shading.offset, [shading.transparency]]))
     grids = [cloth.positions for cloth in cloths]

@@ -11,9 +11,10 @@ from pleatwise.imaging.render.room import Elevation
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 
 MAX_WINDOW_DISTANCE_M = 0.4
-MIN_SEED_AREA_M2 = 0.035
-MIN_SEED_HEIGHT_M = 0.35
+MIN_SEED_AREA_M2 = 0.12
+MIN_SEED_HEIGHT_M = 0.6
 MIN_UNSEEDED_HEIGHT_M = 0.9
+MAX_GROWTH_M = 0.25
 MIN_PROBABILITY = 0.6
 # Lower limits, upper limits and bin counts of lightness, two chroma axes and fold contrast.
 FEATURE_MINIMA = np.array([0, -0.6, -0.6, 0], np.float32)
@@ -49,7 +50,10 @@ def find_old_curtains(elevation: Elevation, wall: Wall) -> Selection:
     has_folds = is_similar & (fold_contrast > MIN_FOLD_CONTRAST)
     seeds |= _select_components(has_folds, is_near_window, MIN_UNSEEDED_HEIGHT_M / texel_size)
     is_tall = ndimage.binary_opening(is_similar, np.ones((round(0.2 / texel_size) + 1, 1)))
-    cloth = _select_components(is_tall | seeds, seeds, 0)
+    is_in_reach = ndimage.maximum_filter1d(
+        seeds.any(axis=0), 2 * round(MAX_GROWTH_M / texel_size) + 1
+    )
+    cloth = _select_components((is_tall & is_in_reach) | seeds, seeds, 0)
     cloth = _close_gaps(cloth, 0.12 / texel_size, 0.4 / texel_size)
     removed = cloth | _find_rod(elevation, wall, cloth)
     size = [2 * round(margin / texel_size) + 3 for margin in MARGINS_M]

@@ -16,11 +16,14 @@ from pleatwise.imaging.render.mesh import (
     stack_components,
 )
 from pleatwise.imaging.render.placement import Span
-from pleatwise.imaging.render.tailoring import SIDE_HEM_WIDTH, Tailoring
+from pleatwise.imaging.render.tailoring import PUCKER_WIDTH, SIDE_HEM_WIDTH, Tailoring
 from pleatwise.imaging.render.tieback import gather_into_tieback
 from pleatwise.imaging.style import Heading, Mount, OpeningState
 
 BOTTOM_HEM_HEIGHT = 0.1
+HEM_THICKNESS = 0.0007
+HEM_EXTRA_LAYERS = 1.2
+HEADER_EXTRA_LAYERS = 1.6
 HEADER_ZONE_HEIGHT = 0.16
 HEADER_ROW_STEP = 0.005
 BODY_ROW_STEP = 0.014
@@ -51,31 +54,16 @@ def build_panel(span: Span, is_left: bool, tailoring: Tailoring) -> Panel:
     width = _choose_width(closed_width, shape.stack_ratio, tailoring.variant.opening_state)
     fullness = style.fullness * (SHEER_FULLNESS if tailoring.is_sheer else 1)
     fold_count = max(round(closed_width * fullness / shape.spacing), MIN_FOLD_COUNT)
-    columns_per_fold = max(
-        4 * round(shape.columns_per_fold / tailoring.coarseness / 4), MIN_COLUMNS_PER_FOLD
-    )
+    # A multiple of 4 puts columns on each crest and where the cloth crosses the rod.
+    columns_per_fold = 4 * round(shape.columns_per_fold / tailoring.coarseness / 4)
+    columns_per_fold = max(columns_per_fold, MIN_COLUMNS_PER_FOLD)
     phases = np.linspace(0, fold_count, fold_count * columns_per_fold + 1, dtype=np.float32)
     top = span.top + shape.top_offset
     length = top - span.bottom
     drops = _space_rows(length, shape.header_height, tailoring.coarseness)
     grid = FoldGrid(drops[:, None], phases[None, :], width / fold_count, tailoring.rng)
 
-    positions = _hang_cloth(grid, span, top, tailoring)
-    across = _measure_fabric_width(positions, fold_count)
-    edge_distance = np.minimum(across.mean(axis=0), across[0, -1] - across.mean(axis=0))
-    hem_height = min(BOTTOM_HEM_HEIGHT, length / 8)
-    is_header, is_hem = grid.drops < shape.header_height, grid.drops > length - hem_height
-    layer_counts = 1 + np.maximum(1.6 * is_header + 1.2 * is_hem, edge_distance < SIDE_HEM_WIDTH)
-    seam_weight = compute_bell(grid.drops, length - hem_height, 0.025) + compute_bell(
-        edge_distance, SIDE_HEM_WIDTH, 0.025
-    )
-    wrinkles = tailoring.create_wrinkles(drops, across.mean(axis=0), seam_weight)
-    wrinkles *= smooth_step(0, 0.3, grid.drops)
-    positions += Surface(positions).normals * (wrinkles + np.float32(0.0007) * is_hem)
-
-    # The pattern is laid out from the leading edge, so the two panels match where they meet.
-    coordinates = stack_components(across - across[0, -1], grid.drops)
-    cloths = [Cloth(positions, coordinates, layer_counts.astype(np.float32), COLUMN_AXIS)]
+    cloths = [_sew_panel(_hang_cloth(grid, span, top, tailoring), grid, tailoring)]
     if tailoring.variant.opening_state is OpeningState.TIED_BACK:
         cloths = gather_into_tieback(cloths[0], width)
     return Panel([_attach_to_side(cloth, span, is_left) for cloth in cloths], fold_count)
@@ -105,7 +93,7 @@ def _space_rows(length: float, header_height: float, coarseness: float) -> Float
             np.linspace(header_end, length, body_count),
         ]
     )
-    for seam in (min(header_height, header_end), length - min(BOTTOM_HEM_HEIGHT, length / 8)):
+    for seam in (min(header_height, header_end), _find_hem_drop(length)):
         drops = drops[np.abs(drops - seam) > SEAM_WIDTH]
         drops = np.append(drops, [seam - SEAM_WIDTH / 2, seam + SEAM_WIDTH / 2])
     return np.sort(drops).astype(np.float32)
@@ -117,7 +105,7 @@ def _hang_cloth(grid: FoldGrid, span: Span, top: float, tailoring: Tailoring) ->
     fold_count, length = float(grid.phases.max()), float(grid.drops.max())
     along, forward = shape_folds(style.heading, grid)
     progress = grid.phases / fold_count
-    # The edges keep most of their place, so a closed pair leaves no gap.
+    # The edges drift little, so a closed pair leaves no gap.
     along -= 0.8 * interpolate_linearly(along[:, :1], along[:, -1:] - fold_count, progress)
     x = along * grid.spacing
     if tailoring.variant.opening_state in (OpeningState.OPEN, OpeningState.HALF_OPEN):
@@ -127,8 +115,11 @@ def _hang_cloth(grid: FoldGrid, span: Span, top: float, tailoring: Tailoring) ->
     if style.mount is Mount.INSIDE:
         z = span.z + INSIDE_DEPTH_SCALE * forward
     else:
-        z = MIN_WALL_DISTANCE + np.logaddexp(0, (span.z + forward - MIN_WALL_DISTANCE) * 120) / 120
+        # Folds that reach the wall flatten against it.
+        clearance = span.z + forward - MIN_WALL_DISTANCE
+        z = MIN_WALL_DISTANCE + (clearance + np.hypot(clearance, MIN_WALL_DISTANCE)) / 2
         if style.heading is not Heading.ROD_POCKET:
+            # The outer edge returns to the wall.
             z = interpolate_linearly(MIN_WALL_DISTANCE, z, smooth_step(-0.1, 0.2, grid.phases))
 
     hem_lift = 0.003 * grid.create_noise(9.0, 0.9) - 0.05 * forward[-1] + 0.003
@@ -138,6 +129,31 @@ def _hang_cloth(grid: FoldGrid, span: Span, top: float, tailoring: Tailoring) ->
     if style.heading is Heading.ROD_POCKET:
         y += 0.002 * grid.create_noise(9.0, 0.25) * compute_bell(grid.drops, 0, 0.025)
     return stack_components(x, y, z)
+
+
+def _sew_panel(positions: FloatArray, grid: FoldGrid, tailoring: Tailoring) -> Cloth:
+    """Return the cloth at `positions`, with its hems, wrinkles and fabric coordinates."""
+    across = _measure_fabric_width(positions, round(float(grid.phases.max())))
+    mean_across = across.mean(axis=0)
+    edge_distance = np.minimum(mean_across, mean_across[-1] - mean_across)
+    hem_drop = _find_hem_drop(float(grid.drops.max()))
+    is_header = grid.drops < HEADING_SHAPES[tailoring.style.heading].header_height
+    is_hem = grid.drops > hem_drop
+    extra_layers = HEADER_EXTRA_LAYERS * is_header + HEM_EXTRA_LAYERS * is_hem
+    layer_counts = 1 + np.maximum(extra_layers, edge_distance < SIDE_HEM_WIDTH)
+
+    hem_seam = compute_bell(grid.drops, hem_drop, PUCKER_WIDTH)
+    seam_weight = hem_seam + compute_bell(edge_distance, SIDE_HEM_WIDTH, PUCKER_WIDTH)
+    relief = tailoring.create_wrinkles(grid.drops, mean_across, seam_weight)
+    relief = relief * smooth_step(0, 0.3, grid.drops) + np.float32(HEM_THICKNESS) * is_hem
+    # The pattern is laid out from the leading edge, so the two panels match where they meet.
+    coordinates = stack_components(across - mean_across[-1], grid.drops)
+    positions = positions + Surface(positions).normals * relief
+    return Cloth(positions, coordinates, layer_counts.astype(np.float32), COLUMN_AXIS)
+
+
+def _find_hem_drop(length: float) -> float:
+    return length - min(BOTTOM_HEM_HEIGHT, length / 8)
 
 
 def _measure_fabric_width(positions: FloatArray, fold_count: int) -> FloatArray:

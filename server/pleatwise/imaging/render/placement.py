@@ -68,7 +68,7 @@ def limit_windows(wall: Wall) -> Wall:
         right = float(np.clip(window.right, left + MIN_EXTENT, center + MAX_LATERAL_DISTANCE))
         bottom = float(np.clip(window.bottom, 0, MAX_WINDOW_HEIGHT))
         top = float(np.clip(window.top, bottom + MIN_EXTENT, bottom + MAX_WINDOW_HEIGHT))
-        windows.append(WindowBounds(left, right, bottom, top))
+        windows.append(WindowBounds(float(left), right, bottom, top))
     return replace(wall, windows=tuple(windows))
 
 
@@ -143,6 +143,8 @@ def _fill_opening(opening: WindowBounds, z: float) -> Span:
 
 
 def _create_span(left: float, right: float, bottom: float, top: float, z: float) -> Span:
+    # NumPy scalars would promote every float32 mesh to float64.
+    left, right, bottom, top = map(float, (left, right, bottom, top))
     return Span(left, max(right, left + MIN_EXTENT), min(bottom, top - MIN_EXTENT), top, z)
 
 

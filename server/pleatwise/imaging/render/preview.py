@@ -71,7 +71,7 @@ def _choose_coarseness(setup: WallSetup, walls: list[Wall]) -> float:
 def _build_assembly(setup: WallSetup, tailoring: Tailoring) -> Assembly:
     wall, style = setup.wall, tailoring.style
     if style.mount is Mount.INSIDE:
-        wall = replace(wall, windows=setup.light.openings)
+        wall = replace(wall, windows=setup.light.daylight.openings)
     if style.treatment is Treatment.ROMAN:
         spans = place_shades(wall, style)
         return Assembly([cloth for span in spans for cloth in build_shade(span, tailoring)])

@@ -18,7 +18,7 @@ from pleatwise.imaging.render.roman_profile import (
     Profile,
     create_profile,
 )
-from pleatwise.imaging.render.tailoring import SIDE_HEM_WIDTH, Tailoring
+from pleatwise.imaging.render.tailoring import PUCKER_WIDTH, SIDE_HEM_WIDTH, Tailoring
 from pleatwise.imaging.style import Heading, OpeningState
 
 # A variant's seed picks the share of the window that the shade covers from these ranges.
@@ -64,7 +64,7 @@ def _build_face(span: Span, tailoring: Tailoring) -> Cloth:
     positions[2] -= 0.004 * compute_bell(edge_distance, 0, 0.014)
     layer_counts = 1 + 1.0 * (edge_distance < SIDE_HEM_WIDTH) + 6.0 * (drops < HEADRAIL_HEIGHT)
     layer_counts += 2.0 * (down > down.max() - BOTTOM_HEM_HEIGHT)
-    seam_weight = 0.5 * compute_bell(edge_distance, SIDE_HEM_WIDTH, 0.025)
+    seam_weight = 0.5 * compute_bell(edge_distance, SIDE_HEM_WIDTH, PUCKER_WIDTH)
     if heading is Heading.FLAT:
         rib_distance = _measure_rib_distance(profile)
         positions[2] -= 0.005 * np.exp(-rib_distance / 0.045) + 0.0018 * compute_bell(

@@ -7,7 +7,7 @@ import cv2
 import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
-from pleatwise.imaging.color import decode_srgb
+from pleatwise.imaging.color import compute_luminance, decode_srgb
 from pleatwise.imaging.render.camera_response import CameraResponse, measure_camera_response
 from pleatwise.imaging.render.curves import smooth_step
 from pleatwise.imaging.render.projection import (
@@ -25,6 +25,8 @@ COLOR_SAMPLE_STRIDE = 6
 WALL_MARGIN_M = 1.0
 # The floor in front of the wall, where hems rest, projects to heights below 0.
 FLOOR_MARGIN_M = 0.3
+WINDOW_GLARE_WIDTH_M = 0.05
+MIN_TEXEL_COUNT = 20
 BARE_CLASSES = (SurfaceClass.WALL, SurfaceClass.FLOOR, SurfaceClass.CEILING)
 MAX_CORNER_OVERSHOOT = 50
 
@@ -65,6 +67,21 @@ class Elevation:
             )
             np.maximum(result, across * upward, out=result)
         return result
+
+    def average_tint(self, weights: FloatArray) -> FloatArray:
+        """Return the weighted mean of `colors`, scaled to a luminance of 1."""
+        total = weights.ravel() @ self.colors.reshape(-1, 3) + 0.01 * weights.sum() + 1e-3
+        return np.asarray(total / compute_luminance(total), np.float32)
+
+
+def compute_percentile(
+    values: FloatArray, mask: FloatArray, percentile: float, default: float
+) -> float:
+    """Return a percentile of `values` inside `mask`, or `default` if the mask is nearly empty."""
+    selected = values[mask > 0.5]
+    if len(selected) < MIN_TEXEL_COUNT:
+        return default
+    return float(np.percentile(selected, percentile))
 
 
 def measure_room(photo: RgbImage, scene: Scene) -> Room:

@@ -6,7 +6,6 @@ import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.material import Opacity
-from pleatwise.imaging.render.cloth_shading import get_key_direction
 from pleatwise.imaging.render.curves import smooth_step
 from pleatwise.imaging.render.lighting import WallLight
 from pleatwise.imaging.render.mesh import Assembly, Surface, concatenate_vertices, triangulate_grids
@@ -20,7 +19,7 @@ from pleatwise.imaging.render.rasterizer import (
 from pleatwise.imaging.render.texture import create_white_ripmap
 from pleatwise.imaging.scene.wall import Wall
 
-CLOTH_DENSITIES = {Opacity.SHEER: 0.35, Opacity.FILTERING: 0.9, Opacity.BLACKOUT: 1.0}
+CLOTH_DENSITIES = {Opacity.SHEER: 0.45, Opacity.FILTERING: 0.9, Opacity.BLACKOUT: 1.0}
 # Each pair is a distance from the wall, in meters, and the blur of the shadows cast from there.
 WALL_SHADOW_BLURS = ((0.0, 0.008), (0.045, 0.022), (0.11, 0.055))
 AMBIENT_SHADOW_STRENGTH = 0.42
@@ -62,12 +61,12 @@ def cast_shadows(
 def _cast_on_wall(assembly: Assembly, density: float, light: WallLight) -> Shadow:
     grid = light.grid
     cloth_grids = [_decimate_surface(cloth) for cloth in assembly.cloths]
-    meshes = [_flatten_grids(cloth_grids, grid, 1 - density)]
+    meshes = [_flatten_grids(cloth_grids, grid, density)]
     if assembly.hardware:
-        meshes.insert(0, _flatten_grids([part.positions for part in assembly.hardware], grid, 0))
+        meshes.insert(0, _flatten_grids([part.positions for part in assembly.hardware], grid, 1))
     casters = draw_meshes(meshes, *grid.shape[::-1])
 
-    key_x, key_y, key_z = get_key_direction(light).tolist()
+    key_x, key_y, key_z = light.get_key_direction().tolist()
     x, y = np.broadcast_arrays(grid.x, grid.y)
     darkness = np.zeros(grid.shape, np.float32)
     for channel, (distance, blur) in enumerate(WALL_SHADOW_BLURS):
@@ -76,18 +75,18 @@ def _cast_on_wall(assembly: Assembly, density: float, light: WallLight) -> Shado
         origins = (x + distance * key_x / key_z * 0.6, y + distance * key_y / key_z)
         darkness += KEY_SHADOW_STRENGTH * grid.sample_map(grid.blur_map(caster, blur / 2), *origins)
     # Glass and the view through it take no shadow.
-    return Shadow(grid, darkness * (1 - grid.blur_map(light.glass, 0.01)) * (grid.y > 0))
+    return Shadow(grid, darkness * (1 - grid.blur_map(light.daylight.glass, 0.01)) * (grid.y > 0))
 
 
-def _flatten_grids(grids: list[FloatArray], grid: PlaneGrid, transparency: float) -> ScreenMesh:
+def _flatten_grids(grids: list[FloatArray], grid: PlaneGrid, density: float) -> ScreenMesh:
     """Return a mesh seen straight on, with one color channel per distance from the wall."""
     x, y, z = concatenate_vertices(grids)
     columns, rows = (x - grid.x.min()) / grid.texel_size, (y - grid.y.min()) / grid.texel_size
-    points = np.column_stack([columns + 0.5, rows + 0.5, 1 + z, np.full_like(z, transparency)])
+    points = np.column_stack([columns + 0.5, rows + 0.5, 1 + z, np.zeros_like(z)])
     distances = [distance for distance, _ in WALL_SHADOW_BLURS]
     attributes = np.zeros((len(z), ATTRIBUTE_COUNT), np.float32)
     for channel, weights in enumerate(np.eye(len(distances))):
-        attributes[:, OFFSET_COLUMN + channel] = np.interp(z, distances, weights)
+        attributes[:, OFFSET_COLUMN + channel] = np.interp(z, distances, density * weights)
     triangles = triangulate_grids(grids)
     return ScreenMesh(points.astype(np.float32), attributes, triangles, create_white_ripmap())
 

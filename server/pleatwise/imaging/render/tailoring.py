@@ -11,6 +11,7 @@ from pleatwise.imaging.render.curves import create_noise
 from pleatwise.imaging.style import Style
 
 SIDE_HEM_WIDTH = 0.038
+PUCKER_WIDTH = 0.025
 # Silk is crisp and creases; velvet is heavy and hangs smooth.
 WRINKLE_SCALES = {Sheen.MATTE: 1.2, Sheen.SILK: 1.1, Sheen.VELVET: 0.7}
 SHEER_WRINKLE_SCALE = 0.5

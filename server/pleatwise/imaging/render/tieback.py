@@ -8,6 +8,7 @@ from pleatwise.imaging.render.curves import compute_bell, interpolate_linearly, 
 from pleatwise.imaging.render.mesh import COLUMN_AXIS, Cloth, stack_components
 
 TIE_DROP_RATIO = 0.6
+SWEEP_SLACK = 0.62
 BAND_HEIGHT_M = 0.075
 BAND_SLOPE = 0.45
 BAND_CLEARANCE_M = 0.006
@@ -22,11 +23,14 @@ def gather_into_tieback(panel: Cloth, width: float) -> list[Cloth]:
     length = float(drops.max())
     tie_drop = TIE_DROP_RATIO * length
     tie_width = min(0.085 + 0.065 * width, 0.6 * width)
-    tail_width = min(2.1 * tie_width, 0.85 * width)
+    tail_width = min(2.5 * tie_width, 0.85 * width)
+    inset = 0.2 * tie_width
     progress = x / width
 
+    # The leading edge leaves the heading straight down, and bellies out just above the band.
     above = np.clip((drops - 0.08 * length) / (0.92 * tie_drop - 0.05 * length), 0, 1)
-    sweep = 0.38 * (1 - smooth_step(0, 1.25, above) / 0.896) + 0.62 * (1 - above**2.2) ** 0.9
+    taut = 1 - smooth_step(0, 1.25, above) / smooth_step(0, 1.25, 1)
+    sweep = interpolate_linearly(taut, (1 - above**2.2) ** 0.9, SWEEP_SLACK)
     tail = 1 - np.exp(-np.maximum(drops - tie_drop - BAND_HEIGHT_M / 3, 0) / 0.22)
     widths = tie_width + (width - tie_width) * sweep + (tail_width - tie_width) * tail
     pinch = compute_bell(drops, tie_drop, 0.16 * min(length, 1.0))
@@ -40,11 +44,14 @@ def gather_into_tieback(panel: Cloth, width: float) -> list[Cloth]:
     bundle = 0.75 * np.sqrt(np.maximum(1 - (2 * progress - 1) ** 2, 0.05))
     tied_z = center_z + (z - center_z) * interpolate_linearly(1, bundle, pinch)
     tied_z += 0.03 * np.sin(np.pi * above**2) * np.sin(np.pi * np.clip(progress, 0, 1) * 0.8)
-    positions = stack_components(progress * widths, tied_y, tied_z)
+    positions = stack_components(
+        inset * compute_bell(drops, tie_drop, 0.14 * length) + progress * widths, tied_y, tied_z
+    )
 
     tie_row = int(np.abs(drops - tie_drop).argmin())
     tie_y, tie_radius = float(y[tie_row].mean()), float(positions[2, tie_row].max()) - center_z
     band = _build_band(tie_width, tie_y, center_z, tie_radius, min(BAND_HEIGHT_M, length / 12))
+    band.positions[0] += inset
     return [replace(panel, positions=positions), band]
 
 

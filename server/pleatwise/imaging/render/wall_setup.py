@@ -9,7 +9,6 @@ from pleatwise.imaging.render.compositing import composite_layer
 from pleatwise.imaging.render.inpainting import inpaint_elevation
 from pleatwise.imaging.render.lighting import WallLight, estimate_wall_light
 from pleatwise.imaging.render.old_curtains import Selection, find_old_curtains, measure_bounds
-from pleatwise.imaging.render.openings import find_opening
 from pleatwise.imaging.render.projection import find_region, measure_pixel_density
 from pleatwise.imaging.render.room import Elevation, Room, create_elevation
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
@@ -40,8 +39,7 @@ def prepare_wall(backdrop: RgbImage, foreground: Mask, room: Room, wall: Wall) -
         old_curtains = measure_bounds(elevation, removed)
         elevation = replace(elevation, colors=inpaint_elevation(elevation, wall, removed))
         _paste_texels(backdrop, foreground, room, elevation, removed)
-    openings = tuple(find_opening(elevation, window) for window in wall.windows)
-    light = estimate_wall_light(room, wall, elevation, openings)
+    light = estimate_wall_light(elevation, wall, room.response)
     return WallSetup(wall, light, measure_pixel_density(wall), old_curtains)
 
 
