@@ -9,14 +9,18 @@ const FADE_DURATION_MS = 150;
 /**
  * An image that is cached on disk. `image` is `{ mediaKey }` for the user's stored images,
  * `{ path }` for public images on the API server, `{ fileName }` for the draft's photo or
- * `{ asset }` for a bundled image. It is decorative unless it has a `label`.
+ * `{ asset }` for a bundled image. Its optional `placeholder` is a smaller image to show meanwhile.
+ * The picture is decorative unless it has a `label`.
  */
 export function Picture({ image, label, style, ...imageProps }) {
   const source = useImageSource(image);
+  const placeholderSource = useImageSource(image.placeholder ?? image);
 
   return (
     <Image
       source={source}
+      placeholder={image.placeholder && placeholderSource}
+      placeholderContentFit="cover"
       accessible={Boolean(label)}
       accessibilityLabel={label}
       cachePolicy="memory-disk"

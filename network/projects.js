@@ -10,8 +10,6 @@ export async function uploadPhoto(filePart) {
   form.append('file', filePart);
   const { data } = await apiClient.post('/uploads', form, {
     ...RETRY_WRITE,
-    // React Native rejects a FormData body under axios's default content type for POST.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS
   });
   return data.photoKey;
@@ -32,5 +30,11 @@ export async function fetchProject(projectId) {
 /** @returns {Promise<Project>} */
 export async function updateProject(projectId, changes) {
   const { data } = await apiClient.patch(`/projects/${projectId}`, changes, RETRY_WRITE);
+  return data;
+}
+
+/** @returns {Promise<import('./schema').components['schemas']['PlacementResponse']>} */
+export async function fetchPlacement(projectId, request) {
+  const { data } = await apiClient.post(`/projects/${projectId}/placement`, request, RETRY_WRITE);
   return data;
 }

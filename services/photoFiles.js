@@ -28,7 +28,10 @@ export const photoFiles = {
 
   /** Copies a bundled image to a readable file and resolves to `{ uri, width, height }`. */
   async loadBundledPhoto(assetModule) {
-    const { localUri, width, height } = await Asset.fromModule(assetModule).downloadAsync();
+    // In an Android release build, `fromModule` reports a drawable's name as a downloaded file.
+    // A new asset with the same source copies the drawable to the cache directory.
+    const { name, type, hash, uri, width, height } = Asset.fromModule(assetModule);
+    const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
     return { uri: localUri, width, height };
   },
 

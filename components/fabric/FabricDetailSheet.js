@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { MAX_FABRIC_COUNT } from '../../constants/limits';
 import { aspectRatios, radii } from '../../constants/theme';
-import { useImageSource } from '../../hooks/useImageSource';
 import { describeRepeat } from '../../libs/fabric';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
@@ -16,7 +15,6 @@ import { Picture } from '../Picture';
 export function FabricDetailSheet({ fabric, isSelected, isSelectionFull, onToggle, onClose }) {
   const { t } = useTranslation();
   const isBlocked = isSelectionFull && !isSelected;
-  const smallSwatchSource = useImageSource({ path: fabric.swatchUrl });
   const repeat = describeRepeat(fabric);
 
   function toggleAndClose() {
@@ -39,9 +37,7 @@ export function FabricDetailSheet({ fabric, isSelected, isSelectionFull, onToggl
   return (
     <BottomSheet title={fabric.name} footer={footer} onClose={onClose}>
       <Picture
-        image={{ path: fabric.largeSwatchUrl }}
-        placeholder={smallSwatchSource}
-        placeholderContentFit="cover"
+        image={{ path: fabric.largeSwatchUrl, placeholder: { path: fabric.swatchUrl } }}
         label={t('fabric.swatch', { name: fabric.name })}
         style={[styles.swatch, { backgroundColor: fabric.hex }]}
       />

@@ -6,6 +6,7 @@ import { PicturePanes } from './PicturePanes';
 import { SwipeComparison } from './SwipeComparison';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { usePhotoSize } from '../../hooks/usePhotoSize';
+import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { SegmentedControl } from '../SegmentedControl';
 
@@ -17,16 +18,35 @@ export function Comparison({ photo, left, right, onExpand }) {
   const { t } = useTranslation();
   const [view, setView] = useState(VIEWS[0]);
   const size = usePhotoSize(photo, { heightFraction: MAX_HEIGHT_FRACTION });
+  const [failedPairKey, setFailedPairKey] = useState(null);
+  const pairKey = `${left.image.mediaKey} ${right.image.mediaKey}`;
+  const handleError = () => setFailedPairKey(pairKey);
+
+  function renderPictures() {
+    if (failedPairKey === pairKey) {
+      return (
+        <EmptyState
+          icon="image"
+          message={t('result.imageFailed')}
+          action={{ label: t('common.tryAgain'), onPress: () => setFailedPairKey(null) }}
+        />
+      );
+    }
+    if (view === 'swipe') {
+      return <SwipeComparison left={left} right={right} size={size} onError={handleError} />;
+    }
+    return (
+      <PicturePanes
+        panes={[left, right]}
+        aspectRatio={photo.width / photo.height}
+        onError={handleError}
+      />
+    );
+  }
 
   return (
     <View style={styles.comparison}>
-      <View style={[styles.stage, { minHeight: size.height }]}>
-        {view === 'swipe' ? (
-          <SwipeComparison left={left} right={right} size={size} />
-        ) : (
-          <PicturePanes panes={[left, right]} aspectRatio={photo.width / photo.height} />
-        )}
-      </View>
+      <View style={[styles.stage, { minHeight: size.height }]}>{renderPictures()}</View>
       <View style={styles.controls}>
         <View style={styles.views}>
           <SegmentedControl

@@ -6,9 +6,9 @@ import { Picture } from '../Picture';
 
 /**
  * Shows `panes`, each `{ image, label }`, uncropped in a row or, if `isStacked`, in a column.
- * Calls `onLoadEnd(mediaKey, 'loaded' | 'failed')` for each image.
+ * Calls `onLoad(mediaKey)` or `onError()` for each image.
  */
-export function PicturePanes({ panes, aspectRatio, isStacked, onLoadEnd }) {
+export function PicturePanes({ panes, aspectRatio, isStacked, onLoad, onError }) {
   return (
     <View style={[styles.panes, !isStacked && styles.row]}>
       {panes.map(({ image, label }) => (
@@ -18,8 +18,8 @@ export function PicturePanes({ panes, aspectRatio, isStacked, onLoadEnd }) {
             label={label}
             style={{ aspectRatio }}
             transition={0}
-            onLoad={() => onLoadEnd?.(image.mediaKey, 'loaded')}
-            onError={() => onLoadEnd?.(image.mediaKey, 'failed')}
+            onLoad={() => onLoad?.(image.mediaKey)}
+            onError={onError}
           />
           {panes.length > 1 && <Badge tone="overlay" label={label} style={styles.label} />}
         </View>

@@ -26,7 +26,11 @@ export function PreviewResult({ generation, onExpand, onRegenerate, onChangeFabr
   const variant = variants[selectedIndex];
   const otherVariants = variants.filter((other) => other !== variant);
   const baseline = otherVariants.find(({ imageKey }) => imageKey === baselineKey);
-  const image = { ...photo, mediaKey: variant.imageKey };
+  const image = {
+    ...photo,
+    mediaKey: variant.imageKey,
+    placeholder: { mediaKey: variant.thumbnailKey }
+  };
   const styleSummary = describeStyle({ ...generation, openingState: variant.openingState });
   const saving = useImageSaving(variant.imageKey);
 

@@ -20,17 +20,17 @@ export function ShareSheet({ photo, imageKey, title, subtitle, onClose }) {
   const cardRef = useRef(null);
   const sharing = useViewSharing(cardRef);
   const [layout, setLayout] = useState(LAYOUTS[0]);
-  const [loadStates, setLoadStates] = useState({});
+  const [loadedKeys, setLoadedKeys] = useState([]);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
 
   const before = { image: photo, label: t('result.before') };
   const after = { image: { mediaKey: imageKey }, label: t('result.after') };
   const panes = layout === 'beforeAndAfter' ? [before, after] : [after];
-  const paneStates = panes.map(({ image }) => loadStates[image.mediaKey]);
-  const hasLoadFailed = paneStates.includes('failed');
+  const isLoaded = panes.every(({ image }) => loadedKeys.includes(image.mediaKey));
 
   function selectLayout(value) {
     // The photo's pane mounts and loads again when it returns.
-    if (value === 'previewOnly') setLoadStates({ [imageKey]: loadStates[imageKey] });
+    if (value === 'previewOnly') setLoadedKeys(loadedKeys.filter((key) => key === imageKey));
     setLayout(value);
   }
 
@@ -42,7 +42,7 @@ export function ShareSheet({ photo, imageKey, title, subtitle, onClose }) {
         icon="share-2"
         label={t('share.submit')}
         isDisabled={hasLoadFailed}
-        isLoading={sharing.isPending || paneStates.includes(undefined)}
+        isLoading={sharing.isPending || (!isLoaded && !hasLoadFailed)}
         onPress={() => sharing.mutate(undefined, { onSuccess: onClose })}
       />
     </>
@@ -61,9 +61,8 @@ export function ShareSheet({ photo, imageKey, title, subtitle, onClose }) {
           panes={panes}
           aspectRatio={photo.width / photo.height}
           isStacked={photo.width >= photo.height}
-          onLoadEnd={(mediaKey, state) =>
-            setLoadStates((states) => ({ ...states, [mediaKey]: state }))
-          }
+          onLoad={(mediaKey) => setLoadedKeys((keys) => [...keys, mediaKey])}
+          onError={() => setHasLoadFailed(true)}
         />
         <View style={styles.caption}>
           <View style={styles.titleRow}>

@@ -17,7 +17,7 @@ const ACCESSIBILITY_ACTIONS = Object.keys(ACCESSIBILITY_STEPS).map((name) => ({ 
 const HORIZONTAL_ACTIVATION_RANGE = [-spacing.xs, spacing.xs];
 
 /** Shows `left` and `right`, each `{ image, label }`, on the two sides of a draggable divider. */
-export function SwipeComparison({ left, right, size }) {
+export function SwipeComparison({ left, right, size, onError }) {
   const { t } = useTranslation();
   const { width } = size;
   const fraction = useSharedValue(INITIAL_FRACTION);
@@ -56,11 +56,11 @@ export function SwipeComparison({ left, right, size }) {
         onAccessibilityAction={moveDivider}
         style={[styles.comparison, size]}
       >
-        <Picture image={right.image} style={size} />
+        <Picture image={right.image} style={size} onError={onError} />
         <Badge tone="overlay" label={right.label} style={[styles.label, styles.rightLabel]} />
         <Animated.View style={[styles.clip, clipStyle]}>
           <View style={size}>
-            <Picture image={left.image} style={size} />
+            <Picture image={left.image} style={size} onError={onError} />
             <Badge tone="overlay" label={left.label} style={[styles.label, styles.leftLabel]} />
           </View>
         </Animated.View>

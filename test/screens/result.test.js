@@ -59,6 +59,17 @@ test('the divider moves with a screen reader action', async () => {
   expect(slider).toHaveAccessibilityValue({ now: 75 });
 });
 
+test('a picture that fails to load can be tried again', async () => {
+  await openStoredResult();
+  await press('Side by side', 'radio');
+
+  await fireEvent(screen.getByLabelText('After'), 'error', { nativeEvent: { error: 'timeout' } });
+  expect(screen.getByText(/^The picture didn’t load/)).toBeOnTheScreen();
+  await press('Try again');
+
+  expect(screen.getByLabelText('After')).toBeOnTheScreen();
+});
+
 test('one variant can be compared with another', async () => {
   await renderSignedInApp();
   const [firstName, secondName] = await generatePreviews(2);

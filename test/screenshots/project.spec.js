@@ -137,6 +137,22 @@ test('Result', async ({ app }) => {
   await app.capture('result-zoomed');
 });
 
+test('Result of a portrait photo', async ({ app, page }) => {
+  await app.openSignedIn();
+  await app.openReviewStep(['Sage Stripe'], '../../server/tests/fixtures/rooms/oblique.jpg');
+  await app.fill('Project name (optional)', 'The long name of a client’s upstairs guest room');
+  await app.press('Generate');
+  await app.waitForText('Regenerate');
+  await app.capture('result-portrait');
+  await app.press('Share');
+  await app.capture('result-portrait-share');
+  await page.route('**/media/**', (route) => route.abort());
+  await page.reload();
+  await app.press(/Today/);
+  await app.waitForText('The picture didn’t load');
+  await app.capture('result-image-failed');
+});
+
 for (const [mode, name, text] of [
   ['no_window', 'result-no-window', 'was returned to you'],
   ['error', 'result-refunded', 'was returned to you'],

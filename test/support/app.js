@@ -22,6 +22,8 @@ function resetStores() {
 }
 
 beforeEach(async () => {
+  // The server's responses arrive at any time, so React cannot expect every update inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   interceptors = new Map();
   resetStores();
   await AsyncStorage.clear();
