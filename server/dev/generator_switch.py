@@ -1,9 +1,9 @@
 """Selects the real or the fake generator while the development server runs."""
 
-from functools import cache
 from threading import Lock
 
 from dev.fake_generator import FakeImageGenerator, FakeMode
+from pleatwise.bootstrap import load_local_generator
 from pleatwise.imaging.generator import ImageGenerator
 
 REAL_MODE = "real"
@@ -28,14 +28,4 @@ class GeneratorSwitch:
         if not self._is_real:
             return self._fake
         with self._loading_lock:
-            return _load_real_generator()
-
-
-@cache
-def _load_real_generator() -> ImageGenerator:
-    # Imported here, so that a server with the fake generator starts without the model's libraries.
-    from pleatwise.imaging.local_generator import LocalImageGenerator
-    from pleatwise.imaging.render.preview import warm_up_renderer
-
-    warm_up_renderer()
-    return LocalImageGenerator()
+            return load_local_generator()

@@ -65,7 +65,8 @@ def _start_worker_and_scheduler(celery: Celery) -> None:
         without_gossip=True,
     )
     Thread(target=worker.start, daemon=True).start()
-    Thread(target=beat.Service(celery).start, daemon=True).start()
+    scheduler = beat.Service(celery, scheduler_cls=celery.conf.beat_scheduler)
+    Thread(target=scheduler.start, daemon=True).start()
 
 
 def _print_ready_line(listener: socket.socket) -> None:

@@ -1,4 +1,6 @@
-"""Constructs the adapters that the API and the workers share."""
+"""Constructs the adapters that the entry points share."""
+
+from functools import cache
 
 from celery import Celery
 from redis import Redis
@@ -11,6 +13,7 @@ from pleatwise.core.database import create_database
 from pleatwise.core.events import EventBus
 from pleatwise.core.settings import Settings
 from pleatwise.core.storage import Storage
+from pleatwise.imaging.generator import ImageGenerator
 
 
 def create_context(settings: Settings, celery: Celery) -> Context:
@@ -29,3 +32,13 @@ def create_context(settings: Settings, celery: Celery) -> Context:
         events=EventBus(settings, redis),
         tasks=CeleryTaskQueue(celery),
     )
+
+
+@cache
+def load_local_generator() -> ImageGenerator:
+    # Imported here, so that only the processes that render load the model and its libraries.
+    from pleatwise.imaging.local_generator import LocalImageGenerator
+    from pleatwise.imaging.render.preview import warm_up_renderer
+
+    warm_up_renderer()
+    return LocalImageGenerator()

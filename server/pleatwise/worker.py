@@ -1,16 +1,11 @@
 """The release entry point of workers and the scheduler: `celery --app pleatwise.worker`."""
 
-from functools import cache
-
 from celery import signals
 
-from pleatwise.bootstrap import create_context
+from pleatwise.bootstrap import create_context, load_local_generator
 from pleatwise.core.broker import Queue, create_celery
 from pleatwise.core.logs import configure_logging
 from pleatwise.core.settings import Settings
-from pleatwise.imaging.generator import ImageGenerator
-from pleatwise.imaging.local_generator import LocalImageGenerator
-from pleatwise.imaging.render.preview import warm_up_renderer
 from pleatwise.jobs import Jobs, register_jobs
 from pleatwise.purchases.stores import create_stores
 
@@ -18,16 +13,12 @@ from pleatwise.purchases.stores import create_stores
 PROCESS_START_TIMEOUT_SECONDS = 300
 
 
-@cache
-def load_generator() -> ImageGenerator:
-    warm_up_renderer()
-    return LocalImageGenerator()
-
-
 settings = Settings()
 app = create_celery(settings)
 app.conf.worker_proc_alive_timeout = PROCESS_START_TIMEOUT_SECONDS
-register_jobs(app, Jobs(create_context(settings, app), create_stores(settings), load_generator))
+register_jobs(
+    app, Jobs(create_context(settings, app), create_stores(settings), load_local_generator)
+)
 
 
 @signals.setup_logging.connect
@@ -38,4 +29,4 @@ def set_up_logging(**_: object) -> None:
 @signals.worker_process_init.connect
 def preload_generator(**_: object) -> None:
     if Queue.RENDER in app.amqp.queues.consume_from:
-        load_generator()
+        load_local_generator()

@@ -1,14 +1,14 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from pleatwise.catalog import service
 from pleatwise.catalog.description import FabricId, FabricResponse, SwatchSize
 from pleatwise.catalog.errors import FabricNotFoundError
 from pleatwise.catalog.models import Fabric
 from pleatwise.catalog.schemas import FabricPage, FabricQuery
-from pleatwise.core.error_responses import describe_errors
-from pleatwise.core.http import AppContext, JpegResponse
+from pleatwise.core.error_responses import describe_content, describe_errors
+from pleatwise.core.http import JPEG_MEDIA_TYPE, AppContext
 
 SWATCH_HEADERS = {"Cache-Control": "public, max-age=2592000, immutable"}
 
@@ -30,8 +30,9 @@ def get_fabric(context: AppContext, fabric_id: FabricId) -> Fabric:
 
 @public_router.get(
     "/{fabric_id}/swatches/{size}",
-    response_class=JpegResponse,
-    responses=describe_errors(FabricNotFoundError),
+    response_class=Response,
+    responses=describe_content(JPEG_MEDIA_TYPE) | describe_errors(FabricNotFoundError),
 )
-def get_swatch(context: AppContext, fabric_id: FabricId, size: SwatchSize) -> JpegResponse:
-    return JpegResponse(service.get_swatch(context, fabric_id, size), headers=SWATCH_HEADERS)
+def get_swatch(context: AppContext, fabric_id: FabricId, size: SwatchSize) -> Response:
+    swatch = service.get_swatch(context, fabric_id, size)
+    return Response(swatch, headers=SWATCH_HEADERS, media_type=JPEG_MEDIA_TYPE)

@@ -40,6 +40,11 @@ def describe_errors(*error_types: type[DomainError]) -> dict[int | str, dict[str
     }
 
 
+def describe_content(media_type: str) -> dict[int | str, dict[str, Any]]:
+    """Return the `responses` argument of a route whose success is not JSON, unlike its errors."""
+    return {HTTPStatus.OK.value: {"content": {media_type: {"schema": {"type": "string"}}}}}
+
+
 def create_error_response(error: DomainError) -> JSONResponse:
     body = {"code": error.code, "message": str(error)}
     return JSONResponse(body, error.status_code, error.headers)
@@ -65,6 +70,8 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
         if error.status_code == RequestTooLargeError.status_code:
             return create_error_response(RequestTooLargeError())
+        if error.status_code == HTTPStatus.BAD_REQUEST:
+            return create_error_response(ValidationFailedError(f"body: {error.detail}"))
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 

@@ -1,16 +1,14 @@
-"""Dependencies and response types that routers share."""
+"""Dependencies and constants that routers share."""
 
 from typing import Annotated, cast
 
-from fastapi import Depends, Query, Response
+from fastapi import Depends, Query
 from fastapi.requests import HTTPConnection
 
 from pleatwise.core.context import Context
 from pleatwise.core.pagination import PageQuery
 
-
-class JpegResponse(Response):
-    media_type = "image/jpeg"
+JPEG_MEDIA_TYPE = "image/jpeg"
 
 
 async def get_context(connection: HTTPConnection) -> Context:

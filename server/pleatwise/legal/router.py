@@ -1,12 +1,18 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse
 
+from pleatwise.core.error_responses import describe_content
 from pleatwise.core.http import AppContext
 from pleatwise.legal.service import render_page
 
 PAGE_HEADERS = {"Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'"}
 
-public_router = APIRouter(prefix="/legal", tags=["legal"], default_response_class=HTMLResponse)
+public_router = APIRouter(
+    prefix="/legal",
+    tags=["legal"],
+    default_response_class=Response,
+    responses=describe_content("text/html"),
+)
 
 
 @public_router.get("/terms")

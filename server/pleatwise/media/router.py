@@ -1,9 +1,9 @@
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter, Response, UploadFile
 
 from pleatwise.accounts.dependencies import CurrentUserId
-from pleatwise.core.error_responses import describe_errors
+from pleatwise.core.error_responses import describe_content, describe_errors
 from pleatwise.core.errors import RateLimitedError, RequestTooLargeError, ValidationFailedError
-from pleatwise.core.http import AppContext, JpegResponse
+from pleatwise.core.http import JPEG_MEDIA_TYPE, AppContext
 from pleatwise.imaging.photo import MAX_BYTE_COUNT
 from pleatwise.media import errors, service
 from pleatwise.media.models import Upload
@@ -38,8 +38,9 @@ def create_upload(context: AppContext, user_id: CurrentUserId, file: UploadFile)
 
 @router.get(
     "/media/{key}",
-    response_class=JpegResponse,
-    responses=describe_errors(errors.MediaNotFoundError),
+    response_class=Response,
+    responses=describe_content(JPEG_MEDIA_TYPE) | describe_errors(errors.MediaNotFoundError),
 )
-def get_media(context: AppContext, user_id: CurrentUserId, key: MediaKey) -> JpegResponse:
-    return JpegResponse(service.read_image(context, user_id, key), headers=MEDIA_HEADERS)
+def get_media(context: AppContext, user_id: CurrentUserId, key: MediaKey) -> Response:
+    image = service.read_image(context, user_id, key)
+    return Response(image, headers=MEDIA_HEADERS, media_type=JPEG_MEDIA_TYPE)

@@ -27,3 +27,10 @@ class StoreUnavailableError(DomainError):
 
     status_code = 503
     code = "store_unavailable"
+
+
+class AppStoreNotConfiguredError(DomainError):
+    """This server has no App Store settings, so it takes no notifications."""
+
+    status_code = 404
+    code = "app_store_not_configured"

@@ -17,7 +17,6 @@ async def get_stores(request: Request) -> Stores:
 
 AppStores = Annotated[Stores, Depends(get_stores)]
 
-_STORE_ERRORS = (errors.InvalidReceiptError, errors.StoreUnavailableError, ValidationFailedError)
 
 router = APIRouter(tags=["purchases"])
 public_router = APIRouter(tags=["purchases"])
@@ -39,7 +38,9 @@ def list_payments(
     "/purchases/verify",
     response_model=schemas.PaymentResponse,
     responses=describe_errors(
-        *_STORE_ERRORS,
+        errors.InvalidReceiptError,
+        errors.StoreUnavailableError,
+        ValidationFailedError,
         errors.ReceiptAccountMismatchError,
         errors.SandboxNotAllowedError,
         RateLimitedError,
@@ -52,7 +53,12 @@ def verify_purchase(
     return service.redeem_receipt(context, stores, user_id, body)
 
 
-@public_router.post("/purchases/apple-notifications", responses=describe_errors(*_STORE_ERRORS))
+@public_router.post(
+    "/purchases/apple-notifications",
+    responses=describe_errors(
+        errors.InvalidReceiptError, errors.AppStoreNotConfiguredError, ValidationFailedError
+    ),
+)
 def receive_app_store_notification(
     context: AppContext, stores: AppStores, body: schemas.AppStoreNotification
 ) -> None:

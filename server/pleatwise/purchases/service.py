@@ -83,7 +83,7 @@ def record_purchase(context: Context, user_id: UUID, purchase: VerifiedPurchase)
 
 def handle_app_store_notification(context: Context, stores: Stores, signed_payload: str) -> None:
     if stores.app_store is None:
-        raise errors.StoreUnavailableError("store=app_store is not configured")
+        raise errors.AppStoreNotConfiguredError
     event = stores.app_store.verify_notification(signed_payload)
     if event is not None:
         refunds.record_refund_event(context, event)

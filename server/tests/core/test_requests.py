@@ -26,10 +26,10 @@ def test_unknown_route_gets_the_error_body(server):
 @pytest.mark.parametrize(
     "body", [b"", b"{", b"[]", b"\xff", b'{"email": "a@example.com", "password": "\\ud800"}']
 )
-def test_malformed_body_is_a_client_error(server, body):
+def test_malformed_body_is_refused(server, body):
     response = server.client.post("/auth/sign-in", content=body, headers=JSON_HEADERS)
 
-    assert read_error(response) in [(400, "bad_request"), (422, "validation_failed")]
+    assert read_error(response) == (422, "validation_failed")
 
 
 @pytest.mark.parametrize(

@@ -1,0 +1,103 @@
+"""The release entry points, configured through the environment."""
+
+import pytest
+from pydantic import ValidationError
+
+from pleatwise.bootstrap import create_context
+from pleatwise.core.broker import create_celery
+from pleatwise.core.settings import Settings
+from pleatwise.generations.models import Generation
+from tests.support.processes import run_python, start_python, wait_until
+from tests.support.sign_up import EMAIL, sign_up
+
+
+@pytest.fixture
+def environment(shared_context):
+    settings = shared_context.settings
+    values = settings.model_dump(exclude_defaults=True)
+    values["secret_key"] = settings.secret_key.get_secret_value()
+    return {name.upper(): str(value) for name, value in values.items()}
+
+
+@pytest.fixture
+def load_settings(environment, monkeypatch):
+    def load_with_changes(**changes):
+        for name, value in (environment | changes).items():
+            monkeypatch.setenv(name, value)
+        return Settings(_env_file=None)
+
+    return load_with_changes
+
+
+def start_celery(environment, *arguments):
+    return start_python("-m", "celery", "--app", "pleatwise.worker", *arguments, **environment)
+
+
+def start_worker(environment, queue):
+    return start_celery(environment, "worker", "--queues", queue, "--concurrency", "1")
+
+
+def use_real_broker(server):
+    settings = server.context.settings
+    server.replace_adapters(tasks=create_context(settings, create_celery(settings)).tasks)
+
+
+@pytest.mark.parametrize(
+    "name", ["SECRET_KEY", "SMTP_HOST", "SMTP_SENDER", "DATABASE_URL", "REDIS_URL"]
+)
+def test_required_setting_has_no_default(load_settings, name):
+    with pytest.raises(ValidationError, match=name.lower()):
+        load_settings(**{name: ""})
+
+
+def test_half_configured_store_is_refused(load_settings):
+    with pytest.raises(ValidationError, match="must be set together"):
+        load_settings(APP_STORE_BUNDLE_ID="com.example.pleatwise")
+
+
+def test_api_refuses_a_short_secret_without_printing_it(environment):
+    result = run_python("-c", "import pleatwise.main", **environment | {"SECRET_KEY": "hunter2"})
+
+    assert result.returncode == 1
+    assert "secret_key" in result.stderr
+    assert "hunter2" not in result.stderr
+
+
+def test_api_has_no_development_route(environment):
+    script = (
+        "from fastapi.testclient import TestClient; from pleatwise.main import app; "
+        "print(TestClient(app).post('/dev/users', json={}).status_code)"
+    )
+
+    assert run_python("-c", script, **environment).stdout == "404\n"
+
+
+def test_background_worker_sends_mail(server, environment):
+    use_real_broker(server)
+    with start_worker(environment, "background"):
+        sign_up(server)
+
+        [mail] = wait_until(lambda: server.inbox.list_mails(EMAIL))
+
+    assert mail.code
+
+
+def test_render_worker_runs_the_real_generator(server, account, environment):
+    corners = [[0.3, 0.2], [0.7, 0.2], [0.7, 0.7], [0.3, 0.7]]
+    use_real_broker(server)
+    project_id = account.create_project()["id"]
+    account.patch(f"/projects/{project_id}", json={"windows": [{"corners": corners}]})
+    generation_id = account.queue_preview(projectId=project_id)
+
+    with start_worker(environment, "render"):
+        wait_until(lambda: account.get_generation(generation_id)["finishedAt"])
+
+    assert account.get_generation(generation_id)["status"] == "succeeded"
+
+
+def test_scheduler_refunds_a_generation_whose_task_was_lost(server, account, environment):
+    account.queue_preview()
+    server.age_rows(Generation.created_at, seconds=120)
+
+    with start_celery(environment, "beat"), start_worker(environment, "sweep"):
+        assert wait_until(lambda: account.get_balance() == 5)
