@@ -20,11 +20,16 @@ def find_opening(elevation: Elevation, window: WindowBounds) -> WindowBounds:
     positions = np.linspace(0.1, 0.9, 2 * PROBE_COUNT)[:, None]
     x = window.left + (window.right - window.left) * positions
     y = window.bottom + (window.top - window.bottom) * positions
+    widths = [
+        _measure_casing(elevation, window.left + insets, y, insets),
+        _measure_casing(elevation, window.right - insets, y, insets),
+        _measure_casing(elevation, x, window.bottom + insets, insets),
+        _measure_casing(elevation, x, window.top - insets, insets),
+    ]
+    # A casing is equally wide all around; a wider side has found a blind or a reveal instead.
+    left, right, bottom, top = np.minimum(widths, np.median(widths)).tolist()
     return WindowBounds(
-        window.left + _measure_casing(elevation, window.left + insets, y, insets),
-        window.right - _measure_casing(elevation, window.right - insets, y, insets),
-        window.bottom + _measure_casing(elevation, x, window.bottom + insets, insets),
-        window.top - _measure_casing(elevation, x, window.top - insets, insets),
+        window.left + left, window.right - right, window.bottom + bottom, window.top - top
     )
 
 

@@ -12,6 +12,7 @@ from pleatwise.imaging.render.compositing import composite_layer
 from pleatwise.imaging.render.drapery import build_drapery
 from pleatwise.imaging.render.layers import draw_assembly
 from pleatwise.imaging.render.mesh import Assembly, concatenate_vertices
+from pleatwise.imaging.render.occluders import find_occluders
 from pleatwise.imaging.render.placement import limit_windows, place_rods, place_shades
 from pleatwise.imaging.render.projection import find_region, project_points
 from pleatwise.imaging.render.roman import build_shade
@@ -41,13 +42,13 @@ def render_previews(
     setups = [prepare_wall(backdrop, scene.foreground, room, wall) for wall in walls]
     # The farthest wall has the smallest scale, and is drawn first.
     setups.sort(key=lambda setup: setup.pixels_per_meter)
-    previews = []
+    occluders, previews = find_occluders(scene), []
     for variant in variants:
         preview, rng = backdrop.copy(), np.random.default_rng(variant.seed)
         for setup in setups:
             coarseness = _choose_coarseness(setup, walls)
             tailoring = Tailoring(style, variant, coarseness, rng)
-            _dress_wall(preview, scene.foreground, room, setup, tailoring)
+            _dress_wall(preview, occluders, room, setup, tailoring)
         previews.append(preview)
     return previews
 
@@ -79,7 +80,7 @@ def _build_assembly(setup: WallSetup, tailoring: Tailoring) -> Assembly:
 
 
 def _dress_wall(
-    preview: RgbImage, foreground: Mask, room: Room, setup: WallSetup, tailoring: Tailoring
+    preview: RgbImage, occluders: Mask, room: Room, setup: WallSetup, tailoring: Tailoring
 ) -> None:
     """Draw the treatments of one wall into `preview`, in place."""
     assembly, material = _build_assembly(setup, tailoring), tailoring.variant.material
@@ -91,4 +92,4 @@ def _dress_wall(
     if region is None:
         return
     layer = draw_assembly(assembly, tailoring, setup, region, room.response.blur_px)
-    composite_layer(preview, region, layer, shadows, foreground, room.response)
+    composite_layer(preview, region, layer, shadows, occluders, room.response)

@@ -7,7 +7,6 @@ from pleatwise.imaging.generator import Variant
 from pleatwise.imaging.render.curves import (
     compute_bell,
     create_noise,
-    interpolate_linearly,
     smooth_step,
 )
 from pleatwise.imaging.render.mesh import ROW_AXIS, Cloth, Surface, stack_components
@@ -19,7 +18,7 @@ from pleatwise.imaging.render.roman_profile import (
     create_profile,
 )
 from pleatwise.imaging.render.tailoring import PUCKER_WIDTH, SIDE_HEM_WIDTH, Tailoring
-from pleatwise.imaging.style import Heading, OpeningState
+from pleatwise.imaging.style import Heading, Mount, OpeningState
 
 # A variant's seed picks the share of the window that the shade covers from these ranges.
 OPEN_RATIO_RANGE = (0.28, 0.38)
@@ -36,8 +35,10 @@ RETURN_INSET = 0.006
 
 
 def build_shade(span: Span, tailoring: Tailoring) -> list[Cloth]:
-    """Return the shade's face and its two returns."""
+    """Return the shade's face and, unless a recess hides its sides, its two returns."""
     face = _build_face(span, tailoring)
+    if tailoring.style.mount is Mount.INSIDE:
+        return [face]
     return [face, *(_build_return(face, span, is_left) for is_left in (True, False))]
 
 
@@ -49,7 +50,7 @@ def _build_face(span: Span, tailoring: Tailoring) -> Cloth:
     sag = min(RELAXED_SAG_RATIO * span.width / curve_count, 0.3 * length)
     if heading is Heading.RELAXED and length < full_length:
         length -= sag / 2
-    elif heading is Heading.RELAXED and span.z < 0:
+    elif heading is Heading.RELAXED and tailoring.style.mount is Mount.INSIDE:
         # In a recess, the sill stops the curve.
         sag /= 2
         length -= sag
@@ -87,11 +88,10 @@ def _build_return(face: Cloth, span: Span, is_left: bool) -> Cloth:
     _, edge_y, edge_z = face.positions[:, :, 0 if is_left else -1]
     y = np.linspace(edge_y.max(), edge_y.min(), 3 + int(np.ptp(edge_y) / RETURN_ROW_STEP))
     rows = np.rint((y[0] - edge_y) / (y[0] - y[1])).astype(np.intp)
-    back = min(span.z - RETURN_INSET, 0.0)
-    front = np.full_like(y, back + 1e-3)
+    front = np.full_like(y, RETURN_INSET)
     np.maximum.at(front, rows, edge_z - RETURN_INSET)
     weights = np.linspace(0, 1, RETURN_COLUMN_COUNT)[:: 1 if is_left else -1]
-    z = interpolate_linearly(back, front[:, None], weights)
+    z = (front[:, None] * weights).astype(np.float32)
     x = span.left + RETURN_INSET if is_left else span.right - RETURN_INSET
     across = (z - span.z - span.width / 2) * (1 if is_left else -1)
     coordinates = stack_components(across, span.top - y[:, None])

@@ -24,8 +24,9 @@ CLOTH_DENSITIES = {Opacity.SHEER: 0.45, Opacity.FILTERING: 0.9, Opacity.BLACKOUT
 WALL_SHADOW_BLURS = ((0.0, 0.008), (0.045, 0.022), (0.11, 0.055))
 AMBIENT_SHADOW_STRENGTH = 0.42
 KEY_SHADOW_STRENGTH = 0.24
-FLOOR_SHADOW_BLURS_M = (0.014, 0.075)
-FLOOR_SHADOW_STRENGTHS = (0.62, 0.4)
+FLOOR_SHADOW_BLURS_M = (0.016, 0.08)
+FLOOR_SHADOW_STRENGTHS = (0.72, 0.48)
+FLOOR_SHADOW_SPREAD_M = 0.012
 FLOOR_SHADOW_REACH_M = 0.3
 MIN_VISIBLE_SHADOW = 0.006
 CASTER_STRIDE = 4
@@ -114,7 +115,7 @@ def _cast_on_floor(hems: list[FloatArray], density: float, wall: Wall) -> Shadow
     for offset in (-1, 0, 1):
         np.maximum.at(hem_z, columns + offset, z)
         np.maximum.at(proximity, columns + offset, smooth_step(FLOOR_SHADOW_REACH_M, 0, y))
-    footprint = (grid.y < hem_z) * proximity * density
+    footprint = (grid.y < hem_z + FLOOR_SHADOW_SPREAD_M) * proximity * density
     light = np.ones(grid.shape, np.float32)
     for blur, strength in zip(FLOOR_SHADOW_BLURS_M, FLOOR_SHADOW_STRENGTHS, strict=True):
         light *= 1 - strength * grid.blur_map(footprint, blur)

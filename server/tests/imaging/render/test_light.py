@@ -8,6 +8,7 @@ from tests.imaging.render.rooms import Room, create_solid, select_red_pixels
 
 IVORY = "#d8d0c0"
 NIGHT_GLASS = (18, 22, 34)
+DUSK_GLASS = (120, 140, 205)
 
 
 def measure_luminance(pixels):
@@ -30,8 +31,9 @@ def test_blackout_fabric_does_not_glow():
     assert measure_glow(Room(), Opacity.BLACKOUT) < 1.12
 
 
-def test_night_photo_gives_no_glow():
-    assert measure_glow(Room(glass_color=NIGHT_GLASS), Opacity.FILTERING) < 1.12
+@pytest.mark.parametrize("glass_color", [NIGHT_GLASS, DUSK_GLASS])
+def test_night_photo_gives_no_glow(glass_color):
+    assert measure_glow(Room(glass_color=glass_color), Opacity.FILTERING) < 1.12
 
 
 def measure_view_contrast(opacity):

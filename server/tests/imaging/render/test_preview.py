@@ -7,6 +7,7 @@ import pytest
 from pleatwise.imaging.generator import NoWindowError, Variant
 from pleatwise.imaging.material import Opacity
 from pleatwise.imaging.render.preview import render_previews
+from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.style import HardwareFinish, Heading, Length, Mount, OpeningState
 from tests.imaging.render.rooms import Room, create_solid, create_style, select_red_pixels
 
@@ -94,6 +95,19 @@ def test_foreground_stays_in_front():
     assert select_red_pixels(preview)[195:200, 180:300].all()
 
 
+def test_hem_does_not_show_on_the_floor_in_front_of_furniture():
+    room = Room()
+    floor_row = room.get_slices(0, 1, 0, 0.1)[0].start
+    foreground = room.scene.foreground.copy()
+    foreground[260:floor_row, :240] = 255
+    class_map = np.full(foreground.shape, SurfaceClass.WALL, np.uint8)
+    class_map[floor_row:] = SurfaceClass.FLOOR
+    room.scene = replace(room.scene, foreground=foreground, class_map=class_map)
+    is_cloth = select_red_pixels(room.render_preview(create_solid()))
+    assert not is_cloth[260:, :240].any()
+    assert is_cloth[floor_row:, 240:].any()
+
+
 @pytest.mark.parametrize("heading", Heading)
 def test_opening_states_cover_increasing_shares_of_the_window(heading):
     room = Room()
@@ -114,14 +128,14 @@ def test_tied_back_panels_are_narrow_at_the_tie():
     assert widths[int(0.6 * len(widths))] < 0.3 * widths[int(0.1 * len(widths))]
 
 
-@pytest.mark.parametrize("heading", [Heading.RIPPLE_FOLD, Heading.FLAT])
-def test_lengths_end_at_the_sill_the_apron_and_the_floor(heading):
+@pytest.mark.parametrize(("heading", "z"), [(Heading.RIPPLE_FOLD, 0.1), (Heading.FLAT, 0.03)])
+def test_lengths_end_at_the_sill_the_apron_and_the_floor(heading, z):
     room = Room()
     sill, apron, floor = (
         find_lowest_cloth_row(room.render_preview(create_solid(), heading, length=length))
         for length in (Length.SILL, Length.APRON, Length.FLOOR)
     )
-    points = [(room.window.left, y, 0.08) for y in (room.window.bottom, 0)]
+    points = [(room.window.left, y, z) for y in (room.window.bottom, 0)]
     assert [sill, floor] == pytest.approx(room.project_points(points)[:, 1], abs=6)
     assert sill + 8 < apron < floor
 
