@@ -4,21 +4,18 @@ import { Badge } from './Badge';
 import { ListRow } from './ListRow';
 import { Thumbnail } from './Thumbnail';
 import { formatDay } from '../libs/dates';
-import { describeFabrics, isGenerationActive, joinDetails } from '../libs/generation';
+import { describeGeneration, isGenerationActive, joinDetails } from '../libs/generation';
 
 /** A generation in a list. Other props go to `ListRow`. */
 export function GenerationRow({ generation, ...rowProps }) {
   const { t } = useTranslation();
-  const { createdAt, fabrics, heading, projectName, status, thumbnailKey } = generation;
-  const fabricSummary = describeFabrics(fabrics);
+  const { createdAt, status, thumbnailKey } = generation;
+  const { title, details } = describeGeneration(generation);
 
   return (
     <ListRow
-      title={projectName ?? fabricSummary}
-      subtitle={joinDetails(
-        projectName ? fabricSummary : t(`heading.${heading}.summary`),
-        formatDay(createdAt)
-      )}
+      title={title}
+      subtitle={joinDetails(details[0], formatDay(createdAt))}
       leading={<Thumbnail image={{ mediaKey: thumbnailKey }} recyclingKey={thumbnailKey} />}
       badge={
         status !== 'succeeded' && (

@@ -11,3 +11,7 @@ export const CREDITS_PER_VARIANT = 1;
 export const MAX_DIRECTION_LENGTH = 200;
 export const MAX_PROJECT_NAME_LENGTH = 80;
 export const MAX_SEARCH_LENGTH = 80;
+
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 256;
+export const CODE_LENGTH = 6;

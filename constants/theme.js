@@ -20,6 +20,7 @@ export const colors = {
   scrim: 'rgba(38, 33, 29, 0.68)',
   backdrop: 'rgba(38, 33, 29, 0.45)',
   viewer: '#161311',
+  keptInFront: '#1FA971',
   transparent: 'transparent'
 };
 
@@ -38,8 +39,10 @@ export const sizes = {
   badge: 24,
   swatchDot: 32,
   roundButton: 52,
+  floatingButton: 56,
   thumbnail: 60,
   emblem: 72,
+  magnifier: 112,
   sideMenu: 272,
   border: 1,
   selectionBorder: 2

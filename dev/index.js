@@ -2,6 +2,8 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { App } from '../App';
+import { askPaymentOutcome, FakePaymentDialog } from './FakePaymentDialog';
+import { createFakeBilling } from './services/fakeBilling';
 
 // Loaded on demand, because several native libraries throw when a browser imports them.
 const deviceServices =
@@ -9,6 +11,11 @@ const deviceServices =
     ? require('./services/browserServices').browserServices
     : require('../services/nativeServices').nativeServices;
 
-const services = { ...deviceServices };
+const services = { ...deviceServices, billing: createFakeBilling(askPaymentOutcome) };
 
-registerRootComponent(() => <App apiUrl={process.env.EXPO_PUBLIC_API_URL} services={services} />);
+registerRootComponent(() => (
+  <>
+    <App apiUrl={process.env.EXPO_PUBLIC_API_URL} services={services} />
+    <FakePaymentDialog />
+  </>
+));

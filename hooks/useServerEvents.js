@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { ACTIVITY_KEY } from './useActivity';
 import { PROJECTS_KEY } from './useDraftProject';
 import { GENERATIONS_KEY } from './useGenerations';
 import { useIsOnline } from './useIsOnline';
@@ -9,9 +10,9 @@ import { useSessionStore } from './useSession';
 import { subscribeToEvents } from '../network/events';
 
 const QUERY_KEYS_BY_EVENT_TYPE = {
-  generation: [GENERATIONS_KEY, ME_KEY],
+  generation: [GENERATIONS_KEY, ME_KEY, ACTIVITY_KEY],
   project: [PROJECTS_KEY],
-  payment: [ME_KEY]
+  payment: [ME_KEY, ACTIVITY_KEY]
 };
 
 /** Refetches a resource as soon as the server reports a change. Polling covers missed events. */

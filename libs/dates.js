@@ -13,3 +13,13 @@ export function formatDay(timestamp) {
   if (isYesterday(date)) return i18n.t('common.yesterday');
   return format(date, isThisYear(date) ? 'MMM d' : 'MMM d, yyyy');
 }
+
+/** Formats an ISO 8601 timestamp as "Today, 3:12 PM" or "Jan 6, 3:12 PM". */
+export function formatDayAndTime(timestamp) {
+  return `${formatDay(timestamp)}, ${format(parseISO(timestamp), 'p')}`;
+}
+
+/** Formats an ISO 8601 timestamp as "January 2027". */
+export function formatMonth(timestamp) {
+  return format(parseISO(timestamp), 'MMMM yyyy');
+}

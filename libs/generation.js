@@ -26,6 +26,16 @@ export function describeFabrics(fabrics) {
   return i18n.t('generation.fabricsAndMore', { name, count: otherFabrics.length });
 }
 
+/** Returns the `title` of a generation in a list, and its `details`, most telling first. */
+export function describeGeneration({ fabrics, heading, kind, projectName }) {
+  const summaries =
+    kind === 'preview'
+      ? [describeFabrics(fabrics), i18n.t(`heading.${heading}.summary`)]
+      : [i18n.t(`generation.kind.${kind}`)];
+  const [title, ...details] = projectName ? [projectName, ...summaries] : summaries;
+  return { title, details };
+}
+
 /** Returns the outputs of a preview, each with its `fabric` and a `label` that tells it apart. */
 export function listVariants({ outputs, fabrics }) {
   const hasRepeatedFabric = outputs.length > fabrics.length;

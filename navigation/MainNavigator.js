@@ -5,6 +5,7 @@ import { MainStack } from './MainStack';
 import { ROUTES } from './routes';
 import { SideMenu } from './SideMenu';
 import { colors, sizes } from '../constants/theme';
+import { useReceiptRetries } from '../hooks/useReceipts';
 import { useServerEvents } from '../hooks/useServerEvents';
 
 const Drawer = createDrawerNavigator();
@@ -23,6 +24,7 @@ function getDrawerOptions({ route }) {
 /** The side menu over the stack of signed-in screens. */
 export function MainNavigator() {
   useServerEvents();
+  useReceiptRetries();
 
   return (
     <Drawer.Navigator

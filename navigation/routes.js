@@ -1,13 +1,23 @@
 export const ROUTES = {
   signIn: 'SignIn',
+  signUp: 'SignUp',
+  verifyEmail: 'VerifyEmail',
+  forgotPassword: 'ForgotPassword',
+  resetPassword: 'ResetPassword',
+  legal: 'Legal',
   main: 'Main',
   home: 'Home',
   photo: 'Photo',
   fabric: 'Fabric',
   style: 'Style',
   review: 'Review',
+  editor: 'Editor',
   result: 'Result',
   viewer: 'Viewer',
   history: 'History',
+  activity: 'Activity',
+  settings: 'Settings',
+  changePassword: 'ChangePassword',
+  deleteAccount: 'DeleteAccount',
   store: 'Store'
 };

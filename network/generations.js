@@ -22,3 +22,12 @@ export async function fetchGeneration(generationId) {
 export function fetchGenerations({ search, cursor }) {
   return fetchPage('/generations', { search: search || null, cursor });
 }
+
+/** Succeeds if the generation is already deleted. */
+export async function deleteGeneration(generationId) {
+  try {
+    await apiClient.delete(`/generations/${generationId}`, RETRY_WRITE);
+  } catch (error) {
+    if (error.code !== 'generation_not_found') throw error;
+  }
+}

@@ -1,68 +1,77 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../components/AppText';
+import { EmailField, PasswordField } from '../components/account/CredentialFields';
+import { FormIntro } from '../components/account/FormIntro';
+import { FormScreen } from '../components/account/FormScreen';
 import { Button } from '../components/Button';
-import { FooterHint } from '../components/FooterHint';
-import { FormField } from '../components/FormField';
-import { Notice } from '../components/Notice';
-import { ScrollScreen } from '../components/Screen';
-import { useSignIn } from '../hooks/useAuth';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { Picture } from '../components/Picture';
+import { SAMPLE_PREVIEW } from '../constants/sampleRooms';
+import { radii, sizes, spacing } from '../constants/theme';
+import { useAccountForm } from '../hooks/useAccountForm';
+import { useSignIn, useVerificationCodeRequest } from '../hooks/useAuth';
 import { signInSchema } from '../libs/accountSchemas';
-import { getErrorMessage } from '../libs/errors';
+import { showErrorToast } from '../libs/toast';
+import { ROUTES } from '../navigation/routes';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' }
+  const codeRequest = useVerificationCodeRequest();
+  const form = useAccountForm({
+    schema: signInSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: signIn.mutateAsync
   });
-  const submit = handleSubmit((credentials) => signIn.mutate(credentials));
 
-  const footer = (
-    <>
-      {!isOnline && <FooterHint message={t('signIn.offline')} />}
-      <Button
-        label={t('signIn.submit')}
-        isDisabled={!isOnline}
-        isLoading={signIn.isPending}
-        onPress={submit}
-      />
-    </>
-  );
+  function openWithEmail(route) {
+    navigation.navigate(route, { email: form.getValues('email') });
+  }
+
+  function startVerification() {
+    const credentials = signIn.variables;
+    codeRequest.mutate(credentials, {
+      onSuccess: () => navigation.navigate(ROUTES.verifyEmail, credentials),
+      onError: showErrorToast
+    });
+  }
+
+  const verificationAction = form.error?.code === 'email_not_verified' && {
+    label: t('signIn.sendCode'),
+    isLoading: codeRequest.isPending,
+    onPress: startVerification
+  };
 
   return (
-    <ScrollScreen footer={footer}>
-      <AppText variant="display" role="heading">
-        {t('signIn.heading')}
-      </AppText>
-      {signIn.isError && <Notice tone="error" message={getErrorMessage(signIn.error)} />}
-      <FormField
-        control={control}
-        name="email"
-        label={t('signIn.email')}
-        inputMode="email"
-        autoComplete="email"
-        textContentType="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormField
-        control={control}
-        name="password"
-        label={t('signIn.password')}
-        isPassword
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={isOnline ? submit : undefined}
-      />
-    </ScrollScreen>
+    <FormScreen form={form} submitLabel={t('signIn.submit')} errorAction={verificationAction}>
+      <Picture image={SAMPLE_PREVIEW} style={styles.picture} />
+      <FormIntro heading={t('home.heading')} message={t('home.tagline')} />
+      <EmailField form={form} nextName="password" />
+      <PasswordField form={form} name="password" label={t('account.password')} />
+      <View style={styles.links}>
+        <Button
+          variant="link"
+          label={t('signIn.signUp')}
+          onPress={() => openWithEmail(ROUTES.signUp)}
+        />
+        <Button
+          variant="link"
+          label={t('signIn.forgotPassword')}
+          onPress={() => openWithEmail(ROUTES.forgotPassword)}
+        />
+      </View>
+    </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Takes the height that the form leaves.
+  picture: { flex: 1, minHeight: sizes.emblem, borderRadius: radii.card },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.sm
+  }
+});

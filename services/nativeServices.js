@@ -6,9 +6,11 @@ import { imageProcessor } from './imageProcessor';
 import { mediaLibrary } from './mediaLibrary';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
+import { receiptStore } from './receiptStore';
 import { shareSheet } from './shareSheet';
 import { systemSettings } from './systemSettings';
 import { tokenStore } from './tokenStore';
+import { WebPage } from './WebPage';
 
 export const nativeServices = {
   connectivity,
@@ -19,7 +21,9 @@ export const nativeServices = {
   mediaLibrary,
   photoFiles,
   photoPicker,
+  receiptStore,
   shareSheet,
   systemSettings,
-  tokenStore
+  tokenStore,
+  WebPage
 };

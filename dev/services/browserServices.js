@@ -1,7 +1,9 @@
 import { browserPhotoFiles } from './browserPhotoFiles';
+import { BrowserWebPage } from './BrowserWebPage';
 import { haptics } from '../../services/haptics';
 import { imageProcessor } from '../../services/imageProcessor';
 import { photoPicker } from '../../services/photoPicker';
+import { receiptStore } from '../../services/receiptStore';
 
 const TOKEN_KEY = 'accessToken';
 
@@ -31,11 +33,13 @@ export const browserServices = {
   mediaLibrary: { saveImage: async (uri) => downloadFile(uri) },
   photoFiles: browserPhotoFiles,
   photoPicker,
+  receiptStore,
   shareSheet: { shareImage: async (uri) => downloadFile(uri) },
   systemSettings: { open: async () => window.alert('A phone opens the system settings here.') },
   tokenStore: {
     readToken: async () => localStorage.getItem(TOKEN_KEY),
     writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY)
-  }
+  },
+  WebPage: BrowserWebPage
 };

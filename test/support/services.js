@@ -2,6 +2,11 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { View } from 'react-native';
+
+import { createFakeBilling } from '../../dev/services/fakeBilling';
+import { receiptStore } from '../../services/receiptStore';
+
 function describeFixture(fileName, width, height) {
   return { uri: path.join(__dirname, '..', 'fixtures', fileName), width, height };
 }
@@ -65,9 +70,16 @@ function createTokenStore(initialToken) {
   };
 }
 
+/** The fake `Billing`, with the mock function `chooseOutcome` that decides each payment. */
+function createBilling() {
+  const chooseOutcome = jest.fn(async () => 'success');
+  return { ...createFakeBilling(chooseOutcome), chooseOutcome };
+}
+
 /** In-memory stand-ins for services/nativeServices.js. Dialogs are confirmed by default. */
 export function createTestServices(token = null) {
   return {
+    billing: createBilling(),
     connectivity: createConnectivity(),
     crashReporter: { recordError: jest.fn() },
     dialogs: { confirm: jest.fn(async () => true) },
@@ -84,8 +96,10 @@ export function createTestServices(token = null) {
       pickPhoto: jest.fn(async () => PHOTOS.room),
       getPendingPhoto: jest.fn(async () => null)
     },
+    receiptStore,
     shareSheet: { shareImage: jest.fn() },
     systemSettings: { open: jest.fn() },
-    tokenStore: createTokenStore(token)
+    tokenStore: createTokenStore(token),
+    WebPage: (pageProps) => <View testID="web-page" {...pageProps} />
   };
 }

@@ -1,3 +1,4 @@
+import { ROLES, UNSET_ROLE } from '../../constants/account';
 import { COLOR_FAMILY_SAMPLES, OPACITIES } from '../../constants/fabrics';
 import * as treatments from '../../constants/treatments';
 import { GENERATION_STAGES } from '../../libs/generation';
@@ -14,6 +15,7 @@ test.each([
   ['Mount', treatments.MOUNTS],
   ['Opacity', OPACITIES],
   ['OpeningState', treatments.OPENING_STATES_BY_TREATMENT.drapery],
+  ['Role', [...ROLES, UNSET_ROLE]],
   ['Treatment', treatments.TREATMENTS]
 ])("the app offers exactly the API's values of %s", (schemaName, values) => {
   expect(new Set(values)).toEqual(new Set(schemas[schemaName].enum));
@@ -26,11 +28,15 @@ test.each([
   ['GenerationStatus', 'generation.status.*'],
   ['HardwareFinish', 'hardwareFinish.*.description'],
   ['Heading', 'heading.*.description'],
+  ['LedgerType', 'activity.ledgerType.*'],
   ['Length', 'length.*.description'],
   ['Mount', 'mount.*.description'],
   ['Opacity', 'opacity.*.description'],
   ['OpeningState', 'openingState.*.description'],
   ['Pattern', 'pattern.*'],
+  ['PaymentStatus', 'activity.paymentStatus.*'],
+  ['QuotaReason', 'activity.reason.*'],
+  ['Store', 'activity.store.*'],
   ['Treatment', 'treatment.*.description']
 ])('every value of %s has its text at %s', (schemaName, keyPattern) => {
   const keys = schemas[schemaName].enum.map((value) => keyPattern.replace('*', value));

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SwipeToDelete } from './SwipeToDelete';
+import { sizes, spacing } from '../../constants/theme';
+import { formatDayAndTime } from '../../libs/dates';
+import { describeGeneration, joinDetails } from '../../libs/generation';
+import { AppText } from '../AppText';
+import { GenerationRow } from '../GenerationRow';
+import { Icon } from '../Icon';
+
+const STATUS_STYLES = {
+  queued: { icon: 'clock', color: 'textMuted' },
+  running: { icon: 'clock', color: 'textMuted' },
+  succeeded: { icon: 'check-circle', color: 'success' },
+  failed: { icon: 'alert-circle', color: 'warning' },
+  refunded: { icon: 'rotate-ccw', color: 'warning' }
+};
+
+function StatusLine({ generation, isDeleting }) {
+  const { t } = useTranslation();
+  const { icon, color } = STATUS_STYLES[isDeleting ? 'running' : generation.status];
+
+  return (
+    <View style={styles.status}>
+      <Icon name={icon} color={color} size={sizes.iconTiny} />
+      <AppText variant="caption" color="textMuted" style={styles.statusText}>
+        <AppText variant="captionStrong" color={color}>
+          {t(isDeleting ? 'history.deleting' : `generation.status.${generation.status}`)}
+        </AppText>
+        {` · ${formatDayAndTime(generation.createdAt)}`}
+      </AppText>
+    </View>
+  );
+}
+
+/** A generation with its kind, status and time. A swipe, long press or action calls `onDelete`. */
+export function HistoryRow({ generation, isDeleting, onOpen, onDelete }) {
+  const { t } = useTranslation();
+  const { title, details } = describeGeneration(generation);
+  const kind = t(`generation.kind.${generation.kind}`);
+
+  return (
+    <SwipeToDelete onDelete={onDelete}>
+      <GenerationRow
+        generation={generation}
+        subtitle={joinDetails(title !== kind && kind, ...details.filter((text) => text !== kind))}
+        badge={<StatusLine generation={generation} isDeleting={isDeleting} />}
+        disabled={isDeleting}
+        onPress={onOpen}
+        onLongPress={onDelete}
+        accessibilityActions={[{ name: 'delete', label: t('history.delete') }]}
+        onAccessibilityAction={onDelete}
+      />
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  statusText: { flex: 1 }
+});
