@@ -2,11 +2,12 @@
 
 import time
 from collections.abc import Sequence
+from dataclasses import replace
 from enum import StrEnum
 
 from pleatwise.imaging.arrays import RgbImage
 from pleatwise.imaging.generator import NoWindowError, Variant
-from pleatwise.imaging.scene.description import Quad, Scene, create_plain_scene
+from pleatwise.imaging.scene.description import Quad, Scene, Window, create_plain_scene
 from pleatwise.imaging.style import OpeningState, Style
 
 WINDOW_CORNERS: Quad = ((0.3, 0.2), (0.7, 0.2), (0.7, 0.7), (0.3, 0.7))
@@ -23,6 +24,7 @@ class FakeMode(StrEnum):
     SUCCESS = "success"
     ERROR = "error"
     NO_WINDOW = "no_window"
+    LOW_CONFIDENCE = "low_confidence"
     HANG = "hang"
 
 
@@ -35,7 +37,10 @@ class FakeImageGenerator:
 
     def analyze_scene(self, photo: RgbImage) -> Scene:
         quads = [] if self.mode is FakeMode.NO_WINDOW else [WINDOW_CORNERS]
-        return create_plain_scene(photo.shape[1], photo.shape[0], quads)
+        scene = create_plain_scene(photo.shape[1], photo.shape[0], quads)
+        if self.mode is FakeMode.LOW_CONFIDENCE:
+            return replace(scene, windows=(Window(WINDOW_CORNERS, confidence=0.1),))
+        return scene
 
     def render_previews(
         self, photo: RgbImage, scene: Scene, style: Style, variants: Sequence[Variant]

@@ -16,7 +16,6 @@ from pleatwise.generations.models import (
     GenerationStatus,
 )
 from pleatwise.imaging.style import (
-    OPENING_STATES_BY_TREATMENT,
     HardwareFinish,
     Heading,
     Length,
@@ -25,6 +24,7 @@ from pleatwise.imaging.style import (
     Style,
     Treatment,
 )
+from pleatwise.projects.schemas import StyleChoices
 
 MAX_FABRIC_COUNT = 3
 MAX_VARIANT_COUNT = 4
@@ -38,13 +38,8 @@ Direction = Annotated[
 ]
 
 
-class PreviewChoices(Schema):
+class PreviewChoices(StyleChoices):
     fabric_ids: list[FabricId] = Field(min_length=1, max_length=MAX_FABRIC_COUNT)
-    treatment: Treatment
-    heading: Heading
-    mount: Mount
-    length: Length
-    opening_state: OpeningState = OpeningState.OPEN
     hardware_finish: HardwareFinish | None = Field(
         default=None, description="Defaults to the finish that suits the direction."
     )
@@ -54,14 +49,9 @@ class PreviewChoices(Schema):
     variants: int = Field(ge=1, le=MAX_VARIANT_COUNT)
 
     @model_validator(mode="after")
-    def check_combination(self) -> Self:
+    def check_fabric_ids(self) -> Self:
         if len(set(self.fabric_ids)) < len(self.fabric_ids):
             raise ValueError("fabricIds contains a duplicate")
-        if self.opening_state not in OPENING_STATES_BY_TREATMENT[self.treatment]:
-            raise ValueError(
-                f"openingState={self.opening_state} is invalid for treatment={self.treatment}"
-            )
-        self.build_style()
         return self
 
     def build_style(self) -> Style:

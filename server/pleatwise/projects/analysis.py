@@ -21,12 +21,16 @@ def load_photo(context: Context, project: Project) -> RgbImage:
     return decode_image(files.read_file(context, project.upload.photo_key))
 
 
+def load_scene(context: Context, scene_key: str) -> Scene:
+    return decode_scene(files.read_file(context, scene_key))
+
+
 def load_or_analyze_scene(
     context: Context, generator: ImageGenerator, project: Project, photo: RgbImage
 ) -> Scene:
     """Return the detected scene of `project`, without the user's edits."""
     if project.scene_key is not None:
-        return decode_scene(files.read_file(context, project.scene_key))
+        return load_scene(context, project.scene_key)
     scene = generator.analyze_scene(photo)
     _store_scene(context, project, scene)
     return scene

@@ -13,3 +13,10 @@ class ProjectNotFoundError(DomainError):
 
     status_code = 404
     code = "project_not_found"
+
+
+class AnalysisMissingError(DomainError):
+    """The project's analysisStatus is pending or failed."""
+
+    status_code = 409
+    code = "analysis_missing"

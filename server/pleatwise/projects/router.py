@@ -4,10 +4,24 @@ from fastapi import APIRouter
 
 from pleatwise.accounts.dependencies import CurrentUserId
 from pleatwise.core.error_responses import describe_errors
+from pleatwise.core.errors import RateLimitedError
 from pleatwise.core.http import AppContext
-from pleatwise.projects import service
-from pleatwise.projects.errors import ProjectNotFoundError, UploadNotFoundError
-from pleatwise.projects.schemas import ProjectCreate, ProjectResponse, ProjectUpdate
+from pleatwise.projects import placement, service
+from pleatwise.projects.errors import (
+    AnalysisMissingError,
+    ProjectNotFoundError,
+    UploadNotFoundError,
+)
+from pleatwise.projects.schemas import (
+    PlacementRequest,
+    PlacementResponse,
+    ProjectCreate,
+    ProjectResponse,
+    ProjectUpdate,
+)
+
+# Well above the largest valid edits, so that too many strokes get a 422 that names the limit.
+MAX_EDITS_BODY_SIZE = 2 * 1024 * 1024
 
 router = APIRouter(prefix="/projects", tags=["projects"])
 
@@ -25,8 +39,24 @@ def get_project(context: AppContext, user_id: CurrentUserId, project_id: UUID) -
     return service.get_project(context, user_id, project_id)
 
 
-@router.patch("/{project_id}", responses=describe_errors(ProjectNotFoundError))
+@router.patch(
+    "/{project_id}",
+    max_body_size=MAX_EDITS_BODY_SIZE,
+    responses=describe_errors(ProjectNotFoundError),
+)
 def update_project(
     context: AppContext, user_id: CurrentUserId, project_id: UUID, body: ProjectUpdate
 ) -> ProjectResponse:
     return service.update_project(context, user_id, project_id, body)
+
+
+@router.post(
+    "/{project_id}/placement",
+    max_body_size=MAX_EDITS_BODY_SIZE,
+    responses=describe_errors(ProjectNotFoundError, AnalysisMissingError, RateLimitedError),
+)
+def compute_placement(
+    context: AppContext, user_id: CurrentUserId, project_id: UUID, body: PlacementRequest
+) -> PlacementResponse:
+    """Shows where a style will hang. It costs nothing and stores nothing."""
+    return placement.compute_placement(context, user_id, project_id, body)

@@ -13,7 +13,9 @@ from pleatwise.projects.analysis import fail_pending_analyses
 from pleatwise.projects.edits import SceneEdits
 from pleatwise.projects.errors import ProjectNotFoundError, UploadNotFoundError
 from pleatwise.projects.models import Project
-from pleatwise.projects.schemas import ProjectCreate, ProjectResponse, ProjectUpdate
+from pleatwise.projects.schemas import ProjectCreate, ProjectResponse, ProjectUpdate, WindowResponse
+
+LOW_CONFIDENCE = 0.85
 
 
 def create_project(context: Context, user_id: UUID, request: ProjectCreate) -> ProjectResponse:
@@ -70,6 +72,12 @@ def _set_name(project: Project, name: str | None) -> None:
 
 
 def _build_response(project: Project) -> ProjectResponse:
+    edits = SceneEdits.model_validate(project.edits)
+    edited_windows = edits.build_windows()
+    detected_windows = [WindowResponse.model_validate(item) for item in project.detected_windows]
+    windows = detected_windows
+    if edited_windows is not None:
+        windows = [WindowResponse.model_validate(window) for window in edited_windows]
     return ProjectResponse(
         id=project.id,
         name=project.name,
@@ -78,7 +86,10 @@ def _build_response(project: Project) -> ProjectResponse:
         photo_width=project.upload.width,
         photo_height=project.upload.height,
         analysis_status=project.analysis_status,
-        windows=project.edits.get("windows", project.detected_windows),
+        windows=windows,
+        detected_windows=detected_windows,
+        is_confidence_low=bool(windows) and windows[0].confidence < LOW_CONFIDENCE,
+        edits=edits,
         has_edits=bool(project.edits),
         created_at=project.created_at,
     )
