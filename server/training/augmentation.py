@@ -82,5 +82,5 @@ def vary_colors(sampler: Sampler, image: RgbImage, amount: float) -> RgbImage:
     )
 
 
-def _clip_levels(pixels: FloatArray) -> RgbImage:
-    return np.clip(pixels, 0, 255).astype(np.uint8)
+def _clip_levels(pixels: NDArray[np.number]) -> RgbImage:
+    return np.asarray(np.clip(pixels, 0, 255), np.uint8)

@@ -24,8 +24,8 @@ from training.view import Label, load_view
 
 CROP_SIZES = [(224, 160), (224, 160), (224, 192), (192, 192), (192, 224), (256, 192)]
 SYNTHETIC_COUNT, WINDOW_PHOTO_COUNT, OTHER_PHOTO_COUNT = 11, 2, 3
-FRESH_EXPOSURES_PER_BATCH = 3
-"""Lighting a view costs as much as training on it, so exposures are reused from a pool."""
+FRESH_EXPOSURES_PER_BATCH = 5
+"""Lighting a view costs a fifth of training on it, so exposures are reused from a pool."""
 EXPOSURE_POOL_SIZE = 400
 PHOTO_SHORT_SIDE = 256
 DETAIL_STRENGTH_BY_CLASS = np.array([0.12, 0.5, 0.08, 0.2, 0.4, 1], np.float32)

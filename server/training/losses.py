@@ -17,8 +17,7 @@ REAL_CLASS_WEIGHT = 0.6
 """Region labels of real photos are coarser than rendered labels."""
 
 
-def compute_losses(outputs: Tensor, labels: Tensor) -> dict[str, Tensor]:
-    """Return the weighted terms, whose sum is the loss."""
+def compute_loss(outputs: Tensor, labels: Tensor) -> Tensor:
     window_numbers = labels[:, Label.WINDOW].float()
     window = _pool_samples((window_numbers > 0).float())
     outline = _pool_samples(_find_outlines(window_numbers)).clamp(max=0.5) * 2
@@ -34,15 +33,11 @@ def compute_losses(outputs: Tensor, labels: Tensor) -> dict[str, Tensor]:
     outline_loss = functional.binary_cross_entropy_with_logits(
         outputs[:, tensors.OUTLINE_CHANNEL], outline
     )
-    return {
-        "class": (class_loss * class_weight).mean(),
-        "window": 2 * window_loss,
-        "outline": 2 * outline_loss,
-        **_compute_shell_losses(outputs[:SYNTHETIC_COUNT], labels[:SYNTHETIC_COUNT]),
-    }
+    shell_loss = _compute_shell_loss(outputs[:SYNTHETIC_COUNT], labels[:SYNTHETIC_COUNT])
+    return (class_loss * class_weight).mean() + 2 * window_loss + 2 * outline_loss + shell_loss
 
 
-def _compute_shell_losses(outputs: Tensor, labels: Tensor) -> dict[str, Tensor]:
+def _compute_shell_loss(outputs: Tensor, labels: Tensor) -> Tensor:
     is_wall = _pool_samples((labels[:, Label.SHELL_CLASS] == SurfaceClass.WALL).float())
     height = _pool_samples(labels[:, Label.HEIGHT] / 255) * MAX_HEIGHT_M
     yaw = (_pool_samples(labels[:, Label.YAW] / 255) - 0.5) * math.pi
@@ -55,11 +50,7 @@ def _compute_shell_losses(outputs: Tensor, labels: Tensor) -> dict[str, Tensor]:
     shell_loss = _compute_cross_entropy(
         outputs[:, tensors.SHELL_CHANNELS], labels[:, Label.SHELL_CLASS]
     )
-    return {
-        "shell": 0.4 * shell_loss.mean(),
-        "height": 0.4 * (height_loss * is_wall).mean(),
-        "yaw": 0.5 * (yaw_loss * is_wall).mean(),
-    }
+    return (0.4 * shell_loss + (0.4 * height_loss + 0.5 * yaw_loss) * is_wall).mean()
 
 
 def _compute_cross_entropy(logits: Tensor, classes: Tensor) -> Tensor:

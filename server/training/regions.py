@@ -10,9 +10,9 @@ from pathlib import Path
 import cv2
 import numpy as np
 from numpy.typing import NDArray
-from skimage.segmentation import watershed  # type: ignore[import-not-found]
+from skimage.segmentation import watershed
 
-from pleatwise.imaging.arrays import RgbImage
+from pleatwise.imaging.arrays import FloatArray, RgbImage
 from pleatwise.imaging.scene.description import SurfaceClass
 
 LABELS_PATH = Path(__file__).with_name("region_labels.json")
@@ -36,17 +36,16 @@ BASE_COLOR_DISTANCE = 1.0
 AREA_EXPONENT = 0.55
 
 IndexMap = NDArray[np.int32]
-FloatArray = NDArray[np.float32]
 
 
 def segment_regions(photo: RgbImage) -> IndexMap:
-    """Returns each pixel's region index, below REGION_COUNT and ordered top to bottom."""
+    """Return each pixel's region index, below REGION_COUNT and ordered top to bottom."""
     height, width = photo.shape[:2]
     scale = WORKING_SIZE / max(height, width)
     resized = cv2.resize(photo, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
     lab = cv2.cvtColor(resized.astype(np.float32) / 255, cv2.COLOR_RGB2Lab) * LAB_WEIGHTS
     gradient = _compute_gradient(lab)
-    superpixels = watershed(gradient, SUPERPIXEL_COUNT, compactness=0.02) - 1
+    superpixels = watershed(gradient, SUPERPIXEL_COUNT, compactness=0.02) - 1  # type: ignore[no-untyped-call]
     regions = _merge_superpixels(superpixels, lab, gradient)
     return np.asarray(
         cv2.resize(regions, (width, height), interpolation=cv2.INTER_NEAREST_EXACT), np.int32
@@ -54,7 +53,7 @@ def segment_regions(photo: RgbImage) -> IndexMap:
 
 
 def load_class_map(file_name: str, photo: RgbImage) -> NDArray[np.uint8]:
-    """Returns each pixel's SurfaceClass value, or UNLABELLED."""
+    """Return each pixel's SurfaceClass value, or UNLABELLED."""
     letters = json.loads(LABELS_PATH.read_text()).get(file_name)
     if letters is None:
         return np.full(photo.shape[:2], UNLABELLED, np.uint8)
@@ -72,7 +71,7 @@ def _compute_gradient(lab: FloatArray) -> FloatArray:
 def _measure_boundaries(
     superpixels: IndexMap, gradient: FloatArray
 ) -> tuple[FloatArray, FloatArray]:
-    """Returns the boundary length and the summed edge strength of every superpixel pair."""
+    """Return the boundary length and the summed edge strength of every superpixel pair."""
     count = superpixels.max() + 1
     lengths = np.zeros((count, count), np.float32)
     strengths = np.zeros((count, count), np.float32)

@@ -17,12 +17,19 @@ from training.rooms.raytracer import Raytracer
 from training.rooms.renderer import is_obstructed, render_view
 from training.rooms.room import RoomBuilder
 from training.sampler import Sampler
-from training.view import View, save_view
+from training.view import Label, View, save_view
 
 FURNITURE_DIRECTORY = Path("/usr/share/sweethome3d/furniture")
 VIEW_PIXEL_COUNT = 320 * 240
 VIEWS_PER_ROOM = 2
 MAX_CAMERA_ATTEMPTS = 10
+
+
+def is_badly_framed(view: View) -> bool:
+    """Return whether a large window is cut by several borders, as in no photo of a window."""
+    is_window = view.labels[Label.WINDOW] > 0
+    borders = (is_window[0], is_window[-1], is_window[:, 0], is_window[:, -1])
+    return bool(is_window.mean() > 0.3 and sum(border.any() for border in borders) > 1)
 
 
 def render_room(
@@ -34,7 +41,9 @@ def render_room(
     cameras = [draw_camera(sampler, room) for _ in range(MAX_CAMERA_ATTEMPTS)]
     clear_cameras = [camera for camera in cameras if not is_obstructed(raytracer, camera)]
     for camera in clear_cameras[:VIEWS_PER_ROOM]:
-        yield render_view(sampler, room, raytracer, camera, pixel_count)
+        view = render_view(sampler, room, raytracer, camera, pixel_count)
+        if not is_badly_framed(view):
+            yield view
 
 
 def main() -> None:

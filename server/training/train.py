@@ -17,7 +17,7 @@ import torch
 
 from training.cache import load_cached
 from training.dataset import BatchSource, RealPhotos, load_real_photos
-from training.losses import compute_losses
+from training.losses import compute_loss
 from training.network import SceneNetwork
 from training.optimizer import SharedOptimizer
 from training.sampler import Sampler
@@ -64,7 +64,7 @@ class Trainer:
             batch = batches.draw_batch()
             first_step = int(self.step_count)
             self.network.zero_grad()
-            loss = sum(compute_losses(self.network(batch.images), batch.labels).values())
+            loss = compute_loss(self.network(batch.images), batch.labels)
             loss.backward()
             if self.step_count - first_step <= MAX_STALE_STEPS:
                 self.optimizer.apply_gradients(self.schedule.get_learning_rate())

@@ -62,8 +62,4 @@ def load_view(path: Path) -> View:
 
 
 def encode_range(values: FloatArray, low: float, high: float) -> NDArray[np.uint8]:
-    return np.rint(np.clip((values - low) / (high - low), 0, 1) * 255).astype(np.uint8)
-
-
-def decode_range(codes: NDArray[np.uint8], low: float, high: float) -> FloatArray:
-    return codes.astype(np.float32) * ((high - low) / 255) + low
+    return np.asarray(np.rint(np.clip((values - low) / (high - low), 0, 1) * 255), np.uint8)

@@ -3,7 +3,7 @@
 import numpy as np
 
 from training.rooms.materials import MaterialFactory, SurfaceMaterial
-from training.rooms.mesh import MeshBuilder, create_frame, divide_span
+from training.rooms.mesh import Box, MeshBuilder, create_frame, divide_span
 
 
 def add_wall_decor(wall: MeshBuilder, materials: MaterialFactory, width: float) -> None:
@@ -47,7 +47,7 @@ def add_door(
         wall.add_boxes([*hall, (-0.6, 0.6, 0, 2.4, -depth - 0.1, -depth)], paint)
         add_wall_decor(wall.move_to(0, 0, -depth), materials, 0.8)
         return
-    leaf = [(-0.4, 0.4, 0, 2.03, -0.06, -0.03)]
+    leaf: list[Box] = [(-0.4, 0.4, 0, 2.03, -0.06, -0.03)]
     if sampler.draw_boolean(0.7):
         for columns in divide_span(-0.39, 0.39, sampler.choice([0.4, 0.8])):
             for rows in divide_span(0, 2.02, sampler.choice([0.7, 1.0])):

@@ -85,7 +85,7 @@ class FurnitureFactory:
             sampler.uniform(0.5, 0.7),
         )
         roundness, clearance = sampler.uniform(0.12, 0.45), sampler.uniform(0.02, 0.15)
-        boxes = [
+        boxes: list[Box] = [
             (0, width, clearance, 0.32, 0, 0.88),
             (0, width, clearance, back - 0.1, 0, 0.2),
             (0, 0.2, clearance, arm, 0, 0.9),
@@ -102,14 +102,14 @@ class FurnitureFactory:
         sampler = self.sampler
         width, top = sampler.uniform(1.0, 2.0), sampler.uniform(0.45, 0.72)
         boards: list[Box] = [(0, width, 0.1, 0.3, 0, 2.0)]
-        for z, height in [
+        for back, height in [
             (0, sampler.uniform(0.8, 1.6)),
             (2.08, sampler.choice([0.2, 0.2, top + 0.15])),
         ]:
-            boards += create_frame((-0.04, width + 0.04, 0, height, z, z + 0.07), 0.08)
+            boards += create_frame((-0.04, width + 0.04, 0, height, back, back + 0.07), 0.08)
             gap = sampler.choice([0, 0, 0.09])
             boards += [
-                (x + gap, end, 0.1, height, z + 0.02, z + 0.05)
+                (x + gap, end, 0.1, height, back + 0.02, back + 0.05)
                 for x, end in divide_span(0, width, 0.12)
             ]
         builder.add_boxes(

@@ -45,7 +45,7 @@ class LightTracer:
         targets = corners[index, 0] + across[index] * u + down[index] * v
         directions, irradiance = self._trace_shadows(targets, clearance=0.2)
         facing = np.maximum(-multiply_vectors(directions, area_normals[index]), 0)
-        return np.minimum(irradiance * facing * len(corners) / np.pi, 1)
+        return np.asarray(np.minimum(irradiance * facing * len(corners) / np.pi, 1))
 
     def trace_lamps(self, camera_position: FloatArray) -> FloatArray:
         """Return the light of the visible lamps and of one ceiling light or a flash."""
@@ -82,7 +82,7 @@ class LightTracer:
         part_index, _ = self.raytracer.find_parts(self.hits.position[is_glossy], directions)
         reflection[is_glossy] = (part_index < 0) + self.raytracer.translucency[part_index]
         fresnel = 0.04 + 0.6 * (1 + multiply_vectors(rays, self.hits.normal)) ** 4
-        return reflection * gloss * fresnel
+        return np.asarray(reflection * gloss * fresnel)
 
     def compute_backlight(self) -> FloatArray:
         """Return the daylight that passes through blinds and curtains in front of the glass."""
@@ -95,7 +95,7 @@ class LightTracer:
                 np.minimum(x, np.linalg.norm(across) - x), np.minimum(y, np.linalg.norm(down) - y)
             )
             coverage = np.maximum(coverage, np.clip(inset / 0.12, 0, 1) * (z < 0.25))
-        return coverage * self.raytracer.translucency[self.hits.part_index]
+        return np.asarray(coverage * self.raytracer.translucency[self.hits.part_index])
 
     def _trace_shadows(
         self, targets: FloatArray, clearance: float, softening: float = 0.3

@@ -1,6 +1,7 @@
 """Ray queries against a room's triangles."""
 
 from dataclasses import dataclass
+from typing import Any
 
 import numpy as np
 from embreex import mesh_construction, rtcore_scene
@@ -85,11 +86,9 @@ class Raytracer:
         albedo = self._dark_colors[part_index] * (1 - values) + self._colors[part_index] * values
         return np.asarray(np.minimum(albedo, 0.92), np.float32)
 
-    def _run_query(
-        self, origins: FloatArray, directions: FloatArray
-    ) -> dict[str, NDArray[np.float32]]:
+    def _run_query(self, origins: FloatArray, directions: FloatArray) -> dict[str, NDArray[Any]]:
         origins = np.ascontiguousarray(np.broadcast_to(origins, directions.shape), np.float32)
-        result: dict[str, NDArray[np.float32]] = self._scene.run(
+        result: dict[str, NDArray[Any]] = self._scene.run(
             origins, np.ascontiguousarray(directions, np.float32), output=1
         )
         return result
@@ -101,4 +100,4 @@ def multiply_vectors(first: FloatArray, second: FloatArray) -> FloatArray:
 
 
 def normalize_vectors(vectors: FloatArray) -> FloatArray:
-    return vectors / np.sqrt(multiply_vectors(vectors, vectors) + 1e-30)[:, None]
+    return np.asarray(vectors / np.sqrt(multiply_vectors(vectors, vectors) + 1e-30)[:, None])

@@ -2,31 +2,43 @@
 
 import numpy as np
 
-from pleatwise.imaging.arrays import RgbImage
+from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
 from pleatwise.imaging.scene.calibration import detect_segments, estimate_camera
+from pleatwise.imaging.scene.color_voting import ColorVoting
 from pleatwise.imaging.scene.description import Scene, SurfaceClass
-from pleatwise.imaging.scene.matting import refine_masks
+from pleatwise.imaging.scene.matting import create_matte
 from pleatwise.imaging.scene.network import SceneNetwork
 from pleatwise.imaging.scene.regions import find_window_regions
 from pleatwise.imaging.scene.resizing import resize_image, scale_size
 from pleatwise.imaging.scene.window_fitting import fit_window
 
-WORKING_LONG_SIDE = 1024
+GEOMETRY_LONG_SIDE = 1024
+MASK_LONG_SIDE = 640
 
 
 def analyze_scene(photo: RgbImage, network: SceneNetwork) -> Scene:
-    image = resize_image(photo, scale_size(photo, WORKING_LONG_SIDE))
-    half_image = resize_image(image, scale_size(image, WORKING_LONG_SIDE // 2))
-    prediction = network.predict_maps(half_image)
-    segments = detect_segments(image)
+    geometry_image = resize_image(photo, scale_size(photo, GEOMETRY_LONG_SIDE))
+    mask_image = resize_image(geometry_image, scale_size(photo, MASK_LONG_SIDE))
+    prediction = network.predict_maps(mask_image)
+    segments = detect_segments(geometry_image)
     camera = estimate_camera(segments)
     windows = tuple(
-        fit_window(image, region, camera, segments, prediction.shell)
+        fit_window(geometry_image, region, camera, segments, prediction.shell)
         for region in find_window_regions(prediction)
     )
-    probabilities = [
-        prediction.classes[index] for index in (SurfaceClass.FOREGROUND, SurfaceClass.CURTAIN)
-    ]
-    foreground, curtain = refine_masks(photo, half_image, probabilities)
+    foreground, curtain = refine_masks(
+        photo, mask_image, prediction.classes[[SurfaceClass.FOREGROUND, SurfaceClass.CURTAIN]]
+    )
     class_map = prediction.classes.argmax(axis=0).astype(np.uint8)
     return Scene(windows, camera, foreground, curtain, class_map, prediction.shell)
+
+
+def refine_masks(photo: RgbImage, image: RgbImage, probabilities: FloatArray) -> list[Mask]:
+    """Return one mask of the size of `photo` per map; `image` is a reduced copy of `photo`."""
+    voting = ColorVoting(image)
+    return [
+        create_matte(photo, image, voting.sharpen_map(probability))
+        if probability.max() > 0.5
+        else np.zeros(photo.shape[:2], np.uint8)
+        for probability in probabilities
+    ]

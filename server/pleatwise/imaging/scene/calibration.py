@@ -36,7 +36,7 @@ class Segments:
 
     def get_positions(self, size: tuple[int, int]) -> FloatArray:
         """Return the midpoints in pixels of an image of `size`."""
-        return self.midpoints * max(size) + np.array(size) / 2
+        return np.asarray(self.midpoints * max(size) + np.array(size) / 2)
 
     def measure_support(self, vanishing_points: FloatArray) -> FloatArray:
         """Return, for each homogeneous vanishing point, the segment length that points at it."""
@@ -108,4 +108,4 @@ def _find_vertical_point(segments: Segments) -> FloatArray:
         cost = np.log1p((roll / ROLL_PRIOR) ** 2 + (pitch / PITCH_PRIOR) ** 2)
         index = np.argmax(vertical.measure_support(points) - 2 * PRIOR_WEIGHT * cost)
         best = np.array([roll[index], pitch[index]])
-    return points[index]
+    return np.asarray(points[index])

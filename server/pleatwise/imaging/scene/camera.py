@@ -34,18 +34,17 @@ class Camera:
         """Return the matrix from camera space to the pixels of a photo of `size`."""
         scale = max(size)
         to_pixels = np.array([[scale, 0, size[0] / 2], [0, scale, size[1] / 2], [0, 0, 1]])
-        return to_pixels @ self.intrinsics
+        return np.asarray(to_pixels @ self.intrinsics)
 
     def get_level_axes(self) -> FloatArray:
         """Return the rows right, up and forward of the frame that is level with the floor."""
-        up = np.array(self.up or (0.0, -1.0, 0.0))
-        right = normalize_vectors(np.cross([0, 0, 1], up))
-        return np.array([right, up, np.cross(up, right)])
+        x, y, z = self.up or (0.0, -1.0, 0.0)
+        return normalize_vectors(np.array([[-y, x, 0], [x, y, z], [-x * z, -y * z, x * x + y * y]]))
 
     def get_wall_directions(self, angles: FloatArray) -> FloatArray:
         """Return each wall's horizontal axis; 0 faces the camera, positive recedes to the right."""
         right, _, forward = self.get_level_axes()
-        return np.cos(angles)[..., None] * right + np.sin(angles)[..., None] * forward
+        return np.asarray(np.cos(angles)[..., None] * right + np.sin(angles)[..., None] * forward)
 
 
 def normalize_vectors(vectors: FloatArray) -> FloatArray:

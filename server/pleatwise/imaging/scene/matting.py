@@ -1,15 +1,58 @@
-"""Refines the network's coarse masks along the photo's color edges."""
+"""Turns a segmentation into a full-resolution mask whose edges follow the photo's."""
 
 import cv2
 import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
 
-WORKING_LONG_SIDE = 512
+MIN_ISLAND_SHARE = 0.0003
+COLOR_WINDOW = (7, 7)
+MIN_COLOR_DISTANCE = 22.0
+"""Where the two sides differ by less than this, in 8-bit RGB, the segmentation's edge stands."""
+EDGE_STEEPNESS = 2.2
 
 
-def refine_masks(photo: RgbImage, image: RgbImage, probabilities: list[FloatArray]) -> list[Mask]:
+def create_matte(photo: RgbImage, image: RgbImage, logits: FloatArray) -> Mask:
+    """Return the coverage of `photo`, from `logits` at the size of its reduced copy `image`.
+
+    Near an edge, coverage is the pixel's position between the local colors of the two sides.
+    """
     size = (photo.shape[1], photo.shape[0])
-    return [
-        np.uint8(np.clip((cv2.resize(p, size) - 0.5) * 8 + 0.5, 0, 1) * 255) for p in probabilities
-    ]
+    inside = _remove_islands(np.asarray(cv2.GaussianBlur(logits, (0, 0), 0.8) > 0, np.uint8))
+    inside = 1 - _remove_islands(1 - inside)
+    matte = np.asarray(cv2.resize(cv2.GaussianBlur(inside * 255, (0, 0), 0.9), size), np.uint8)
+    rows, columns = np.nonzero((matte > 2) & (matte < 253))
+    cells = (rows * image.shape[0] // size[1], columns * image.shape[1] // size[0])
+    inner_color, outer_color = (_average_color(image, side, cells) for side in (inside, 1 - inside))
+    axis = inner_color - outer_color
+    squared_distance = np.einsum("ij,ij->i", axis, axis)
+    position = np.einsum("ij,ij->i", photo[rows, columns] - outer_color, axis) / (
+        squared_distance + 1
+    )
+    coarse = matte[rows, columns] / np.float32(255)
+    trust = (
+        squared_distance
+        / (squared_distance + MIN_COLOR_DISTANCE**2)
+        * np.minimum(1, 12 * coarse * (1 - coarse))
+        * 0.8
+    )
+    coverage = coarse + trust * (np.clip(position, 0, 1) - coarse)
+    matte[rows, columns] = np.clip((coverage - 0.5) * EDGE_STEEPNESS + 0.5, 0, 1) * 255
+    return matte
+
+
+def _remove_islands(mask: Mask) -> Mask:
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask)
+    is_kept = statistics[:, cv2.CC_STAT_AREA] >= MIN_ISLAND_SHARE * mask.size
+    return np.asarray(mask * is_kept[np.asarray(labels, np.int32)], np.uint8)
+
+
+def _average_color(image: RgbImage, side: Mask, cells: tuple[np.ndarray, np.ndarray]) -> FloatArray:
+    """Return the local mean color of `side` at `cells`, mostly from pixels off its edge."""
+    weights = side + 15 * cv2.erode(side, np.ones((3, 3), np.uint8))
+    weighted = image * weights[..., None].astype(np.uint16)
+    totals = cv2.boxFilter(weighted, cv2.CV_32F, COLOR_WINDOW)[cells]
+    return np.asarray(
+        totals / (cv2.boxFilter(weights, cv2.CV_32F, COLOR_WINDOW)[cells][:, None] + 1e-6),
+        np.float32,
+    )

@@ -14,8 +14,10 @@ from pleatwise.imaging.scene.camera import (
 from pleatwise.imaging.scene.description import Scene, Window
 from pleatwise.imaging.scene.wall import WindowBounds
 
-GRAVITY_WEIGHT = 1.0
+GRAVITY_WEIGHT = 4.0
 """The squared ratio of a corner's error to the error of the camera's up vector, in radians."""
+HORIZON_TRUST = 0.15
+"""The horizon depends on the focal length and principal point, so it is less certain."""
 MAX_SHARED_WALL_ANGLE = np.radians(16)
 MAX_SHARED_HEAD_OFFSET = 0.25
 """Windows of one wall have tops within this share of their height."""
@@ -77,7 +79,7 @@ def _fit_plane(scene: Scene, window: Window) -> WindowPlane:
     if scene.camera.up is not None:
         level_right, level_up, level_forward = scene.camera.get_level_axes() * GRAVITY_WEIGHT**0.5
         up_constraints += [level_right, level_forward]
-        across_constraints += [level_up * 0.3]
+        across_constraints += [level_up * HORIZON_TRUST]
     up = _solve_direction(up_constraints, rays[0] + rays[1] - rays[2] - rays[3], rays.mean(axis=0))
     across = _solve_direction(
         across_constraints, rays[1] + rays[2] - rays[0] - rays[3], rays.mean(axis=0)

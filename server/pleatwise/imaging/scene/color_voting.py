@@ -1,0 +1,66 @@
+"""Sharpens a coarse probability map by letting nearby pixels of the same color vote.
+
+This is mean-field inference in a dense random field, on a grid of position and quantized color.
+"""
+
+import cv2
+import numpy as np
+
+from pleatwise.imaging.arrays import FloatArray, RgbImage
+
+LAB_BIN_SIZES = np.array([22, 7, 7])
+GRID_SHIFTS = (0.0, 0.33, 0.67)
+"""Shifted copies of the grid hide each other's quantization."""
+CELLS_PER_LONG_SIDE = 40
+ITERATION_COUNT = 3
+MAX_LOGIT = 3.0
+VOTE_WEIGHT = 3.5
+SMOOTHING_WEIGHT = 1.5
+
+
+class ColorGrid:
+    def __init__(self, lab: RgbImage, shift: float) -> None:
+        height, width = lab.shape[:2]
+        table = (np.arange(256)[:, None] / LAB_BIN_SIZES + shift).astype(np.uint8)
+        bins = cv2.LUT(lab, table[None]).astype(np.int32)
+        codes = (bins[..., 0] << 12) | (bins[..., 1] << 6) | bins[..., 2]
+        color_indices = np.cumsum(np.bincount(codes.ravel()) > 0) - 1
+        cell_size = max(height, width) / CELLS_PER_LONG_SIDE
+        rows, columns = (
+            (np.arange(count) / cell_size + shift).astype(int) for count in (height, width)
+        )
+        self._shape = (rows[-1] + 1, columns[-1] + 1, color_indices[-1] + 1)
+        self._indices = (rows[:, None] * self._shape[1] + columns) * self._shape[2] + color_indices[
+            codes
+        ]
+        self._counts = self._accumulate(None) + 1e-6
+
+    def average_votes(self, votes: FloatArray) -> FloatArray:
+        """Return, per pixel, the mean of `votes` over nearby pixels of its color."""
+        return np.asarray((self._accumulate(votes.ravel()) / self._counts).take(self._indices))
+
+    def _accumulate(self, weights: FloatArray | None) -> FloatArray:
+        totals = np.bincount(self._indices.ravel(), weights, int(np.prod(self._shape)))
+        grid = np.pad(totals.astype(np.float32).reshape(self._shape), ((1, 1), (1, 1), (0, 0)))
+        grid = grid[:-2] + grid[1:-1] + grid[2:]
+        return np.asarray(grid[:, :-2] + grid[:, 1:-1] + grid[:, 2:])
+
+
+class ColorVoting:
+    def __init__(self, image: RgbImage) -> None:
+        lab = np.asarray(cv2.cvtColor(image, cv2.COLOR_RGB2Lab), np.uint8)
+        self._size = (image.shape[1], image.shape[0])
+        self._grids = [ColorGrid(lab, shift) for shift in GRID_SHIFTS]
+
+    def sharpen_map(self, probability: FloatArray) -> FloatArray:
+        """Return logits at the image's size."""
+        coarse_logits = np.log((probability + 1e-4) / (1 + 1e-4 - probability))
+        prior = np.clip(
+            cv2.resize(coarse_logits, self._size), -MAX_LOGIT, MAX_LOGIT, dtype=np.float32
+        )
+        logits = prior
+        for _ in range(ITERATION_COUNT):
+            votes = np.tanh(logits / 2)
+            color_votes = sum(grid.average_votes(votes) for grid in self._grids) / len(self._grids)
+            logits = prior + VOTE_WEIGHT * color_votes + SMOOTHING_WEIGHT * cv2.blur(votes, (5, 5))
+        return np.asarray(logits, np.float32)
