@@ -16,10 +16,15 @@ import { createQueryClient, persistOptions } from './network/queryClient';
 /** `services` holds the device adapters listed in services/nativeServices.js. */
 export function App({ apiUrl, services }) {
   const [queryClient] = useState(createQueryClient);
+  const markRestoredDataStale = () => queryClient.invalidateQueries({ refetchType: 'none' });
 
   return (
     <ServicesContext value={services}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <PersistQueryClientProvider
+        client={queryClient}
+        persistOptions={persistOptions}
+        onSuccess={markRestoredDataStale}
+      >
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>

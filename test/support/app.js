@@ -1,13 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
-import { createAccount, httpAdapter, setGeneratorMode } from './server';
+import { createAccount, sendHttpRequest, setGeneratorMode } from './server';
 import { createTestServices } from './services';
 import { App } from '../../App';
 import { useDraftStore } from '../../hooks/useDraftStore';
 import { useSessionStore } from '../../hooks/useSession';
 import { apiClient } from '../../network/client';
+import { createQueryClient, persistOptions } from '../../network/queryClient';
 
 // Polling alone must be enough; test/browser covers the WebSocket.
 jest.mock('../../network/events', () => ({ subscribeToEvents: () => () => {} }));
@@ -26,6 +28,8 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   interceptors = new Map();
   resetStores();
+  // Replaces the throttled write that the previous test's cache may still have pending.
+  await persistQueryClientSave({ queryClient: createQueryClient(), ...persistOptions });
   await AsyncStorage.clear();
   await setGeneratorMode('success');
 });
@@ -53,7 +57,7 @@ export function failRequests(endpoint) {
 export async function renderApp(services = createTestServices()) {
   apiClient.defaults.adapter = async (config) => {
     if (!services.connectivity.isOnline()) throw createNetworkError(config);
-    const sendToServer = () => httpAdapter({ ...config, proxy: false });
+    const sendToServer = () => sendHttpRequest(config);
     const handle = interceptors.get(`${config.method.toUpperCase()} ${config.url}`);
     return handle ? handle(config, sendToServer) : sendToServer();
   };
