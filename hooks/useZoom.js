@@ -1,66 +1,22 @@
-import { useState } from 'react';
 import {
   usePanGesture,
-  usePinchGesture,
   useSimultaneousGestures,
   useTapGesture
 } from 'react-native-gesture-handler';
-import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
-import { clampOffset } from '../libs/geometry';
-
-const MAX_SCALE = 5;
-const TOGGLED_SCALE = 2.5;
+import { useZoomTransform } from './useZoomTransform';
 
 /**
  * Pinch, drag and double-tap zoom for `content` centered in `viewport`, both `{ width, height }`.
  * Attach `gesture` to the viewport and `zoomStyle` to the content.
  */
 export function useZoom(content, viewport) {
-  const [isZoomed, setIsZoomed] = useState(false);
-  const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
+  const { pinch, moveBy, toggleZoomAt, ...zoom } = useZoomTransform(content, viewport);
 
-  function constrain(scale, x, y) {
-    'worklet';
-    return {
-      scale,
-      x: clampOffset(x, content.width * scale, viewport.width),
-      y: clampOffset(y, content.height * scale, viewport.height)
-    };
-  }
-
-  /** Returns the transform with `scale` that keeps the viewport's point at (focalX, focalY) fixed. */
-  function scaleAround(scale, focalX, focalY) {
-    'worklet';
-    const { x, y, scale: previousScale } = transform.get();
-    const ratio = scale / previousScale;
-    const centerX = focalX - viewport.width / 2;
-    const centerY = focalY - viewport.height / 2;
-    return constrain(scale, centerX + (x - centerX) * ratio, centerY + (y - centerY) * ratio);
-  }
-
-  function toggleZoomAt(focalX, focalY) {
-    'worklet';
-    const scale = transform.get().scale > 1 ? 1 : TOGGLED_SCALE;
-    transform.set(withTiming(scaleAround(scale, focalX, focalY)));
-    scheduleOnRN(setIsZoomed, scale > 1);
-  }
-
-  const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      const scale = clamp(transform.get().scale * scaleChange, 1, MAX_SCALE);
-      transform.set(scaleAround(scale, focalX, focalY));
-    },
-    onDeactivate: () => {
-      scheduleOnRN(setIsZoomed, transform.get().scale > 1);
-    }
-  });
   const pan = usePanGesture({
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
-      const { scale, x, y } = transform.get();
-      transform.set(constrain(scale, x + changeX, y + changeY));
+      moveBy(changeX, changeY);
     }
   });
   const doubleTap = useTapGesture({
@@ -70,15 +26,5 @@ export function useZoom(content, viewport) {
     }
   });
 
-  const zoomStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = transform.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
-
-  return {
-    gesture: useSimultaneousGestures(pinch, pan, doubleTap),
-    zoomStyle,
-    isZoomed,
-    toggleZoom: () => toggleZoomAt(viewport.width / 2, viewport.height / 2)
-  };
+  return { ...zoom, gesture: useSimultaneousGestures(pinch, pan, doubleTap) };
 }

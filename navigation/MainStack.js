@@ -4,11 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { STACK_SCREEN_OPTIONS } from './Header';
 import { HomeHeaderBalance, MenuButton } from './HomeHeaderItems';
 import { ROUTES } from './routes';
+import { ActivityScreen } from '../screens/ActivityScreen';
+import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { EditorScreen } from '../screens/EditorScreen';
 import { FabricScreen } from '../screens/FabricScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { LegalScreen } from '../screens/LegalScreen';
 import { PhotoScreen } from '../screens/PhotoScreen';
 import { ResultScreen } from '../screens/ResultScreen';
 import { ReviewScreen } from '../screens/ReviewScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { StoreScreen } from '../screens/StoreScreen';
 import { StyleScreen } from '../screens/StyleScreen';
 import { ViewerScreen } from '../screens/ViewerScreen';
 
@@ -49,6 +57,12 @@ export function MainStack() {
         options={{ title: t('review.title') }}
       />
       <Stack.Screen
+        name={ROUTES.editor}
+        component={EditorScreen}
+        // A back swipe would compete with a drag near the photo's edge.
+        options={{ title: t('editor.title'), gestureEnabled: false }}
+      />
+      <Stack.Screen
         name={ROUTES.result}
         component={ResultScreen}
         // A back swipe from anywhere on the screen would compete with the swipe to compare.
@@ -59,6 +73,38 @@ export function MainStack() {
         component={ViewerScreen}
         options={{ headerShown: false, animation: 'fade', gestureEnabled: false }}
       />
+      <Stack.Screen
+        name={ROUTES.history}
+        component={HistoryScreen}
+        // A back swipe from anywhere on the screen would compete with the swipe to delete.
+        options={{ title: t('history.title'), fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name={ROUTES.activity}
+        component={ActivityScreen}
+        options={{ title: t('activity.title') }}
+      />
+      <Stack.Screen
+        name={ROUTES.store}
+        component={StoreScreen}
+        options={{ title: t('store.title') }}
+      />
+      <Stack.Screen
+        name={ROUTES.settings}
+        component={SettingsScreen}
+        options={{ title: t('settings.title') }}
+      />
+      <Stack.Screen
+        name={ROUTES.changePassword}
+        component={ChangePasswordScreen}
+        options={{ title: t('changePassword.title') }}
+      />
+      <Stack.Screen
+        name={ROUTES.deleteAccount}
+        component={DeleteAccountScreen}
+        options={{ title: t('deleteAccount.title') }}
+      />
+      <Stack.Screen name={ROUTES.legal} component={LegalScreen} />
     </Stack.Navigator>
   );
 }

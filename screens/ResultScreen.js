@@ -65,7 +65,14 @@ export function ResultScreen({ navigation, route }) {
   if (generation.status !== 'succeeded') {
     const footer =
       generation.error === 'no_window' ? (
-        <Button label={t('common.changePhoto')} onPress={() => reopenAt(ROUTES.photo)} />
+        <>
+          <Button label={t('editor.markWindow')} onPress={() => reopenAt(ROUTES.editor)} />
+          <Button
+            variant="secondary"
+            label={t('common.changePhoto')}
+            onPress={() => reopenAt(ROUTES.photo)}
+          />
+        </>
       ) : (
         <Button label={t('common.tryAgain')} onPress={() => reopenAt(ROUTES.review)} />
       );
@@ -82,6 +89,7 @@ export function ResultScreen({ navigation, route }) {
         generation={generation}
         onExpand={(image, label) => navigation.navigate(ROUTES.viewer, { image, label })}
         onRegenerate={() => reopenAt(ROUTES.review)}
+        onAdjust={() => reopenAt(ROUTES.editor)}
         onChangeFabrics={() => reopenAt(ROUTES.fabric)}
       />
     </ScrollScreen>

@@ -14,12 +14,16 @@ import { useDraftProject } from '../hooks/useDraftProject';
 import { updateDraft, useDraftStore } from '../hooks/useDraftStore';
 import { useDraftSubmission } from '../hooks/useDraftSubmission';
 import { useMe } from '../hooks/useMe';
+import { usePlacement } from '../hooks/usePlacement';
 import { getVariantCount } from '../libs/draft';
 import { finishSteps, openStep } from '../navigation/projectSteps';
 import { ROUTES } from '../navigation/routes';
 
 function getBlockedReasonKey(projectQuery) {
-  if (projectQuery.isSuccess) return null;
+  // The warnings about the window must come before the charge.
+  if (projectQuery.isSuccess) {
+    return projectQuery.data.analysisStatus === 'pending' ? 'review.analyzing' : null;
+  }
   return projectQuery.isFetching ? 'review.uploading' : 'review.uploadRequired';
 }
 
@@ -42,6 +46,7 @@ export function ReviewScreen({ navigation }) {
   const { t } = useTranslation();
   const draft = useDraftStore();
   const project = useDraftProject();
+  const placement = usePlacement(project.data, draft.style, project.data?.edits);
   const { data: me } = useMe();
   const submission = useDraftSubmission((generation) => finishSteps(navigation, generation.id));
 
@@ -70,6 +75,8 @@ export function ReviewScreen({ navigation }) {
       <ProjectPhoto
         photo={draft.photo}
         query={project}
+        silhouette={placement.isPlaceholderData ? null : placement.data?.silhouette}
+        onAdjust={() => navigation.navigate(ROUTES.editor)}
         onChangePhoto={() => openStep(navigation, ROUTES.photo)}
       />
       <Section

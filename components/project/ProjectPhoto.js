@@ -1,25 +1,37 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { MaskOverlay } from './MaskOverlay';
 import { RoomPhoto } from './RoomPhoto';
 import { UploadError } from './UploadError';
 import { WindowOutlines } from './WindowOutlines';
 import { spacing } from '../../constants/theme';
+import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { Button } from '../Button';
 import { Notice } from '../Notice';
+
+const SILHOUETTE_OPACITY = 0.8;
 
 function describeProgress(t, { data: project, isFetching }) {
   if (!project) return isFetching && t('review.uploading');
   if (project.analysisStatus === 'pending') return t('review.analyzing');
-  return project.windows.length > 0 && t('review.windowsFound', { count: project.windows.length });
+  const count = project.windows.length;
+  if (count === 0 || project.isConfidenceLow) return null;
+  return t(project.edits.windows ? 'editor.windowsMarked' : 'review.windowsFound', { count });
 }
 
-/** The draft's photo with what the `useDraftProject` query has found in it so far. */
-export function ProjectPhoto({ photo, query, onChangePhoto }) {
+/**
+ * The draft's photo with what the `useDraftProject` query has found in it so far, and with the
+ * `silhouette` of the treatment once that has loaded.
+ */
+export function ProjectPhoto({ photo, query, silhouette, onAdjust, onChangePhoto }) {
   const { t } = useTranslation();
   const project = query.data;
   const progress = describeProgress(t, query);
+  const isAnalyzed = Boolean(project) && project.analysisStatus !== 'pending';
   const hasNoWindow = project?.analysisStatus === 'succeeded' && project.windows.length === 0;
+  const hasSilhouette = Boolean(silhouette) && !hasNoWindow;
 
   return (
     <>
@@ -29,17 +41,56 @@ export function ProjectPhoto({ photo, query, onChangePhoto }) {
           tone="warning"
           title={t('errors.no_window')}
           message={t('review.noWindowHint')}
-          action={{ label: t('common.changePhoto'), onPress: onChangePhoto }}
+          action={{ label: t('editor.markWindow'), onPress: onAdjust }}
         />
       )}
-      <RoomPhoto photo={photo}>
-        {project && <WindowOutlines photo={photo} windows={project.windows} />}
-        {progress && <Badge tone="overlay" label={progress} style={styles.progress} />}
-      </RoomPhoto>
+      {project?.isConfidenceLow && (
+        <Notice
+          tone="warning"
+          title={t('editor.checkTitle')}
+          message={t('editor.checkMessage')}
+          action={{ label: t('editor.check'), onPress: onAdjust }}
+        />
+      )}
+      <View style={styles.figure}>
+        <RoomPhoto photo={photo}>
+          {hasSilhouette && (
+            <MaskOverlay
+              uri={silhouette}
+              color="primary"
+              opacity={SILHOUETTE_OPACITY}
+              label={t('editor.silhouette')}
+            />
+          )}
+          {project && (!hasSilhouette || project.isConfidenceLow) && (
+            <WindowOutlines photo={photo} windows={project.windows} />
+          )}
+          {progress && <Badge tone="overlay" label={progress} style={styles.progress} />}
+        </RoomPhoto>
+        {hasNoWindow ? (
+          <Button variant="secondary" label={t('common.changePhoto')} onPress={onChangePhoto} />
+        ) : (
+          <View style={styles.caption}>
+            <AppText variant="label" color="textMuted" style={styles.captionText}>
+              {t(hasSilhouette ? 'editor.silhouetteCaption' : 'editor.caption')}
+            </AppText>
+            <Button
+              variant="secondary"
+              icon="crop"
+              label={t('editor.adjust')}
+              isDisabled={!isAnalyzed}
+              onPress={onAdjust}
+            />
+          </View>
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { position: 'absolute', left: spacing.md, bottom: spacing.md }
+  figure: { gap: spacing.sm },
+  progress: { position: 'absolute', left: spacing.md, bottom: spacing.md },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  captionText: { flex: 1 }
 });

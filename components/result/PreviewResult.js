@@ -15,7 +15,7 @@ import { Button } from '../Button';
 import { RoundButton } from '../RoundButton';
 
 /** A succeeded preview: the comparison, its variants and what can be done with them. */
-export function PreviewResult({ generation, onExpand, onRegenerate, onChangeFabrics }) {
+export function PreviewResult({ generation, onExpand, onRegenerate, onAdjust, onChangeFabrics }) {
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [baselineKey, setBaselineKey] = useState(null);
@@ -85,6 +85,7 @@ export function PreviewResult({ generation, onExpand, onRegenerate, onChangeFabr
           <RoundButton icon="refresh-cw" label={t('result.regenerate')} onPress={onRegenerate} />
         </View>
         <Button variant="secondary" label={t('result.changeFabrics')} onPress={onChangeFabrics} />
+        <Button variant="link" icon="crop" label={t('editor.adjustLabel')} onPress={onAdjust} />
       </View>
       {isShareSheetOpen && (
         <ShareSheet

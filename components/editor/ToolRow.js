@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, typography } from '../../constants/theme';
+import { AppText } from '../AppText';
+
+/** A tool's instruction over its `ToolButton` children. */
+export function ToolRow({ hint, children }) {
+  return (
+    <View>
+      <View style={styles.hint}>
+        <AppText variant="label" color="textMuted" isCentered aria-live="polite">
+          {hint}
+        </AppText>
+      </View>
+      <View style={styles.buttons}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Every hint takes two lines, so that the photo keeps its size from tool to tool.
+  hint: { minHeight: 2 * typography.label.lineHeight + spacing.xs, justifyContent: 'center' },
+  buttons: { flexDirection: 'row', gap: spacing.xs }
+});
