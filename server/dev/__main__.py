@@ -7,6 +7,7 @@ import socket
 import sys
 from argparse import ArgumentParser, Namespace
 from contextlib import ExitStack, suppress
+from typing import Any
 
 from dev import environment
 from dev.generator_switch import MODES, REAL_MODE
@@ -43,7 +44,7 @@ def print_mail(mail: ReceivedMail) -> None:
 def serve_until_interrupted(arguments: Namespace) -> None:
     listener = open_listener(arguments.host, arguments.port)
     inbox = Inbox(print_mail)
-    overrides = {
+    overrides: dict[str, Any] = {
         "smtp_port": inbox.port,
         "generation_timeout_seconds": arguments.generation_timeout,
     }

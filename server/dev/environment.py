@@ -18,6 +18,7 @@ from sqlalchemy.exc import OperationalError, ProgrammingError
 from pleatwise.core.settings import ENVIRONMENT_CONFIG, SERVER_DIRECTORY, Settings
 
 DEVELOPMENT_DATABASE = "pleatwise_dev"
+ALEMBIC_PATH = SERVER_DIRECTORY / "alembic.ini"
 
 
 class ServiceMissingError(Exception):
@@ -41,14 +42,16 @@ class ExplicitSettings(Settings):
         return (sources["init_settings"],)
 
 
-def prepare_environment(database_name: str, reset: bool = False, **overrides: Any) -> Settings:
+def prepare_environment(
+    database_name: str, reset: bool = False, revision: str = "head", **overrides: Any
+) -> Settings:
     """Create and migrate the database `database_name`, and return settings that use it."""
     addresses = ServerAddresses()
     _check_redis(addresses.redis_url)
     if reset:
-        drop_database(database_name)
-    database_url = create_empty_database(database_name)
-    command.upgrade(create_migration_config(database_url), "head")
+        _drop_database(database_name)
+    database_url = _create_database(database_name)
+    migrate_database(database_url, revision)
     values: dict[str, Any] = {
         "database_url": database_url,
         "redis_url": addresses.redis_url,
@@ -66,7 +69,7 @@ def prepare_environment(database_name: str, reset: bool = False, **overrides: An
 @contextmanager
 def create_temporary_environment(**overrides: Any) -> Iterator[Settings]:
     """Yield settings with their own database, Redis keys and media directory, removed on exit."""
-    database_name = create_temporary_name()
+    database_name = f"pleatwise_test_{uuid4().hex[:12]}"
     with TemporaryDirectory(prefix="pleatwise-", ignore_cleanup_errors=True) as media_directory:
         media_storage_url = Path(media_directory).as_uri()
         settings = prepare_environment(
@@ -75,27 +78,30 @@ def create_temporary_environment(**overrides: Any) -> Iterator[Settings]:
         try:
             yield settings
         finally:
-            drop_database(database_name)
+            _drop_database(database_name)
             delete_redis_keys(settings)
 
 
-def create_temporary_name() -> str:
-    return f"pleatwise_test_{uuid4().hex[:12]}"
+def migrate_database(database_url: str, revision: str) -> None:
+    command.upgrade(Config(ALEMBIC_PATH, attributes={"database_url": database_url}), revision)
 
 
-def create_empty_database(name: str) -> str:
+def dump_settings(settings: Settings) -> dict[str, str]:
+    """Return the environment variables that give a release entry point the scalar `settings`."""
+    values = settings.model_dump(exclude_defaults=True)
+    values["secret_key"] = settings.secret_key.get_secret_value()
+    return {name.upper(): str(value) for name, value in values.items()}
+
+
+def _create_database(name: str) -> str:
     """Create the database unless it exists, and return its URL."""
     _execute_on_server(f'CREATE DATABASE "{name}"')
     url = make_url(ServerAddresses().database_url).set(database=name)
     return url.render_as_string(hide_password=False)
 
 
-def drop_database(name: str) -> None:
+def _drop_database(name: str) -> None:
     _execute_on_server(f'DROP DATABASE IF EXISTS "{name}" WITH (FORCE)')
-
-
-def create_migration_config(database_url: str) -> Config:
-    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
 def delete_redis_keys(settings: Settings) -> None:

@@ -9,6 +9,7 @@ from uuid import UUID
 import redis
 import redis.asyncio
 
+from pleatwise.core.broker import REDIS_TIMEOUT_SECONDS
 from pleatwise.core.schemas import Schema
 from pleatwise.core.settings import Settings
 
@@ -44,11 +45,14 @@ class EventBus:
     async def subscribe_to_events(self, user_id: UUID) -> AsyncIterator[AsyncIterator[str]]:
         """Yield the JSON of each `Event` that is published for `user_id` from now on."""
         client = redis.asyncio.Redis.from_url(
-            self._settings.redis_url, decode_responses=True, socket_timeout=None
+            self._settings.redis_url,
+            decode_responses=True,
+            socket_timeout=None,
+            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
         )
         async with client, client.pubsub() as subscription:
             await subscription.subscribe(self._get_channel(user_id))
-            await subscription.get_message(timeout=None)  # Redis confirms the subscription.
+            await subscription.get_message(timeout=REDIS_TIMEOUT_SECONDS)  # The confirmation.
             yield (
                 message["data"]
                 async for message in subscription.listen()

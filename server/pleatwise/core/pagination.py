@@ -50,11 +50,11 @@ def fetch_page(
     ordering = [column.desc() if sort_key.descending else column.asc() for column in columns]
     rows = list(session.scalars(statement.order_by(*ordering).limit(query.limit + 1)))
     items = rows[: query.limit]
-    next_cursor = _encode_cursor(items[-1], sort_key) if len(rows) > query.limit else None
+    next_cursor = encode_cursor(items[-1], sort_key) if len(rows) > query.limit else None
     return Page(items=items, next_cursor=next_cursor)
 
 
-def _encode_cursor(row: object, sort_key: SortKey) -> str:
+def encode_cursor(row: object, sort_key: SortKey) -> str:
     values = tuple(getattr(row, column.key) for column in sort_key.columns)
     return urlsafe_b64encode(sort_key.adapter.dump_json(values)).decode()
 

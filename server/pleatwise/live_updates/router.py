@@ -7,6 +7,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from redis import RedisError
+from sqlalchemy.exc import SQLAlchemyError
 
 from pleatwise.accounts.errors import UnauthenticatedError
 from pleatwise.accounts.sessions import authenticate_token
@@ -41,7 +42,7 @@ async def stream_events(websocket: WebSocket, context: AppContext) -> None:
             task_group.cancel_scope.cancel()
     except* (UnauthenticatedError, ValidationError, TimeoutError):
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
-    except* RedisError:
+    except* (RedisError, SQLAlchemyError):
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
     except* WebSocketDisconnect:
         pass

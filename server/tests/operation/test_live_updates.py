@@ -53,8 +53,9 @@ def test_ended_session_receives_no_event(server, account):
         assert receive_close_code(socket) == 1008
 
 
-def test_socket_closes_while_redis_is_down(server, account):
-    server.stop_reaching_redis()
+@pytest.mark.parametrize("service", ["redis", "database"])
+def test_socket_asks_for_a_retry_while_a_service_is_down(server, account, service):
+    getattr(server, f"stop_reaching_{service}")()
     with server.client.websocket_connect("/events") as socket:
         socket.send_json({"token": account.token})
 

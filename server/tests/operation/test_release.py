@@ -3,6 +3,7 @@
 import pytest
 from pydantic import ValidationError
 
+from dev.environment import dump_settings
 from pleatwise.bootstrap import create_context
 from pleatwise.core.broker import create_celery
 from pleatwise.core.settings import Settings
@@ -13,10 +14,7 @@ from tests.support.sign_up import EMAIL, sign_up
 
 @pytest.fixture
 def environment(shared_context):
-    settings = shared_context.settings
-    values = settings.model_dump(exclude_defaults=True)
-    values["secret_key"] = settings.secret_key.get_secret_value()
-    return {name.upper(): str(value) for name, value in values.items()}
+    return dump_settings(shared_context.settings)
 
 
 @pytest.fixture
