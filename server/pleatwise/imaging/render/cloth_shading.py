@@ -11,23 +11,25 @@ from pleatwise.imaging.render.horizons import Horizons, compute_horizons
 from pleatwise.imaging.render.lighting import WallLight
 from pleatwise.imaging.render.mesh import ROW_AXIS, Cloth, compute_dot_products, normalize_vectors
 from pleatwise.imaging.render.sheen import IncidentLight, compute_sheen
-from pleatwise.imaging.render.window_light import compute_glow, compute_raking_light
+from pleatwise.imaging.render.window_light import compute_glare, compute_glow, compute_raking_light
 
 KEY_LIGHT_SHARE = 0.46
 KEY_LIGHT_HALF_ANGLE = 0.5
 CEILING_LIGHT_ELEVATION = 0.95
 # A camera's tone curve deepens shadows.
 TONE_CONTRAST = 1.25
+SLOPE_HIGHLIGHT = 0.55
 INTER_REFLECTION = 0.42
 PALE_ROOM_FILL = 0.14
 SHEER_FILL = 0.28
 RAKING_SHEEN_GAIN = 2.5
 FLOOR_SHADE = 0.12
 FLOOR_SHADE_HEIGHT_M = 0.9
-RETURN_SHADE = 0.7
+RETURN_SHADE = 0.6
 RECESS_SHADE = 0.5
 RECESS_SHADE_WIDTH_M = 0.025
 SHEER_TRANSPARENCY = 0.54
+WALL_TINT_DENSITY = 0.55
 # Cloth that glows needs more room for its highlights.
 HIGHLIGHT_KNEES = {Opacity.SHEER: 0.8, Opacity.FILTERING: 0.68, Opacity.BLACKOUT: 0.86}
 
@@ -68,15 +70,23 @@ class ClothShader:
             gain += compute_glow(cloth, opacity, self.albedo, back, facing, light)
             # Cloth that daylight shines through stays darker than the glass.
             peak = light.response.peak_level
-        transparency = np.zeros_like(facing)
-        if opacity is Opacity.SHEER:
-            # The gaps between yarns close as the cloth turns away from the viewer.
-            transparency = SHEER_TRANSPARENCY ** (cloth.layer_counts / (0.12 + 0.88 * facing**1.4))
+        glare = compute_glare(cloth, light, self.bare_glass)
         return VertexShading(
             gain=_compress_highlights(gain, self.albedo / peak, HIGHLIGHT_KNEES[opacity]),
-            offset=illumination * specular + light.response.black_level,
-            transparency=transparency,
+            offset=illumination * specular + glare + light.response.black_level,
+            transparency=self._compute_transparency(cloth, facing),
         )
+
+    def _compute_transparency(self, cloth: Cloth, facing: FloatArray) -> FloatArray:
+        if self.material.opacity is not Opacity.SHEER:
+            return np.zeros_like(facing)
+        # The gaps between yarns close as the cloth turns away from the viewer.
+        density = cloth.layer_counts / (0.12 + 0.88 * facing**1.4)
+        # A wall behind a sheer is lit through it and takes its color, as if the cloth were denser.
+        x, y, _ = cloth.positions
+        backlight = self.light.grid.sample_map(self.light.daylight.far, x, y)[..., 1]
+        density *= 1 + WALL_TINT_DENSITY * smooth_step(0.4, 0, backlight)
+        return np.asarray(SHEER_TRANSPARENCY**density)
 
     def _compute_key_light(self, cloth: Cloth, front: Horizons) -> IncidentLight:
         """Horizontal folds are modeled by light from the ceiling, vertical ones from the side."""
@@ -96,6 +106,8 @@ class ClothShader:
         direct = (1 - KEY_LIGHT_SHARE) * ambient + KEY_LIGHT_SHARE / key.direction[
             2
         ] * key.irradiance
+        # Slopes that face the main light stay close to the fabric's true color.
+        direct = np.minimum(direct, 1 + SLOPE_HIGHLIGHT * (direct - 1))
         direct = direct**TONE_CONTRAST + raking.irradiance
         if cloth.fold_axis == ROW_AXIS:
             direct *= 1 - RETURN_SHADE * normal_x**2
@@ -116,6 +128,7 @@ class ClothShader:
                 for opening in self.light.daylight.openings
             ]
             proximity = np.exp(-np.maximum(np.max(clearances, axis=0), 0) / RECESS_SHADE_WIDTH_M)
+            proximity *= 1 - cloth.normals[0] ** 2
             shade *= 1 - RECESS_SHADE * proximity * smooth_step(RECESS_SHADE_WIDTH_M, -0.01, z)
         illumination = self.light.grid.sample_map(self.light.illumination, x, y)
         return np.ascontiguousarray(np.moveaxis(illumination, 2, 0)) * shade

@@ -21,7 +21,7 @@ CLIPPING_LEVELS = (0.55, 0.98)
 # Photos darken the view to show it, so even dark glass passes this much light by day.
 MIN_STRENGTH = 0.35
 CLIPPED_EXTRA_STRENGTH = 0.7
-BAR_CONTRASTS = (0.25, 0.8)
+BAR_CONTRASTS = (0.42, 0.8)
 TINT_STRENGTH = 0.25
 NEAR_BLUR_M = 0.018
 FAR_BLUR_M = 0.075

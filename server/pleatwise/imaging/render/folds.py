@@ -44,9 +44,9 @@ class HeadingShape:
 
 HEADING_SHAPES = {
     Heading.PINCH_PLEAT: HeadingShape(0.128, 0.092, -0.042, 0.1, 0.4, 1.0, 0.52, 40),
-    Heading.RIPPLE_FOLD: HeadingShape(0.125, 0.085, -0.02, 0.03, 0.05, 0.33, 0.54, 28),
-    Heading.GROMMET: HeadingShape(0.185, 0.125, 0.045, 0.1, 0.1, 0.6, 0.48, 32),
-    Heading.ROD_POCKET: HeadingShape(0.125, 0.062, POCKET_CENTER_DROP, 0.092, 0.3, 1.3, 0.52, 40),
+    Heading.RIPPLE_FOLD: HeadingShape(0.125, 0.085, -0.02, 0.03, 0.05, 0.42, 0.54, 28),
+    Heading.GROMMET: HeadingShape(0.185, 0.125, 0.045, 0.1, 0.1, 0.78, 0.48, 32),
+    Heading.ROD_POCKET: HeadingShape(0.125, 0.074, POCKET_CENTER_DROP, 0.092, 0.3, 1.3, 0.52, 40),
 }
 
 
@@ -151,12 +151,12 @@ def _add_gathers(
     gather_phases += 0.14 * grid.create_noise(0.03, 0.25) * np.exp(-below_pocket / 0.03)
     gathers = np.abs(np.sin(np.pi * gather_phases)) ** 1.3 - 0.5
     gather_length = 0.4 * np.exp(0.6 * grid.create_noise(9.0, 0.3))
-    gather_depth = 0.008 + 0.016 * ruffle + 0.02 * smooth_step(0, 0.09, below_pocket)
+    gather_depth = 0.011 + 0.014 * ruffle + 0.022 * smooth_step(0, 0.09, below_pocket)
     gather_depth = gather_depth * np.exp(-below_pocket / gather_length)
 
     header = 0.024 * pocket + 0.007 * ruffle * grid.create_noise(1.0, 0.3)
     header -= 0.002 * compute_bell(np.abs(height), 1, 0.2)
-    release = 1 - np.exp(-below_pocket / 0.3)
+    release = 1 - np.exp(-below_pocket / 0.24)
     return (
         interpolate_linearly(grid.phases, along, release),
         interpolate_linearly(header, forward, release) + gathers * gather_depth,

@@ -66,13 +66,13 @@ def build_pole(rod: Rod) -> list[Surface]:
 
 
 def build_track(rod: Rod) -> list[Surface]:
-    """Return a slim rectangular track with capped ends and its wall brackets."""
+    """Return a slim track with capped ends and its wall brackets."""
     first, last = rod.pairs[0], rod.pairs[-1]
     left, right = first.left - 0.012, last.right + 0.012
     x = np.concatenate([[left, left], _divide_length(left + 0.001, right - 0.001), [right, right]])
     sizes = np.pad(np.full(len(x) - 2, TRACK_HALF_HEIGHT), 1)[None, :]
     angles = np.linspace(0, 2 * np.pi, 2 * SIDE_COUNT + 1)[:, None]
-    up, forward = (np.sign(v) * np.abs(v) ** 0.3 for v in (np.cos(angles), np.sin(angles)))
+    up, forward = (np.sign(v) * np.abs(v) ** 0.55 for v in (np.cos(angles), np.sin(angles)))
     parts = [Surface(stack_components(x, first.top + sizes * up, first.z + sizes * forward))]
     if first.z > 0:
         bracket_count = 2 + int((right - left) / MAX_UNSUPPORTED_LENGTH)

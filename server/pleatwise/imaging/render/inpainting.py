@@ -3,6 +3,8 @@
 Seen straight on, baseboards, moldings and rails are rows, so each row is continued sideways.
 """
 
+from dataclasses import dataclass
+
 import cv2
 import numpy as np
 from scipy import ndimage
@@ -14,17 +16,29 @@ from pleatwise.imaging.render.room import WINDOW_GLARE_WIDTH_M, Elevation
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 
 LOGARITHM_OFFSET = 0.01
-MIN_ROW_SAMPLE_COUNT = 6
-MAX_ROW_DEVIATION = 0.3
+MAX_ROW_DEVIATION = 0.35
 STREAK_BLUR_ROWS = 12
 STREAK_CONTRAST_RANGE = (0.08, 0.25)
-OUTLIER_SCALE = 0.45
+OUTLIER_SCALE = 0.65
 SOURCE_REACH_M = 0.5
 CASING_WIDTH_M = 0.05
 MIN_MIRRORED_WIDTH_M = 0.25
 MAX_HIDDEN_SHARE_OF_COLUMN = 0.35
-DEFAULT_WALL_LEVEL = 0.5
-DEFAULT_GLASS_LEVEL = 0.9
+DEFAULT_LEVEL = 0.6
+MAX_FLOOR_LINE_ERROR_M = 0.4
+
+
+@dataclass(frozen=True)
+class RowRule:
+    """A row is continued if it has `support` of the fullest row's samples, and `agreement` of
+    them are close to its median."""
+
+    support: float
+    agreement: float
+
+
+WALL_RULE = RowRule(support=0.2, agreement=0.75)
+VIEW_RULE = RowRule(support=0.03, agreement=0.4)
 
 
 def inpaint_elevation(elevation: Elevation, wall: Wall, removed: Selection) -> FloatArray:
@@ -33,10 +47,19 @@ def inpaint_elevation(elevation: Elevation, wall: Wall, removed: Selection) -> F
     is_known = (elevation.visibility > 0.9) & ~removed
     bounds = measure_bounds(elevation, removed)
     is_source = is_known & (elevation.draw_rectangles(wall.windows, WINDOW_GLARE_WIDTH_M) == 0)
-    is_source &= elevation.bare_surface > 0.5
     is_source &= x > max(wall.left_limit, bounds.left - SOURCE_REACH_M)
     is_source &= x < min(wall.right_limit, bounds.right + SOURCE_REACH_M)
-    fill = _continue_rows(elevation.colors, is_source, DEFAULT_WALL_LEVEL)
+    is_wall, is_floor = (
+        is_source & (mask > 0.5) for mask in (elevation.bare_wall, elevation.floor)
+    )
+    fill = _continue_rows(elevation.colors, is_wall, is_source, WALL_RULE)
+    floor_rows = np.flatnonzero(is_floor.sum(axis=1) > is_wall.sum(axis=1))
+    floor_rows = floor_rows[elevation.grid.y[floor_rows, 0] < MAX_FLOOR_LINE_ERROR_M]
+    if len(floor_rows) > 0:
+        rows = np.s_[: floor_rows[-1] + 1]
+        fill[rows] = _continue_rows(
+            elevation.colors[rows], is_floor[rows], is_source[rows], WALL_RULE
+        )
     for window in wall.windows:
         _paint_window(fill, elevation, window, is_known)
     return np.where(removed[..., None], fill, elevation.colors)
@@ -51,7 +74,7 @@ def _paint_window(
         return
     area = np.ix_(is_window.any(axis=1), is_window.any(axis=0))
     colors, is_source = elevation.colors[area], is_known[area]
-    view = _continue_rows(colors, is_source, DEFAULT_GLASS_LEVEL)
+    view = _continue_rows(colors, is_source, is_source, VIEW_RULE)
     view = np.where(is_source[..., None], colors, view)
 
     casing_width = round(CASING_WIDTH_M / elevation.grid.texel_size)
@@ -69,16 +92,21 @@ def _paint_window(
     fill[area] = view
 
 
-def _continue_rows(colors: FloatArray, is_source: Selection, default_level: float) -> FloatArray:
-    """Return each row's typical color, shaded to meet the source texels around it."""
+def _continue_rows(
+    colors: FloatArray, is_source: Selection, is_border: Selection, rule: RowRule
+) -> FloatArray:
+    """Return each row's typical color in `is_source`, shaded to meet the `is_border` texels."""
     if not is_source.any():
-        return np.full_like(colors, default_level)
+        return np.full_like(colors, DEFAULT_LEVEL)
     logarithms = np.log(colors + LOGARITHM_OFFSET)
-    row_colors = _compute_row_medians(logarithms, is_source)
+    row_colors = _compute_row_quantiles(logarithms, is_source, 0.5)
     deviations = np.abs(logarithms - row_colors[:, None]).max(axis=2, keepdims=True)
     # A row that crosses pictures or shelves has no typical color, and takes its neighbors'.
-    is_uniform = _compute_row_medians(deviations, is_source)[:, 0] < MAX_ROW_DEVIATION
-    rows = np.flatnonzero(is_uniform & (is_source.sum(axis=1) >= MIN_ROW_SAMPLE_COUNT))
+    is_uniform = (
+        _compute_row_quantiles(deviations, is_source, rule.agreement)[:, 0] < MAX_ROW_DEVIATION
+    )
+    sample_counts = is_source.sum(axis=1)
+    rows = np.flatnonzero(is_uniform & (sample_counts > rule.support * sample_counts.max()))
     if len(rows) == 0:
         base = np.median(logarithms[is_source], axis=0)
     else:
@@ -87,7 +115,7 @@ def _continue_rows(colors: FloatArray, is_source: Selection, default_level: floa
         ]
         base = _suppress_streaks(np.stack(channels, axis=1, dtype=np.float32))[:, None]
     residuals = logarithms - base
-    weights = is_source * np.exp(-np.square(np.abs(residuals).max(axis=2) / OUTLIER_SCALE))
+    weights = is_border * np.exp(-np.square(np.abs(residuals).max(axis=2) / OUTLIER_SCALE))
     filled = np.exp(base + _diffuse_values(residuals, weights)) - LOGARITHM_OFFSET
     return np.asarray(np.clip(filled, 0, 1), np.float32)
 
@@ -99,9 +127,11 @@ def _suppress_streaks(row_colors: FloatArray) -> FloatArray:
     return interpolate_linearly(smooth, row_colors, smooth_step(*STREAK_CONTRAST_RANGE, contrast))
 
 
-def _compute_row_medians(values: FloatArray, is_source: Selection) -> FloatArray:
+def _compute_row_quantiles(values: FloatArray, is_source: Selection, quantile: float) -> FloatArray:
     ordered = np.sort(np.where(is_source[..., None], values, values.max()), axis=1)
-    return np.asarray(ordered[np.arange(len(values)), is_source.sum(axis=1) // 2])
+    return np.asarray(
+        ordered[np.arange(len(values)), (quantile * is_source.sum(axis=1)).astype(np.intp)]
+    )
 
 
 def _diffuse_values(values: FloatArray, weights: FloatArray) -> FloatArray:

@@ -20,13 +20,18 @@ MIN_PROBABILITY = 0.6
 FEATURE_MINIMA = np.array([0, -0.6, -0.6, 0], np.float32)
 FEATURE_MAXIMA = np.array([1, 0.6, 0.6, 0.1], np.float32)
 FEATURE_BIN_COUNTS = (12, 16, 16, 5)
+FEATURE_BLURS = (1.0, 0.6, 0.6, 0.6)
+PATCH_BLURS_M = (0.05, 0.015)
+MIN_PATCH_HEIGHT_M = 0.2
+MAX_GAP_WIDTH_M = 0.12
+MAX_GAP_HEIGHT_M = 0.4
 MIN_FOLD_CONTRAST = 0.012
 # Vertical and horizontal; the first takes in rings above and the hem's shadow below.
-MARGINS_M = (0.06, 0.025)
-ROD_SEARCH_HEIGHT_M = 0.14
-ROD_OVERHANG_M = 0.2
+MARGINS_M = (0.06, 0.035)
+ROD_SEARCH_HEIGHT_M = 0.07
+ROD_OVERHANG_M = 0.16
 ROD_MAX_THICKNESS_M = 0.07
-MIN_ROD_CONTRAST = 0.07
+MIN_ROD_CONTRAST = 0.13
 
 Selection = NDArray[np.bool_]
 
@@ -42,19 +47,24 @@ def find_old_curtains(elevation: Elevation, wall: Wall) -> Selection:
         return np.zeros_like(seeds)
 
     fold_contrast = _measure_fold_contrast(elevation)
-    probability = _compare_with_seeds(elevation, fold_contrast, seeds, is_visible & ~seeds)
-    probability = ndimage.gaussian_filter(probability, (0.05 / texel_size, 0.015 / texel_size))
-    is_below_ceiling = elevation.grid.y < wall.ceiling_height
-    is_similar = (probability > MIN_PROBABILITY) & is_visible & is_below_ceiling
+    bins = _quantize_looks(elevation, fold_contrast)
+    is_eligible = is_visible & (elevation.grid.y < wall.ceiling_height)
+    is_similar = _find_similar(bins, seeds, is_eligible, texel_size)
     # The other panel of a pair may have no seed; it looks the same, is tall and has folds.
     has_folds = is_similar & (fold_contrast > MIN_FOLD_CONTRAST)
     seeds |= _select_components(has_folds, is_near_window, MIN_UNSEEDED_HEIGHT_M / texel_size)
-    is_tall = ndimage.binary_opening(is_similar, np.ones((round(0.2 / texel_size) + 1, 1)))
-    is_in_reach = ndimage.maximum_filter1d(
-        seeds.any(axis=0), 2 * round(MAX_GROWTH_M / texel_size) + 1
-    )
-    cloth = _select_components((is_tall & is_in_reach) | seeds, seeds, 0)
-    cloth = _close_gaps(cloth, 0.12 / texel_size, 0.4 / texel_size)
+    reach = 2 * round(MAX_GROWTH_M / texel_size) + 1
+    is_in_reach = ndimage.maximum_filter1d(seeds.any(axis=0), reach)
+    cloth = _select_components((is_similar & is_in_reach) | seeds, seeds, 0)
+    # Cloth darkens toward the floor; a second pass follows it down the same columns.
+    is_similar = _find_similar(bins, cloth, is_eligible, texel_size)
+    cloth = _select_components((is_similar & cloth.any(axis=0)) | cloth, cloth, 0)
+    cloth = _close_gaps(cloth, MAX_GAP_WIDTH_M / texel_size, MAX_GAP_HEIGHT_M / texel_size)
+    # Panels that pass the sill share one hem height, however dark they get on the way.
+    y = elevation.grid.y
+    is_below_sill = y < min(window.bottom for window in wall.windows)
+    is_above_hem = y >= measure_bounds(elevation, cloth).bottom
+    cloth |= (cloth & is_below_sill).any(axis=0) & is_below_sill & is_above_hem
     removed = cloth | _find_rod(elevation, wall, cloth)
     size = [2 * round(margin / texel_size) + 3 for margin in MARGINS_M]
     return np.asarray(ndimage.maximum_filter(removed, size))
@@ -89,30 +99,40 @@ def _measure_fold_contrast(elevation: Elevation) -> FloatArray:
     return np.asarray(cv2.medianBlur(slopes, 5), np.float32)
 
 
-def _compare_with_seeds(
-    elevation: Elevation, fold_contrast: FloatArray, seeds: Selection, others: Selection
-) -> FloatArray:
-    """Return how much more common each texel's look is in `seeds` than in `others`, from 0 to 1."""
+def _quantize_looks(elevation: Elevation, fold_contrast: FloatArray) -> NDArray[np.intp]:
+    """Return each texel's histogram bin of color and fold contrast."""
     red, green, blue = np.moveaxis(np.sqrt(elevation.colors), 2, 0)
     lightness = (red + green + blue) / 3
     chroma = [(red - green) / (lightness + 0.1), (green - blue) / (lightness + 0.1)]
     features = np.dstack([lightness, *chroma, fold_contrast])
     bins = (features - FEATURE_MINIMA) / (FEATURE_MAXIMA - FEATURE_MINIMA) * FEATURE_BIN_COUNTS
-    indices = np.ravel_multi_index(tuple(bins.astype(np.intp).T), FEATURE_BIN_COUNTS, "clip").T
+    return np.asarray(
+        np.ravel_multi_index(tuple(bins.astype(np.intp).T), FEATURE_BIN_COUNTS, "clip").T
+    )
+
+
+def _find_similar(
+    bins: NDArray[np.intp], seeds: Selection, is_eligible: Selection, texel_size: float
+) -> Selection:
+    """Return the tall patches whose look is more common in `seeds` than elsewhere."""
 
     def estimate_density(selection: Selection) -> FloatArray:
-        counts = np.bincount(indices[selection], minlength=int(np.prod(FEATURE_BIN_COUNTS)))
+        counts = np.bincount(bins[selection], minlength=int(np.prod(FEATURE_BIN_COUNTS)))
         density = counts.reshape(FEATURE_BIN_COUNTS) / max(counts.sum(), 1)
-        return np.asarray(ndimage.gaussian_filter(density, (1.0, 0.6, 0.6, 0.6)).ravel())
+        return np.asarray(ndimage.gaussian_filter(density, FEATURE_BLURS).ravel(), np.float32)
 
-    seed_density, other_density = estimate_density(seeds), estimate_density(others)
-    return np.asarray((seed_density / (seed_density + other_density + 1e-6))[indices], np.float32)
+    seed_density, other_density = estimate_density(seeds), estimate_density(is_eligible & ~seeds)
+    probability = (seed_density / (seed_density + other_density + 1e-6))[bins]
+    probability = ndimage.gaussian_filter(probability, np.divide(PATCH_BLURS_M, texel_size))
+    column = np.ones((round(MIN_PATCH_HEIGHT_M / texel_size) | 1, 1), np.uint8)
+    is_similar = ((probability > MIN_PROBABILITY) & is_eligible).astype(np.uint8)
+    return np.asarray(cv2.morphologyEx(is_similar, cv2.MORPH_OPEN, column), bool)
 
 
 def _find_rod(elevation: Elevation, wall: Wall, cloth: Selection) -> Selection:
     """Return the thin horizontal objects at the top of `cloth`."""
     grid, bounds = elevation.grid, measure_bounds(elevation, cloth)
-    lowest = max(min(window.top for window in wall.windows), bounds.top - 2 * ROD_SEARCH_HEIGHT_M)
+    lowest = max(min(window.top for window in wall.windows), bounds.top - 3 * ROD_SEARCH_HEIGHT_M)
     highest = min(bounds.top + ROD_SEARCH_HEIGHT_M, wall.ceiling_height)
     strip = WindowBounds(
         bounds.left - ROD_OVERHANG_M, bounds.right + ROD_OVERHANG_M, lowest, highest

@@ -8,7 +8,9 @@ from pleatwise.imaging.scene.wall import WindowBounds
 
 MAX_CASING_WIDTH_M = 0.115
 MAX_CASING_RATIO = 0.15
-PROBE_COUNT = 16
+PROBE_COUNT = 20
+# Probes start outside the window, to find the edge of one that has no casing.
+CORNER_ERROR_M = 0.04
 # The strongest edge is usually the glass; the opening also holds the sash around it.
 SASH_WIDTH_M = 0.02
 MIN_EDGE_CONTRAST = 0.02
@@ -16,7 +18,9 @@ MIN_EDGE_CONTRAST = 0.02
 
 def find_opening(elevation: Elevation, window: WindowBounds) -> WindowBounds:
     size = min(window.right - window.left, window.top - window.bottom)
-    insets = np.linspace(0, min(MAX_CASING_WIDTH_M, MAX_CASING_RATIO * size), PROBE_COUNT)
+    insets = np.linspace(
+        -CORNER_ERROR_M, min(MAX_CASING_WIDTH_M, MAX_CASING_RATIO * size), PROBE_COUNT
+    )
     positions = np.linspace(0.1, 0.9, 2 * PROBE_COUNT)[:, None]
     x = window.left + (window.right - window.left) * positions
     y = window.bottom + (window.top - window.bottom) * positions

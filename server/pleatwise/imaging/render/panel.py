@@ -157,11 +157,11 @@ def _find_hem_drop(length: float) -> float:
 
 
 def _measure_fabric_width(positions: FloatArray, fold_count: int) -> FloatArray:
-    """Return each vertex's arc length from the outer edge, with equal cloth in every fold."""
+    """Return each vertex's arc length from the outer edge, with a constant width per fold."""
     row_count = positions.shape[ROW_AXIS]
     segments = measure_segments(positions, COLUMN_AXIS).reshape(row_count, fold_count, -1)
     fold_lengths = segments.sum(axis=2, keepdims=True)
-    segments *= fold_lengths[row_count // 2 :].mean() / fold_lengths
+    segments *= fold_lengths[row_count // 2 :].mean(axis=0) / fold_lengths
     return np.pad(np.cumsum(segments.reshape(row_count, -1), axis=1), ((0, 0), (1, 0)))
 
 

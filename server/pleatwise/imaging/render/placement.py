@@ -8,7 +8,7 @@ import numpy as np
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 from pleatwise.imaging.style import Length, Mount, Style
 
-ROD_HEIGHT_ABOVE_CASING = 0.17
+ROD_RISE_RANGE = (0.09, 0.17)
 ROD_CEILING_CLEARANCE = 0.07
 ROD_WALL_DISTANCE = 0.095
 INSIDE_ROD_DROP = 0.035
@@ -108,7 +108,9 @@ def _place_rod(
     bounds = _merge_windows(bays)
     widest_bay = max(bay.right - bay.left for bay in bays)
     extension = float(np.clip(ROD_EXTENSION_RATIO * widest_bay, *ROD_EXTENSION_RANGE))
-    extensions, rise = [extension, extension], ROD_HEIGHT_ABOVE_CASING
+    extensions = [extension, extension]
+    # Under a low ceiling, the upper half of the gap is left to the crown molding.
+    rise = float(np.clip(0.42 * (wall.ceiling_height - bounds.top), *ROD_RISE_RANGE))
     if old_curtains is not None:
         # New panels take the place of the old ones, which leaves the least wall to repaint.
         old_extensions = (bounds.left - old_curtains.left, old_curtains.right - bounds.right)

@@ -7,6 +7,7 @@ from pleatwise.imaging.generator import Variant
 from pleatwise.imaging.render.curves import (
     compute_bell,
     create_noise,
+    interpolate_linearly,
     smooth_step,
 )
 from pleatwise.imaging.render.mesh import ROW_AXIS, Cloth, Surface, stack_components
@@ -25,6 +26,7 @@ OPEN_RATIO_RANGE = (0.28, 0.38)
 HALF_OPEN_RATIO_RANGE = (0.52, 0.66)
 HEADRAIL_HEIGHT = 0.04
 BOTTOM_HEM_HEIGHT = 0.045
+FACE_WAVE_DEPTHS = {Heading.FLAT: 0.0038, Heading.HOBBLED: 0.003, Heading.RELAXED: 0.0065}
 RELAXED_SAG_RATIO = 0.115
 MAX_SINGLE_CURVE_WIDTH = 1.35
 ROW_STEP = 0.004
@@ -35,10 +37,8 @@ RETURN_INSET = 0.006
 
 
 def build_shade(span: Span, tailoring: Tailoring) -> list[Cloth]:
-    """Return the shade's face and, unless a recess hides its sides, its two returns."""
+    """Return the shade's face and its two returns."""
     face = _build_face(span, tailoring)
-    if tailoring.style.mount is Mount.INSIDE:
-        return [face]
     return [face, *(_build_return(face, span, is_left) for is_left in (True, False))]
 
 
@@ -61,7 +61,7 @@ def _build_face(span: Span, tailoring: Tailoring) -> Cloth:
     across = np.linspace(-span.width / 2, span.width / 2, column_count, dtype=np.float32)[None, :]
     edge_distance = span.width / 2 - np.abs(across)
 
-    positions = _sweep_profile(profile, span, across, tailoring.rng)
+    positions = _sweep_profile(profile, span, across, FACE_WAVE_DEPTHS[heading], tailoring.rng)
     positions[2] -= 0.004 * compute_bell(edge_distance, 0, 0.014)
     layer_counts = 1 + 1.0 * (edge_distance < SIDE_HEM_WIDTH) + 6.0 * (drops < HEADRAIL_HEIGHT)
     layer_counts += 2.0 * (down > down.max() - BOTTOM_HEM_HEIGHT)
@@ -88,10 +88,11 @@ def _build_return(face: Cloth, span: Span, is_left: bool) -> Cloth:
     _, edge_y, edge_z = face.positions[:, :, 0 if is_left else -1]
     y = np.linspace(edge_y.max(), edge_y.min(), 3 + int(np.ptp(edge_y) / RETURN_ROW_STEP))
     rows = np.rint((y[0] - edge_y) / (y[0] - y[1])).astype(np.intp)
-    front = np.full_like(y, RETURN_INSET)
+    back = min(span.z - RETURN_INSET, 0.0)
+    front = np.full_like(y, back + RETURN_INSET)
     np.maximum.at(front, rows, edge_z - RETURN_INSET)
     weights = np.linspace(0, 1, RETURN_COLUMN_COUNT)[:: 1 if is_left else -1]
-    z = (front[:, None] * weights).astype(np.float32)
+    z = interpolate_linearly(back, front[:, None], weights)
     x = span.left + RETURN_INSET if is_left else span.right - RETURN_INSET
     across = (z - span.z - span.width / 2) * (1 if is_left else -1)
     coordinates = stack_components(across, span.top - y[:, None])
@@ -110,7 +111,7 @@ def _choose_length(span: Span, variant: Variant) -> float:
 
 
 def _sweep_profile(
-    profile: Profile, span: Span, across: FloatArray, rng: np.random.Generator
+    profile: Profile, span: Span, across: FloatArray, wave_depth: float, rng: np.random.Generator
 ) -> FloatArray:
     """Return the profile at every position in `across`; loose folds wander more than the face."""
     down, hang = profile.down, smooth_step(0, 0.3, profile.drops)
@@ -118,7 +119,7 @@ def _sweep_profile(
     x = across + 0.0022 * looseness * create_noise(rng, down / 0.14, across / 0.8)
     y = 0.0034 * looseness * create_noise(rng, down / 0.2, across / 0.4) - profile.drops
     z = profile.forward + 0.0036 * looseness * create_noise(rng, down / 0.13, across / 0.2)
-    z += 0.003 * hang * create_noise(rng, down / 0.7, across / 0.12)
+    z += wave_depth * hang * create_noise(rng, down / 0.7, across / 0.12)
     return stack_components((span.left + span.right) / 2 + x, span.top + y, span.z + z)
 
 

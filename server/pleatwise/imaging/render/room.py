@@ -27,7 +27,7 @@ WALL_MARGIN_M = 1.0
 FLOOR_MARGIN_M = 0.3
 WINDOW_GLARE_WIDTH_M = 0.05
 MIN_TEXEL_COUNT = 20
-BARE_CLASSES = (SurfaceClass.WALL, SurfaceClass.FLOOR, SurfaceClass.CEILING)
+BARE_WALL_CLASSES = (SurfaceClass.WALL, SurfaceClass.CEILING)
 MAX_CORNER_OVERSHOOT = 50
 
 
@@ -39,7 +39,8 @@ class Room:
     colors: FloatArray
     foreground: FloatArray
     curtain: FloatArray
-    bare_surface: FloatArray
+    bare_wall: FloatArray
+    floor: FloatArray
     response: CameraResponse
 
 
@@ -51,7 +52,8 @@ class Elevation:
     colors: FloatArray
     foreground: FloatArray
     curtain: FloatArray
-    bare_surface: FloatArray
+    bare_wall: FloatArray
+    floor: FloatArray
     visibility: FloatArray
 
     def draw_rectangles(self, rectangles: Sequence[WindowBounds], margin: float = 0) -> FloatArray:
@@ -92,14 +94,15 @@ def measure_room(photo: RgbImage, scene: Scene) -> Room:
         cv2.resize(mask, size).astype(np.float32) / 255
         for mask in (scene.foreground, scene.curtain)
     )
-    is_bare = np.isin(scene.class_map, BARE_CLASSES).astype(np.float32)
+    bare_wall = np.isin(scene.class_map, BARE_WALL_CLASSES).astype(np.float32)
+    floor = (scene.class_map == SurfaceClass.FLOOR).astype(np.float32)
     is_window = np.zeros(size[::-1], np.uint8)
     for window in scene.windows:
         corners = np.clip(window.corners, -MAX_CORNER_OVERSHOOT, MAX_CORNER_OVERSHOOT) * size
         cv2.fillPoly(is_window, [corners.astype(np.int32)], (1,))
     samples = np.s_[::COLOR_SAMPLE_STRIDE, ::COLOR_SAMPLE_STRIDE]
     response = measure_camera_response(photo, colors[samples][is_window[samples] == 0])
-    return Room(scene.size, colors, foreground, curtain, is_bare, response)
+    return Room(scene.size, colors, foreground, curtain, bare_wall, floor, response)
 
 
 def create_elevation(room: Room, wall: Wall) -> Elevation:
@@ -116,9 +119,9 @@ def create_elevation(room: Room, wall: Wall) -> Elevation:
     x, y = x / room.size[0], y / room.size[1]
     is_in_photo = (depth > NEAR_DEPTH_M) & (np.minimum(x, y) > 0) & (np.maximum(x, y) < 1)
     x, y = np.clip(x, 0, 1), np.clip(y, 0, 1)
-    colors, foreground, curtain, bare_surface = (
+    colors, foreground, curtain, bare_wall, floor = (
         sample_image(image, x * image.shape[1] - 0.5, y * image.shape[0] - 0.5)
-        for image in (room.colors, room.foreground, room.curtain, room.bare_surface)
+        for image in (room.colors, room.foreground, room.curtain, room.bare_wall, room.floor)
     )
     visibility = is_in_photo * (1 - foreground)
-    return Elevation(grid, colors, foreground, curtain, bare_surface, visibility)
+    return Elevation(grid, colors, foreground, curtain, bare_wall, floor, visibility)

@@ -28,6 +28,8 @@ FLOOR_SHADOW_BLURS_M = (0.016, 0.08)
 FLOOR_SHADOW_STRENGTHS = (0.72, 0.48)
 FLOOR_SHADOW_SPREAD_M = 0.012
 FLOOR_SHADOW_REACH_M = 0.3
+# The two shadows fade into each other, since the floor line is only an estimate.
+FLOOR_LINE_OVERLAP_M = 0.08
 MIN_VISIBLE_SHADOW = 0.006
 CASTER_STRIDE = 4
 
@@ -76,7 +78,8 @@ def _cast_on_wall(assembly: Assembly, density: float, light: WallLight) -> Shado
         origins = (x + distance * key_x / key_z * 0.6, y + distance * key_y / key_z)
         darkness += KEY_SHADOW_STRENGTH * grid.sample_map(grid.blur_map(caster, blur / 2), *origins)
     # Glass and the view through it take no shadow.
-    return Shadow(grid, darkness * (1 - grid.blur_map(light.daylight.glass, 0.01)) * (grid.y > 0))
+    darkness *= 1 - grid.blur_map(light.daylight.glass, 0.01)
+    return Shadow(grid, darkness * smooth_step(-FLOOR_LINE_OVERLAP_M, 0, grid.y))
 
 
 def _flatten_grids(grids: list[FloatArray], grid: PlaneGrid, density: float) -> ScreenMesh:
@@ -105,7 +108,7 @@ def _cast_on_floor(hems: list[FloatArray], density: float, wall: Wall) -> Shadow
     """Darken the floor between the wall and each hem, and a little in front of it."""
     x, y, z = np.concatenate(hems, axis=1)
     x_range = (float(x.min()) - FLOOR_SHADOW_REACH_M, float(x.max()) + FLOOR_SHADOW_REACH_M)
-    z_range = (0.0, max(float(z.max()), 0.0) + FLOOR_SHADOW_REACH_M)
+    z_range = (-FLOOR_LINE_OVERLAP_M, max(float(z.max()), 0.0) + FLOOR_SHADOW_REACH_M)
     grid = create_plane_grid(
         wall.projection[:, [0, 2, 3]], x_range, z_range, measure_pixel_density(wall)
     )
@@ -119,4 +122,4 @@ def _cast_on_floor(hems: list[FloatArray], density: float, wall: Wall) -> Shadow
     light = np.ones(grid.shape, np.float32)
     for blur, strength in zip(FLOOR_SHADOW_BLURS_M, FLOOR_SHADOW_STRENGTHS, strict=True):
         light *= 1 - strength * grid.blur_map(footprint, blur)
-    return Shadow(grid, 1 - light)
+    return Shadow(grid, (1 - light) * smooth_step(-FLOOR_LINE_OVERLAP_M, 0, grid.y))

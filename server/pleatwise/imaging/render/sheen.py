@@ -14,11 +14,12 @@ from pleatwise.imaging.render.mesh import Cloth, compute_dot_products, normalize
 HIGHLIGHT_STRENGTHS = {
     Sheen.MATTE: (0.12, 0.006),
     Sheen.SILK: (0.75, 0.02),
-    Sheen.VELVET: (2.3, 0.028),
+    Sheen.VELVET: (2.0, 0.022),
 }
 SILK_SHARPNESS = 16
+MAX_BROAD_HIGHLIGHT = 0.45
 SILK_DIFFUSE_LOSS = 0.3
-MAX_VELVET_DIFFUSE_LOSS = 0.36
+MAX_VELVET_DIFFUSE_LOSS = 0.4
 RIM_EXPONENT = 1.3
 NAP_CONTRAST = 0.04
 
@@ -43,18 +44,21 @@ def compute_sheen(
         for light in lights:
             cosine = compute_dot_products(cloth.normals, normalize_vectors(light.direction + views))
             highlight += light.irradiance * np.exp(SILK_SHARPNESS * (cosine - 1))
+        # Where broad surfaces mirror the light, a full highlight would hide the fabric's color.
+        broad_level = float(np.percentile(highlight[::4, ::4], 88))
+        highlight *= MAX_BROAD_HIGHLIGHT / max(broad_level, MAX_BROAD_HIGHLIGHT)
         gloss = colored_strength * highlight - SILK_DIFFUSE_LOSS * visibility
         return gloss, white_strength * highlight
 
     # Fibers that stand up scatter light toward the viewer where they are seen from the side.
     facing = np.minimum(np.abs(compute_dot_products(cloth.normals, views)), 1)
     irradiance = 0.7 * visibility + 0.5 * sum(light.irradiance for light in lights)
-    rim = (1 - facing) ** RIM_EXPONENT * irradiance
+    rim = (1 - facing) ** RIM_EXPONENT * irradiance * np.minimum(1 + cloth.normals[1], 1)
     gloss = colored_strength * rim
     if sheen is Sheen.VELVET:
         # Pile moves light from the face to the rims, so flat velvet keeps its color.
         face = facing * visibility
-        loss = min(1.15 * float(np.average(gloss, weights=face + 1e-6)), MAX_VELVET_DIFFUSE_LOSS)
+        loss = min(1.5 * float(np.average(gloss, weights=face + 1e-6)), MAX_VELVET_DIFFUSE_LOSS)
         gloss += NAP_CONTRAST * _create_nap(cloth) * (visibility + gloss) - loss * face
     return gloss, white_strength * rim
 

@@ -26,6 +26,7 @@ BLANK_MATERIAL = Material(np.zeros((1, 1, 3), np.uint8), 1.0, 1.0, Opacity.BLACK
 CREST_COVERAGE = 190
 FULL_COVERAGE = 255
 MAX_PIXEL_COORDINATE = 20_000
+CONTOUR_WIDTH_RATIO = 0.0025
 
 
 def draw_silhouette(
@@ -45,6 +46,14 @@ def draw_silhouette(
             _fill_cloth(silhouette, wall, cloth)
     visibility = cv2.bitwise_not(scene.foreground)
     return np.asarray(cv2.multiply(silhouette, visibility, scale=1 / FULL_COVERAGE), np.uint8)
+
+
+def trace_contour(silhouette: Mask) -> Mask:
+    """Return a thin line along the edges of `silhouette`."""
+    shape = cv2.threshold(silhouette, CREST_COVERAGE / 2, FULL_COVERAGE, cv2.THRESH_BINARY)[1]
+    diameter = 2 * round(CONTOUR_WIDTH_RATIO * max(shape.shape)) + 1
+    kernel = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (diameter, diameter))
+    return np.asarray(cv2.subtract(cv2.dilate(shape, kernel), shape), np.uint8)
 
 
 def _assemble_wall(room: Room, wall: Wall, tailoring: Tailoring) -> Assembly:

@@ -13,7 +13,7 @@ from pleatwise.imaging.style import Style
 SIDE_HEM_WIDTH = 0.038
 PUCKER_WIDTH = 0.025
 # Silk is crisp and creases; velvet is heavy and hangs smooth.
-WRINKLE_SCALES = {Sheen.MATTE: 1.2, Sheen.SILK: 1.1, Sheen.VELVET: 0.7}
+WRINKLE_SCALES = {Sheen.MATTE: 1.2, Sheen.SILK: 0.9, Sheen.VELVET: 0.7}
 SHEER_WRINKLE_SCALE = 0.5
 
 
@@ -41,5 +41,5 @@ class Tailoring:
         scale = (
             SHEER_WRINKLE_SCALE if self.is_sheer else WRINKLE_SCALES[self.variant.material.sheen]
         )
-        wrinkles = 0.0007 * dents - 0.00055 * patches * creases + 0.0005 * seam_weight * puckers
+        wrinkles = 0.001 * dents - 0.00055 * patches * creases + 0.0005 * seam_weight * puckers
         return np.asarray(scale * wrinkles, np.float32)

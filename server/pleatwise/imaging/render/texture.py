@@ -14,7 +14,7 @@ from pleatwise.imaging.render.mesh import IndexArray
 
 LEVEL_COUNT = 7
 WEAVE_BLUR_TEXELS = 3
-WEAVE_RELIEF = 1.3
+WEAVE_RELIEF = 0.95
 MAX_WEAVE_CONTRAST = 0.12
 MAX_BASE_SIZE_TEXELS = 768
 

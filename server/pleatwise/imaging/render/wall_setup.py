@@ -13,7 +13,7 @@ from pleatwise.imaging.render.projection import find_region, measure_pixel_densi
 from pleatwise.imaging.render.room import Elevation, Room, create_elevation
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 
-SEAM_BLUR_M = 0.009
+SEAM_BLUR_M = 0.014
 
 
 @dataclass(frozen=True, eq=False)

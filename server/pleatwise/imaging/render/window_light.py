@@ -21,6 +21,9 @@ RAKING_HALF_ANGLE = 0.4
 RAKING_DIRECTION = (0.9, 0.43)
 RAKING_REACH_M = 0.9
 MAX_DAYLIGHT_RATIO = 2.5
+GLARE_STRENGTH = 0.03
+GLARE_DAYLIGHT_LEVELS = (0.9, 1.6)
+GLARE_REACH_M = 0.09
 PROBE_STEP_M = 0.05
 
 
@@ -54,6 +57,17 @@ def compute_raking_light(
     strength = RAKING_STRENGTH * min(light.daylight.level / light.exposure, MAX_DAYLIGHT_RATIO)
     sides = front.compute_irradiance(direction, RAKING_HALF_ANGLE) * (1 - cloth.normals[2] ** 2)
     return IncidentLight(direction, strength * np.abs(pull) * heights * sides)
+
+
+def compute_glare(cloth: Cloth, light: WallLight, bare_glass: FloatArray) -> FloatArray:
+    """Return the haze that a lens spreads from overexposed glass onto the cloth next to it."""
+    x, y, _ = cloth.positions
+    strength = GLARE_STRENGTH * smooth_step(*GLARE_DAYLIGHT_LEVELS, light.daylight.level)
+    if len(bare_glass) == 0 or strength == 0:
+        return np.zeros_like(x)
+    distances = np.abs(bare_glass[:, None] - x.mean(axis=0)).min(axis=0)
+    daylight = light.grid.sample_map(light.daylight.far, x, y)[..., 1]
+    return np.asarray(strength * np.exp(-distances / GLARE_REACH_M) * daylight)
 
 
 def compute_glow(
