@@ -5,7 +5,6 @@ export const colors = {
   onPrimary: '#FFFFFF',
   background: '#F6F4F1',
   surface: '#FFFFFF',
-  surfaceTranslucent: 'rgba(255, 255, 255, 0.82)',
   surfaceMuted: '#ECE8E2',
   border: '#E4DFD9',
   borderStrong: '#8F877F',
@@ -20,7 +19,7 @@ export const colors = {
   scrim: 'rgba(38, 33, 29, 0.68)',
   backdrop: 'rgba(38, 33, 29, 0.45)',
   viewer: '#161311',
-  keptInFront: '#1FA971',
+  keptInFront: '#1E88F5',
   transparent: 'transparent'
 };
 

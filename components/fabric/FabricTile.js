@@ -8,7 +8,10 @@ import { Picture } from '../Picture';
 import { SelectionRing } from '../SelectionRing';
 import { Touchable } from '../Touchable';
 
-/** `position` is the fabric's 1-based position in the selection, or 0 if it is not selected. */
+/**
+ * The swatch selects the fabric and the caption opens its details. `position` is the fabric's
+ * 1-based position in the selection, or 0 if it is not selected.
+ */
 export function FabricTile({ fabric, width, position, onToggle, onShowDetails }) {
   const { t } = useTranslation();
   const isSelected = position > 0;
@@ -23,69 +26,60 @@ export function FabricTile({ fabric, width, position, onToggle, onShowDetails })
         onPress={() => onToggle(fabric)}
         onLongPress={() => onShowDetails(fabric)}
       >
-        <View style={styles.swatchFrame}>
-          <Picture
-            image={{ path: fabric.swatchUrl }}
-            recyclingKey={fabric.id}
-            style={[styles.swatch, { height: width, backgroundColor: fabric.hex }]}
-          />
-          {isSelected && <SelectionRing />}
-          {isSelected && (
-            <View style={[styles.circle, styles.position]}>
-              <AppText
-                variant="captionStrong"
-                color="onPrimary"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
-                {position}
-              </AppText>
-            </View>
-          )}
-        </View>
-        <AppText variant="labelStrong">{fabric.name}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {opacityLabel}
-        </AppText>
+        <Picture
+          image={{ path: fabric.swatchUrl }}
+          recyclingKey={fabric.id}
+          style={[styles.swatch, { height: width, backgroundColor: fabric.hex }]}
+        />
+        {isSelected && <SelectionRing />}
+        {isSelected && (
+          <View style={styles.position}>
+            <AppText
+              variant="captionStrong"
+              color="onPrimary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {position}
+            </AppText>
+          </View>
+        )}
       </Touchable>
       <Touchable
         aria-label={t('fabric.showDetails', { name: fabric.name })}
         onPress={() => onShowDetails(fabric)}
-        style={[styles.detailsButton, { top: width - sizes.touchTarget }]}
+        style={styles.caption}
       >
-        <View style={[styles.circle, styles.detailsCircle]}>
-          <Icon name="maximize-2" size={sizes.iconTiny} />
+        <AppText variant="labelStrong">{fabric.name}</AppText>
+        <View style={styles.opacityRow}>
+          <AppText variant="caption" color="textMuted" style={styles.opacity}>
+            {opacityLabel}
+          </AppText>
+          <Icon name="info" color="textMuted" size={sizes.iconTiny} />
         </View>
       </Touchable>
     </View>
   );
 }
 
-const BADGE_INSET = spacing.xs + spacing.xxs;
-
 const styles = StyleSheet.create({
-  swatchFrame: { marginBottom: spacing.sm },
   swatch: { borderRadius: radii.control },
-  circle: {
+  position: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
     width: sizes.badge,
     height: sizes.badge,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.round
-  },
-  position: {
-    position: 'absolute',
-    top: BADGE_INSET,
-    right: BADGE_INSET,
+    borderRadius: radii.round,
     backgroundColor: colors.primary
   },
-  detailsButton: {
-    position: 'absolute',
-    right: 0,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    padding: BADGE_INSET
+  caption: { minHeight: sizes.touchTarget, paddingTop: spacing.sm },
+  opacityRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginRight: -spacing.sm
   },
-  detailsCircle: { backgroundColor: colors.surfaceTranslucent }
+  opacity: { flexShrink: 1 }
 });
