@@ -11,8 +11,15 @@ function spawnExpoServer({ apiUrl, port, isLan = false, env, stdio = 'inherit' }
     [require.resolve('expo/bin/cli'), ...expoArguments, isLan ? '--lan' : '--localhost'],
     {
       stdio,
-      // Development needs neither an Expo account nor Expo's servers.
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: apiUrl, ...env }
+      env: {
+        ...process.env,
+        // Development needs neither an Expo account nor Expo's servers.
+        EXPO_OFFLINE: '1',
+        // A lazily bundled module outside the project root has no valid URL.
+        EXPO_NO_METRO_LAZY: '1',
+        EXPO_PUBLIC_API_URL: apiUrl,
+        ...env
+      }
     }
   );
   process.on('exit', () => expo.kill());
