@@ -32,7 +32,7 @@ def main() -> None:
     parser.add_argument("room", choices=SCENE_BUILDERS)
     parser.add_argument("output", type=Path)
     parser.add_argument("--width", type=int, default=1600, help="in pixels; the ratio is 4:3")
-    parser.add_argument("--samples", type=int, default=18)
+    parser.add_argument("--samples", type=int, default=11)
     parser.add_argument("--threads", type=int, default=1)
     arguments = parser.parse_args()
 
