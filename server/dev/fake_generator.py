@@ -54,6 +54,10 @@ class FakeImageGenerator:
             raise NoWindowError
         return [_paint_panels(photo, variant) for variant in variants]
 
+    def repaint_walls(self, photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage:
+        """Tints the whole photo."""
+        return photo // 2 + paint // 2
+
 
 def _paint_panels(photo: RgbImage, variant: Variant) -> RgbImage:
     """Return `photo` with two flat panels in the fabric's mean color."""

@@ -18,7 +18,7 @@ from pleatwise.catalog.models import Fabric
 from pleatwise.core.broker import Priority, Task
 from pleatwise.core.context import Context
 from pleatwise.generations.schemas import PreviewCreate
-from pleatwise.generations.service import create_preview
+from pleatwise.generations.service import create_generation
 from pleatwise.generations.tasks import run_generation
 from pleatwise.imaging.photo import encode_jpeg
 from pleatwise.imaging.style import Heading, Length, Mount, Treatment
@@ -79,7 +79,7 @@ def create_history(context: Context, user_id: UUID, generation_count: int) -> No
             length=Length.FLOOR,
             variants=1,
         )
-        generation = create_preview(context, user_id, request, idempotency_key=None)
+        generation = create_generation(context, user_id, request, idempotency_key=None)
         run_generation(context, FakeImageGenerator(), generation.id)
 
 

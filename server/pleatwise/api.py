@@ -21,6 +21,7 @@ from pleatwise.projects import router as projects
 from pleatwise.purchases import router as purchases
 from pleatwise.purchases.stores import Stores
 from pleatwise.quota import router as quota
+from pleatwise.recommendations import router as recommendations
 
 MAX_BODY_SIZE = 256 * 1024
 
@@ -44,7 +45,16 @@ def define_api() -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_SIZE)
     app.add_middleware(RequestLogMiddleware)
-    for feature in (accounts, catalog, generations, media, projects, purchases, quota):
+    for feature in (
+        accounts,
+        catalog,
+        generations,
+        media,
+        projects,
+        purchases,
+        quota,
+        recommendations,
+    ):
         app.include_router(
             feature.router,
             dependencies=[Depends(get_login)],

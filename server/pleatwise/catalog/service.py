@@ -51,6 +51,11 @@ def fetch_fabrics(session: Session, fabric_ids: Collection[str]) -> dict[str, Fa
     return {fabric.id: fabric for fabric in fabrics}
 
 
+def fetch_active_fabrics(session: Session) -> list[Fabric]:
+    statement = select(Fabric).where(Fabric.active).order_by(Fabric.position, Fabric.id)
+    return list(session.scalars(statement))
+
+
 def check_fabrics_selectable(session: Session, fabric_ids: Collection[str]) -> None:
     fabrics = fetch_fabrics(session, fabric_ids)
     for fabric_id in fabric_ids:

@@ -1,6 +1,6 @@
 """A generation's state transitions. Each is a conditional update, so it happens at most once."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping
 from datetime import timedelta
 from uuid import UUID
 
@@ -19,7 +19,6 @@ from pleatwise.generations.models import (
     GenerationStage,
     GenerationStatus,
 )
-from pleatwise.generations.schemas import GenerationOutput
 from pleatwise.media import files
 from pleatwise.quota.models import QuotaReason
 from pleatwise.quota.service import change_balance
@@ -72,18 +71,18 @@ def report_stage(context: Context, generation: Generation, stage: GenerationStag
 def complete_generation(
     context: Context,
     generation: Generation,
-    outputs: Sequence[GenerationOutput],
+    columns: Mapping[str, object],
     file_keys: Collection[str],
 ) -> None:
-    """Record success, or delete `file_keys` if the generation is settled, overdue or deleted."""
+    """Store `columns`, or delete `file_keys` if the generation is settled, overdue or deleted."""
     statement = (
         update(Generation)
         .where(Generation.id == generation.id, IS_UNFINISHED, ~_is_overdue(context))
         .values(
             status=GenerationStatus.SUCCEEDED,
             stage=None,
-            outputs=[output.model_dump() for output in outputs],
             finished_at=func.now(),
+            **columns,
         )
         .returning(Generation.id)
     )

@@ -36,6 +36,7 @@ class GenerationStage(StrEnum):
 
 class FailureReason(StrEnum):
     NO_WINDOW = "no_window"
+    NO_MATCHING_FABRICS = "no_matching_fabrics"
     TIMEOUT = "timeout"
     GENERATION_FAILED = "generation_failed"
     SERVICE_UNAVAILABLE = "service_unavailable"
@@ -45,7 +46,8 @@ class Generation(Model):
     """`finished_at` is None exactly while the status is queued or running.
 
     `edits` is the project's `SceneEdits` at the time of the request, and `outputs` holds one
-    `GenerationOutput` per variant once it has succeeded.
+    `GenerationOutput` per image once it has succeeded. `output_text` holds the JSON of the kind's
+    model in `advice.results`.
     """
 
     __tablename__ = "generations"

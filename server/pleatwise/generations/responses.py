@@ -4,9 +4,10 @@ from collections.abc import Mapping, Sequence
 
 from sqlalchemy.orm import Session
 
+from pleatwise.advice.results import COLOR_SCHEMES, RoomConcept
 from pleatwise.catalog.models import Fabric
 from pleatwise.catalog.service import fetch_fabrics
-from pleatwise.generations.models import Generation
+from pleatwise.generations.models import Generation, GenerationKind
 from pleatwise.generations.schemas import GenerationRecord, GenerationResponse
 
 
@@ -21,6 +22,8 @@ def build_responses(
 def _build_response(generation: Generation, fabrics: Mapping[str, Fabric]) -> GenerationResponse:
     record = GenerationRecord.model_validate(generation)
     upload = generation.project.upload
+    texts = {record.kind: record.output_text}
+    schemes_json, concept_json = texts.get(GenerationKind.SCHEME), texts.get(GenerationKind.CONCEPT)
     return GenerationResponse(
         **dict(record),
         project_name=generation.project.name,
@@ -29,5 +32,7 @@ def _build_response(generation: Generation, fabrics: Mapping[str, Fabric]) -> Ge
         photo_height=upload.height,
         fabrics=[fabrics[fabric_id] for fabric_id in record.fabric_ids],
         output_keys=[output.image_key for output in record.outputs],
+        schemes=COLOR_SCHEMES.validate_json(schemes_json) if schemes_json else None,
+        concept=RoomConcept.model_validate_json(concept_json) if concept_json else None,
         thumbnail_key=record.outputs[0].thumbnail_key if record.outputs else upload.thumbnail_key,
     )

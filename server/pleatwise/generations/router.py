@@ -10,11 +10,11 @@ from pleatwise.core.http import AppContext
 from pleatwise.generations import service
 from pleatwise.generations.errors import GenerationNotFoundError, IdempotencyKeyReusedError
 from pleatwise.generations.schemas import (
+    GenerationCreate,
     GenerationPage,
     GenerationQuery,
     GenerationResponse,
     IdempotencyKey,
-    PreviewCreate,
 )
 from pleatwise.projects.errors import ProjectNotFoundError
 from pleatwise.quota.errors import InsufficientQuotaError
@@ -35,10 +35,10 @@ router = APIRouter(prefix="/generations", tags=["generations"])
 def create_generation(
     context: AppContext,
     user_id: CurrentUserId,
-    body: PreviewCreate,
+    body: GenerationCreate,
     idempotency_key: Annotated[IdempotencyKey | None, Header(alias="Idempotency-Key")] = None,
 ) -> GenerationResponse:
-    return service.create_preview(context, user_id, body, idempotency_key)
+    return service.create_generation(context, user_id, body, idempotency_key)
 
 
 @router.get("")

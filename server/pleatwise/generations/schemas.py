@@ -2,13 +2,14 @@ from datetime import datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StringConstraints, model_validator
+from pydantic import AfterValidator, Discriminator, Field, StringConstraints, Tag, model_validator
 
+from pleatwise.advice.direction.parsing import parse_direction
+from pleatwise.advice.results import ColorScheme, RoomConcept
 from pleatwise.catalog.description import FabricId, FabricResponse
 from pleatwise.core.pagination import Page, PageQuery
 from pleatwise.core.schemas import PrintableAscii, Schema
 from pleatwise.core.text import SearchText, normalize_line
-from pleatwise.generations.direction import interpret_direction
 from pleatwise.generations.models import (
     FailureReason,
     GenerationKind,
@@ -56,20 +57,37 @@ class PreviewChoices(StyleChoices):
 
     def build_style(self) -> Style:
         """Raises `ValueError` if the heading or the length does not fit."""
-        look = interpret_direction(self.direction)
+        direction = parse_direction(self.direction)
         return Style(
             treatment=self.treatment,
             heading=self.heading,
             mount=self.mount,
             length=self.length,
-            hardware_finish=self.hardware_finish or look.hardware_finish,
-            fullness=look.fullness,
+            hardware_finish=self.hardware_finish or direction.hardware_finish,
+            fullness=direction.look.fullness,
         )
 
 
 class PreviewCreate(PreviewChoices):
     kind: Literal[GenerationKind.PREVIEW] = GenerationKind.PREVIEW
     project_id: UUID
+
+
+class AdviceCreate(Schema):
+    kind: Literal[GenerationKind.CONCEPT, GenerationKind.SCHEME]
+    project_id: UUID
+    direction: Direction | None = None
+
+
+def _get_request_tag(body: object) -> str:
+    is_preview = not isinstance(body, dict) or body.get("kind", "preview") == "preview"
+    return "preview" if is_preview else "advice"
+
+
+GenerationCreate = Annotated[
+    Annotated[PreviewCreate, Tag("preview")] | Annotated[AdviceCreate, Tag("advice")],
+    Discriminator(_get_request_tag),
+]
 
 
 class GenerationQuery(PageQuery):
@@ -115,6 +133,8 @@ class GenerationResponse(GenerationRecord):
     photo_height: int
     fabrics: list[FabricResponse] = Field(description="In the order of fabricIds; may be inactive.")
     output_keys: list[str]
+    schemes: list[ColorScheme] | None = Field(description="outputText of the kind scheme, parsed.")
+    concept: RoomConcept | None = Field(description="outputText of the kind concept, parsed.")
     thumbnail_key: str = Field(description="Of the first output, or of the photo if there is none.")
 
 

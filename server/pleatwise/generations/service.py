@@ -19,6 +19,7 @@ from pleatwise.generations.models import IS_IN_HISTORY, IS_UNFINISHED, FailureRe
 from pleatwise.generations.responses import build_responses
 from pleatwise.generations.retention import delete_upload_if_unused
 from pleatwise.generations.schemas import (
+    GenerationCreate,
     GenerationPage,
     GenerationQuery,
     GenerationResponse,
@@ -32,12 +33,13 @@ from pleatwise.quota.service import mark_entries_deleted
 logger = logging.getLogger(__name__)
 
 UNITS_PER_VARIANT = 1
+UNITS_PER_ADVICE = 1
 
 
-def create_preview(
-    context: Context, user_id: UUID, request: PreviewCreate, idempotency_key: str | None
+def create_generation(
+    context: Context, user_id: UUID, request: GenerationCreate, idempotency_key: str | None
 ) -> GenerationResponse:
-    """Reserve the cost and queue the preview. A repeated `idempotency_key` returns the first."""
+    """Reserve the cost and queue the work. A repeated `idempotency_key` returns the first."""
     request_digest = sha256(request.model_dump_json().encode()).hexdigest()
     with context.database.begin() as session:
         user = lock_active_user(session, user_id)
@@ -45,17 +47,20 @@ def create_preview(
         if earlier_generation is not None:
             return build_responses(session, [earlier_generation])[0]
         project = fetch_owned_project(session, user_id, request.project_id)
-        check_fabrics_selectable(session, request.fabric_ids)
+        columns = request.model_dump() | {"direction": request.direction or None}
+        cost = UNITS_PER_ADVICE
+        if isinstance(request, PreviewCreate):
+            check_fabrics_selectable(session, request.fabric_ids)
+            columns["hardware_finish"] = request.build_style().hardware_finish
+            cost = request.variants * UNITS_PER_VARIANT
         priority = _choose_priority(session, user_id)
         generation = Generation(
-            **request.model_dump(exclude={"hardware_finish", "direction"}),
-            hardware_finish=request.build_style().hardware_finish,
-            direction=request.direction or None,
+            **columns,
             user_id=user_id,
             idempotency_key=idempotency_key,
             request_digest=request_digest,
             edits=project.edits,
-            cost=request.variants * UNITS_PER_VARIANT,
+            cost=cost,
         )
         lifecycle.reserve_units(session, user, generation)
         response = build_responses(session, [generation])[0]

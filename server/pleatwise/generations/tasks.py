@@ -1,16 +1,13 @@
 import logging
-from collections.abc import Sequence
 from uuid import UUID
 
-from pleatwise.catalog.images import load_material
-from pleatwise.catalog.service import fetch_fabrics
+from pleatwise.advice.errors import TooFewOptionsError
 from pleatwise.core.context import Context
 from pleatwise.generations import lifecycle
 from pleatwise.generations.models import FailureReason, Generation, GenerationStage
-from pleatwise.generations.schemas import GenerationOutput, PreviewChoices
-from pleatwise.generations.variants import PlannedVariant, plan_variants
-from pleatwise.imaging.arrays import RgbImage
-from pleatwise.imaging.generator import ImageGenerator, NoWindowError, Variant
+from pleatwise.generations.production import PRODUCERS, Job, Product
+from pleatwise.generations.schemas import GenerationOutput
+from pleatwise.imaging.generator import ImageGenerator, NoWindowError
 from pleatwise.imaging.photo import encode_jpeg
 from pleatwise.media import files
 from pleatwise.projects.analysis import load_or_analyze_scene, load_photo
@@ -18,31 +15,27 @@ from pleatwise.projects.edits import SceneEdits, apply_edits
 
 logger = logging.getLogger(__name__)
 
-SEED_RANGE = 2**31
-
 
 def run_generation(context: Context, generator: ImageGenerator, generation_id: UUID) -> None:
-    """Render a queued generation, or refund it. A repeated call changes nothing."""
+    """Run a queued generation, or refund it. A repeated call changes nothing."""
     generation = lifecycle.claim_generation(context, generation_id)
     if generation is None:
         return
     try:
-        _render_preview(context, generator, generation)
+        _produce_outputs(context, generator, generation)
         return
     except NoWindowError:
         reason = FailureReason.NO_WINDOW
+    except TooFewOptionsError:
+        reason = FailureReason.NO_MATCHING_FABRICS
     except Exception:
         logger.exception("Generation failed", extra={"fields": {"generation_id": generation_id}})
         reason = FailureReason.GENERATION_FAILED
     lifecycle.fail_generation(context, generation.user_id, generation_id, reason)
 
 
-def _render_preview(context: Context, generator: ImageGenerator, generation: Generation) -> None:
+def _produce_outputs(context: Context, generator: ImageGenerator, generation: Generation) -> None:
     project = generation.project
-    choices = PreviewChoices.model_validate(generation)
-    # The id is random, so regenerating draws new folds.
-    plan = plan_variants(choices, first_seed=generation.id.int % SEED_RANGE)
-
     if project.scene_key is None:
         lifecycle.report_stage(context, generation, GenerationStage.ANALYZING)
     photo = load_photo(context, project)
@@ -50,39 +43,25 @@ def _render_preview(context: Context, generator: ImageGenerator, generation: Gen
     scene = apply_edits(detected_scene, SceneEdits.model_validate(generation.edits))
 
     lifecycle.report_stage(context, generation, GenerationStage.RENDERING)
-    variants = _load_variants(context, plan)
-    images = generator.render_previews(photo, scene, choices.build_style(), variants)
+    product = PRODUCERS[generation.kind](Job(context, generator, generation, photo, scene))
 
     lifecycle.report_stage(context, generation, GenerationStage.SAVING)
-    _save_outputs(context, generation, plan, images)
+    _save_product(context, generation, product)
 
 
-def _load_variants(context: Context, plan: Sequence[PlannedVariant]) -> list[Variant]:
-    with context.database() as session:
-        fabrics = fetch_fabrics(session, {variant.fabric_id for variant in plan})
-    materials = {fabric.id: load_material(context.storage, fabric) for fabric in fabrics.values()}
-    return [
-        Variant(materials[variant.fabric_id], variant.opening_state, variant.seed)
-        for variant in plan
-    ]
-
-
-def _save_outputs(
-    context: Context,
-    generation: Generation,
-    plan: Sequence[PlannedVariant],
-    images: Sequence[RgbImage],
-) -> None:
+def _save_product(context: Context, generation: Generation, product: Product) -> None:
     outputs, contents = [], {}
-    for variant, image in zip(plan, images, strict=True):
+    for picture in product.pictures:
         output = GenerationOutput(
-            fabric_id=variant.fabric_id,
-            opening_state=variant.opening_state,
+            fabric_id=picture.fabric_id,
+            opening_state=picture.opening_state,
             image_key=files.create_key(),
             thumbnail_key=files.create_key(),
         )
-        outputs.append(output)
-        contents[output.image_key] = encode_jpeg(image)
-        contents[output.thumbnail_key] = encode_jpeg(image, files.THUMBNAIL_SIZE_PX)
-    files.write_files(context, generation.user_id, contents)
-    lifecycle.complete_generation(context, generation, outputs, contents.keys())
+        outputs.append(output.model_dump())
+        contents[output.image_key] = encode_jpeg(picture.image)
+        contents[output.thumbnail_key] = encode_jpeg(picture.image, files.THUMBNAIL_SIZE_PX)
+    if contents:
+        files.write_files(context, generation.user_id, contents)
+    columns = product.columns | {"outputs": outputs}
+    lifecycle.complete_generation(context, generation, columns, contents.keys())

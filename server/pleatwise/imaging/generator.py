@@ -31,3 +31,6 @@ class ImageGenerator(Protocol):
         self, photo: RgbImage, scene: Scene, style: Style, variants: Sequence[Variant]
     ) -> list[RgbImage]:
         """Return one image of the size of `photo` per variant, or raise `NoWindowError`."""
+
+    def repaint_walls(self, photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage:
+        """Return `photo` with walls of the sRGB color `paint`."""

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from pleatwise.imaging.arrays import RgbImage
 from pleatwise.imaging.generator import Variant
+from pleatwise.imaging.paint.repainting import repaint_walls
 from pleatwise.imaging.render.preview import render_previews
 from pleatwise.imaging.scene.analysis import analyze_scene
 from pleatwise.imaging.scene.description import Scene
@@ -24,3 +25,6 @@ class LocalImageGenerator:
         self, photo: RgbImage, scene: Scene, style: Style, variants: Sequence[Variant]
     ) -> list[RgbImage]:
         return render_previews(photo, scene, style, variants)
+
+    def repaint_walls(self, photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage:
+        return repaint_walls(photo, scene, paint)

@@ -1,5 +1,7 @@
 """Computes a project's scene once and stores it."""
 
+from uuid import UUID
+
 from sqlalchemy import ColumnElement, update
 
 from pleatwise.accounts.locking import lock_user
@@ -48,6 +50,18 @@ def fail_pending_analyses(context: Context, condition: ColumnElement[bool]) -> N
         rows = session.execute(statement).all()
     for user_id, project_id in rows:
         context.events.publish_event(user_id, EventType.PROJECT, project_id)
+
+
+def reopen_failed_analysis(context: Context, project_id: UUID) -> bool:
+    """Make a failed analysis pending again, and return whether it had failed."""
+    statement = (
+        update(Project)
+        .where(Project.id == project_id, Project.analysis_status == AnalysisStatus.FAILED)
+        .values(analysis_status=AnalysisStatus.PENDING)
+        .returning(Project.id)
+    )
+    with context.database.begin() as session:
+        return session.scalar(statement) is not None
 
 
 def _store_scene(context: Context, project: Project, scene: Scene) -> None:

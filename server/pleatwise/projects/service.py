@@ -9,7 +9,7 @@ from pleatwise.core.context import Context
 from pleatwise.core.errors import ServiceUnavailableError
 from pleatwise.core.text import fold_text
 from pleatwise.media.models import Upload
-from pleatwise.projects.analysis import fail_pending_analyses
+from pleatwise.projects.analysis import fail_pending_analyses, reopen_failed_analysis
 from pleatwise.projects.edits import SceneEdits
 from pleatwise.projects.errors import ProjectNotFoundError, UploadNotFoundError
 from pleatwise.projects.models import Project
@@ -33,11 +33,14 @@ def create_project(context: Context, user_id: UUID, request: ProjectCreate) -> P
         project = Project(user_id=user_id, upload=upload)
         _set_name(project, request.name)
         session.add(project)
-    try:
-        context.tasks.enqueue_task(Task.ANALYZE_PROJECT, str(project.id))
-    except ServiceUnavailableError:
-        fail_pending_analyses(context, Project.id == project.id)
+    _enqueue_analysis(context, project.id)
     return get_project(context, user_id, project.id)
+
+
+def retry_failed_analysis(context: Context, project_id: UUID) -> None:
+    """Queue the analysis again, unless it is pending or has succeeded."""
+    if reopen_failed_analysis(context, project_id):
+        _enqueue_analysis(context, project_id)
 
 
 def get_project(context: Context, user_id: UUID, project_id: UUID) -> ProjectResponse:
@@ -64,6 +67,13 @@ def fetch_owned_project(session: Session, user_id: UUID, project_id: UUID) -> Pr
     if project is None:
         raise ProjectNotFoundError
     return project
+
+
+def _enqueue_analysis(context: Context, project_id: UUID) -> None:
+    try:
+        context.tasks.enqueue_task(Task.ANALYZE_PROJECT, str(project_id))
+    except ServiceUnavailableError:
+        fail_pending_analyses(context, Project.id == project_id)
 
 
 def _set_name(project: Project, name: str | None) -> None:

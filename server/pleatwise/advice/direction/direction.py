@@ -1,0 +1,42 @@
+"""What a direction asks for, and what it rules out."""
+
+from dataclasses import dataclass
+
+from pleatwise.advice.direction.terms import Look, Term, TermKind
+from pleatwise.imaging.style import HardwareFinish, Treatment
+
+
+@dataclass(frozen=True)
+class Direction:
+    """Both lists are in the order of the text."""
+
+    preferred: tuple[Term, ...] = ()
+    excluded: tuple[Term, ...] = ()
+
+    def list_preferred(self, kind: TermKind) -> list[Term]:
+        return [term for term in self.preferred if term.kind is kind]
+
+    @property
+    def style(self) -> Term | None:
+        """The first style named."""
+        return next(iter(self.list_preferred(TermKind.STYLE)), None)
+
+    @property
+    def look(self) -> Look:
+        return (self.style and self.style.look) or Look()
+
+    @property
+    def hardware_finish(self) -> HardwareFinish:
+        """The first finish named, or else the style's; never an excluded one while any is left."""
+        named = [term.finish for term in self.preferred if term.finish]
+        excluded = {term.finish for term in self.excluded}
+        finishes = [*named, self.look.finish, *HardwareFinish]
+        return next((finish for finish in finishes if finish not in excluded), finishes[0])
+
+    @property
+    def treatment(self) -> Treatment | None:
+        """The treatment named, or the only one that is not excluded."""
+        remaining = set(Treatment) - {term.treatment for term in self.excluded}
+        if len(remaining) == 1:
+            return remaining.pop()
+        return next((term.treatment for term in self.preferred if term.treatment), None)

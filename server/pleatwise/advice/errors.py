@@ -1,0 +1,2 @@
+class TooFewOptionsError(Exception):
+    """The direction and the active catalog leave too little to choose from."""

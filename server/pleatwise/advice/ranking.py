@@ -1,0 +1,144 @@
+"""Pairs fabrics with ideas, and picks a varied set of the best pairs."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+
+from pleatwise.advice.candidates import Candidate
+from pleatwise.advice.color import measure_differences, measure_hue_distance, measure_name_distance
+from pleatwise.advice.color_names import Tone, get_family
+from pleatwise.advice.direction.direction import Direction
+from pleatwise.advice.direction.matching import is_fabric_allowed, is_requested, score_fit
+from pleatwise.advice.direction.terms import TermKind
+from pleatwise.advice.ideas import Idea, list_ideas
+from pleatwise.advice.room.profile import RoomProfile
+from pleatwise.catalog.attributes import ColorFamily
+
+SCORE_PER_DISTANCE = 1 / 18
+MAX_DISTANCE_PENALTY = 1.1
+CLASH_HUE_RANGE = (35, 130)
+CLASH_PENALTY = 0.35
+BUSY_PRINT_PENALTY = 0.3
+DIM_DARK_PENALTY = 0.25
+
+MIN_DIFFERENCE = 10.0
+# Each applies once per earlier pick that has the same attribute.
+REPEATED_RELATION_PENALTY = 0.22
+REPEATED_IDEA_PENALTY = 0.3
+REPEATED_FEATURE_PENALTY = 0.05
+REPEATED_FAMILY_PENALTY = 0.22
+REPEATED_NEUTRAL_PENALTY = 0.07
+REPEATED_CLOTH_PENALTY = 0.06
+REPEATED_PRINT_PENALTY = 0.08
+
+
+@dataclass(frozen=True, eq=False)
+class Match:
+    """`suitability` is the part of `score` that does not depend on the idea."""
+
+    candidate: Candidate
+    idea: Idea
+    score: float
+    suitability: float
+
+
+def find_matches(
+    room: RoomProfile, direction: Direction, candidates: Sequence[Candidate]
+) -> list[Match]:
+    """Return every allowed fabric with every idea that accepts it, from the highest score."""
+    suitabilities = {
+        candidate: score_fit(direction, candidate.tags, candidate.color)
+        - _measure_drawbacks(room, candidate)
+        for candidate in candidates
+        if is_fabric_allowed(direction, candidate)
+    }
+    matches = [
+        Match(candidate, idea, _score_idea(idea, candidate) + suitability, suitability)
+        for idea in list_ideas(room)
+        for candidate, suitability in suitabilities.items()
+        if idea.accepts(candidate)
+    ]
+    return sorted(matches, key=lambda match: -match.score)
+
+
+def pick_varied_matches(
+    matches: Sequence[Match],
+    direction: Direction,
+    max_count: int,
+    is_other_pattern_enough: bool = True,
+) -> list[Match]:
+    """Pick greedily from sorted `matches`.
+
+    Any two picks are `MIN_DIFFERENCE` apart in color or, if `is_other_pattern_enough`, differ in
+    both motif and ground, as a navy velvet and a navy stripe on cream do.
+    """
+    picks: list[Match] = []
+    remaining = list(matches)
+    while remaining and len(picks) < max_count:
+        pick = _find_best(remaining, lambda match: _measure_repetition(match, picks, direction))
+        picks.append(pick)
+        candidates = list(dict.fromkeys(match.candidate for match in remaining))
+        differences = measure_differences(pick.candidate.color, [it.color for it in candidates])
+        distinct = {
+            candidate
+            for candidate, difference in zip(candidates, differences, strict=True)
+            if difference >= MIN_DIFFERENCE
+            or (is_other_pattern_enough and _has_other_pattern(candidate, pick.candidate))
+        }
+        remaining = [match for match in remaining if match.candidate in distinct]
+    return picks
+
+
+def _has_other_pattern(first: Candidate, second: Candidate) -> bool:
+    has_other_ground = abs(first.ground.lightness - second.ground.lightness) > 2 * MIN_DIFFERENCE
+    return has_other_ground and first.fabric.motif != second.fabric.motif
+
+
+def _find_best(matches: Sequence[Match], measure_penalty: Callable[[Match], float]) -> Match:
+    best_match, best_score = matches[0], -float("inf")
+    for match in matches:
+        if match.score <= best_score:
+            break
+        if (score := match.score - measure_penalty(match)) > best_score:
+            best_match, best_score = match, score
+    return best_match
+
+
+def _score_idea(idea: Idea, candidate: Candidate) -> float:
+    distance = measure_name_distance(idea.ideal, candidate.color) if idea.ideal else 0
+    return idea.weight - min(distance * SCORE_PER_DISTANCE, MAX_DISTANCE_PENALTY)
+
+
+def _measure_drawbacks(room: RoomProfile, candidate: Candidate) -> float:
+    """A vivid hue clashes with one that is neither its neighbor nor its opposite."""
+    is_clashing = Tone.VIVID in candidate.tags and any(
+        get_family(feature.color) is not ColorFamily.BROWN
+        and CLASH_HUE_RANGE[0]
+        < measure_hue_distance(feature.color.hue, candidate.color.hue)
+        < CLASH_HUE_RANGE[1]
+        for feature in room.colored_features[:2]
+    )
+    return (
+        CLASH_PENALTY * is_clashing
+        + BUSY_PRINT_PENALTY * (room.is_busy and candidate.is_print)
+        + DIM_DARK_PENALTY * (room.is_dim and Tone.DARK in candidate.tags)
+    )
+
+
+def _measure_repetition(match: Match, picks: Sequence[Match], direction: Direction) -> float:
+    """A color or material that the direction asks for may repeat."""
+    candidate, fabric = match.candidate, match.candidate.fabric
+    is_any_color = not is_requested(direction, TermKind.COLOR, candidate)
+    is_any_material = not is_requested(direction, TermKind.MATERIAL, candidate)
+    return sum(
+        REPEATED_RELATION_PENALTY * (pick.idea.relation is match.idea.relation)
+        + REPEATED_IDEA_PENALTY * (pick.idea is match.idea)
+        + REPEATED_FEATURE_PENALTY * (pick.idea.features == match.idea.features)
+        + REPEATED_FAMILY_PENALTY
+        * (pick.candidate.fabric.color_family is fabric.color_family)
+        * (1 if is_any_color else 0.3)
+        + REPEATED_NEUTRAL_PENALTY * (Tone.NEUTRAL in pick.candidate.tags & candidate.tags)
+        + REPEATED_CLOTH_PENALTY * (is_any_material and pick.candidate.fabric.fiber is fabric.fiber)
+        + REPEATED_PRINT_PENALTY
+        * (is_any_material and pick.candidate.is_print and candidate.is_print)
+        for pick in picks
+    )

@@ -1,0 +1,79 @@
+"""A reduced photo with its surface classes and its light, without the view outside."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+
+from pleatwise.imaging.arrays import FloatArray, RgbImage
+from pleatwise.imaging.color import compute_luminance, decode_srgb
+from pleatwise.imaging.render.camera_response import measure_camera_response
+from pleatwise.imaging.scene.description import Scene, SurfaceClass
+from pleatwise.imaging.scene.resizing import resize_image, scale_size
+
+Selection = NDArray[np.bool_]
+
+LIGHT_SAMPLE_COUNT = 6000
+MAX_CAST = 1.3
+WHITE_ALBEDO = 0.82
+EXPOSURE_RANGE = (0.42, 1.0)
+
+
+@dataclass(frozen=True, eq=False)
+class Interior:
+    """`colors` is linear RGB. `classes` has its size, and is WINDOW inside every window's outline.
+
+    `light` is the linear RGB value that a perfectly white surface would have in the photo.
+    """
+
+    colors: FloatArray
+    classes: NDArray[np.uint8]
+    light: FloatArray
+
+    def select(self, *surfaces: SurfaceClass, margin_px: int = 0) -> Selection:
+        """Return the pixels of `surfaces` that are more than `margin_px` from any other class."""
+        return erode_selection(np.isin(self.classes, surfaces), margin_px)
+
+
+def measure_interior(photo: RgbImage, scene: Scene, long_side: int) -> Interior:
+    """`photo` may be a thumbnail of the scene's photo."""
+    size = scale_size(photo, long_side)
+    image = resize_image(photo, size)
+    classes = np.asarray(
+        cv2.resize(scene.class_map, size, interpolation=cv2.INTER_NEAREST_EXACT), np.uint8
+    )
+    for window in scene.windows:
+        corners = np.rint(np.array(window.corners) * size).astype(np.int32)
+        cv2.fillPoly(classes, [corners], (int(SurfaceClass.WINDOW),))
+    classes[cv2.resize(scene.foreground, size) > 127] = SurfaceClass.FOREGROUND
+    colors = decode_srgb(image)
+    return Interior(colors, classes, _estimate_light(image, colors, classes))
+
+
+def erode_selection(selection: Selection, radius_px: int) -> Selection:
+    kernel = cv2.getStructuringElement(cv2.MORPH_RECT, (2 * radius_px + 1,) * 2)
+    return np.asarray(cv2.erode(selection.astype(np.uint8), kernel), bool)
+
+
+def dilate_selection(selection: Selection, radius_px: int) -> Selection:
+    return ~erode_selection(~selection, radius_px)
+
+
+def sample_evenly(values: FloatArray, max_count: int) -> FloatArray:
+    """Return at most `max_count` rows of `values`, at equal intervals."""
+    return values[np.linspace(0, len(values) - 1, min(max_count, len(values))).astype(np.intp)]
+
+
+def _estimate_light(image: RgbImage, colors: FloatArray, classes: NDArray[np.uint8]) -> FloatArray:
+    """Take the weaker of the casts with and without the walls, so that beige paint stays beige."""
+    is_inside = classes != SurfaceClass.WINDOW
+    responses = [
+        measure_camera_response(image, sample_evenly(colors[selection], LIGHT_SAMPLE_COUNT))
+        for selection in (is_inside, is_inside & (classes != SurfaceClass.WALL))
+    ]
+    tint = min((response.tint for response in responses), key=np.ptp)
+    # A stronger cast is more likely the color of the surfaces than that of the light.
+    tint = tint ** (np.log(MAX_CAST) / max(np.ptp(np.log(tint)), np.log(MAX_CAST)))
+    exposure = np.clip(responses[0].white_level / WHITE_ALBEDO, *EXPOSURE_RANGE)
+    return np.asarray(tint / compute_luminance(tint) * exposure, np.float32)

@@ -1,0 +1,146 @@
+from dataclasses import replace
+from itertools import combinations
+
+import pytest
+
+from pleatwise.advice.color import measure_differences
+from pleatwise.advice.direction.parsing import parse_direction
+from pleatwise.advice.recommender import recommend_fabrics
+from pleatwise.advice.wording import Writer
+from tests.advice.rooms import (
+    BEIGE_ROOM,
+    CANDIDATES,
+    CANDIDATES_BY_ID,
+    DARK_ROOM,
+    GRAY_ROOM,
+    PLAIN_WINDOW,
+    ROOMS,
+    create_profile,
+)
+
+
+def recommend(room=BEIGE_ROOM, text=None, is_professional=False):
+    return recommend_fabrics(Writer(room, is_professional), parse_direction(text), CANDIDATES)
+
+
+def list_fabrics(room=BEIGE_ROOM, text=None):
+    return [CANDIDATES_BY_ID[it.fabric_id].fabric for it in recommend(room, text).fabrics]
+
+
+def suggest_for_window(text=None, **measures):
+    return recommend(create_profile(window=replace(PLAIN_WINDOW, **measures)), text).style
+
+
+@pytest.mark.parametrize("room", ROOMS)
+def test_six_fabrics_are_clearly_different(room):
+    candidates = [CANDIDATES_BY_ID[fabric.id] for fabric in list_fabrics(room)]
+
+    assert len(candidates) == 6
+    for first, second in combinations(candidates, 2):
+        is_other_color = measure_differences(first.color, [second.color])[0] >= 10
+        assert is_other_color or first.fabric.motif != second.fabric.motif
+
+
+@pytest.mark.parametrize("text", [None, "coastal", "blue", "velvet"])
+@pytest.mark.parametrize("room", ROOMS)
+def test_no_reason_is_repeated(room, text):
+    reasons = [suggestion.reason for suggestion in recommend(room, text).fabrics]
+
+    assert len(set(reasons)) == len(reasons)
+
+
+def test_different_rooms_get_mostly_different_fabrics():
+    for first, second in combinations((BEIGE_ROOM, GRAY_ROOM, DARK_ROOM), 2):
+        assert len(set(list_fabrics(first)) & set(list_fabrics(second))) <= 2
+
+
+def test_first_fabric_picks_up_the_distinctive_color():
+    first = recommend(GRAY_ROOM).fabrics[0]
+
+    assert CANDIDATES_BY_ID[first.fabric_id].fabric.color_family == "green"
+    assert "the touches of green in your room" in first.reason
+
+
+def test_reasons_name_no_surface_that_the_photo_lacks():
+    room = create_profile(floor=None, furniture=None)
+
+    reasons = " ".join(suggestion.reason for suggestion in recommend(room).fabrics)
+
+    assert "walls" in reasons
+    assert "floor" not in reasons
+    assert "furnishings" not in reasons
+
+
+def test_role_changes_only_the_wording():
+    own, professional = (recommend(is_professional=value) for value in (False, True))
+
+    assert own != professional
+    own_json = own.model_dump_json()
+    assert own_json.replace("your", "the").replace("Your", "The") == professional.model_dump_json()
+
+
+@pytest.mark.parametrize(
+    ("text", "attribute", "expected_value"),
+    [
+        ("green", "color_family", "green"),
+        ("velvet", "fiber", "velvet"),
+        ("stripes", "motif", "stripe"),
+        ("sheer", "opacity", "sheer"),
+        ("nursery, needs to be dark for naps", "opacity", "blackout"),
+    ],
+)
+def test_requested_attribute_leads(text, attribute, expected_value):
+    assert {getattr(fabric, attribute) for fabric in list_fabrics(text=text)[:4]} == {
+        expected_value
+    }
+
+
+def test_presets_give_different_fabrics():
+    presets = ("modern", "traditional", "coastal", "minimal")
+
+    assert len({frozenset(list_fabrics(text=preset)) for preset in presets}) == 4
+
+
+def test_minimal_room_gets_no_print():
+    assert all(fabric.pattern != "print" for fabric in list_fabrics(GRAY_ROOM, "minimal"))
+
+
+def test_impossible_direction_gives_no_fabrics():
+    assert list_fabrics(text="no sheer, no blackout, no light filtering") == []
+
+
+def test_clear_wall_gets_floor_length_drapery():
+    style = suggest_for_window()
+
+    assert (style.treatment, style.length) == ("drapery", "floor")
+    assert "The wall below your window is clear" in style.reason
+
+
+def test_high_window_above_furniture_gets_a_roman_shade():
+    style = suggest_for_window(sill_height=1.1, obstruction=0.9)
+
+    assert (style.treatment, style.length) == ("roman", "sill")
+    assert "furnishings below your window" in style.reason
+
+
+def test_requested_drapery_stops_above_furniture():
+    style = suggest_for_window("curtains", sill_height=1.1, obstruction=0.9)
+
+    assert (style.treatment, style.length) == ("drapery", "sill")
+
+
+def test_window_in_a_corner_gets_a_roman_shade():
+    assert suggest_for_window(side_clearance=0.05).treatment == "roman"
+
+
+def test_window_that_the_photo_cuts_off_is_not_called_wide():
+    assert "wide" in suggest_for_window(width=2.4).reason
+    assert "wide" not in suggest_for_window(width=2.4, is_whole=False).reason
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_heading"),
+    [("modern", "ripple_fold"), ("traditional", "pinch_pleat"), ("coastal kitchen", "relaxed")],
+)
+def test_direction_sets_the_heading(text, expected_heading):
+    assert suggest_for_window(text).heading == expected_heading

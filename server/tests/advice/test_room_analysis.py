@@ -1,0 +1,92 @@
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from pleatwise.advice.room.analysis import analyze_room
+from pleatwise.advice.room.profile import Surface
+from pleatwise.imaging.color import decode_srgb, encode_srgb
+from pleatwise.imaging.scene.description import Window
+from tests.advice.rooms import CUSHION, draw_room
+
+
+def list_names(room):
+    return [(feature.surface, feature.color_name) for feature in room.features]
+
+
+def apply_light(photo, light):
+    return encode_srgb(decode_srgb(photo) * np.array(light, np.float32))
+
+
+def test_each_surface_has_its_color():
+    assert list_names(analyze_room(*draw_room())) == [
+        ("wall", "beige"),
+        ("floor", "golden brown"),
+        ("furniture", "navy"),
+    ]
+
+
+def test_view_outside_changes_nothing():
+    assert analyze_room(*draw_room(view="#D02020")).features == analyze_room(*draw_room()).features
+
+
+def test_small_saturated_object_is_an_accent():
+    photo, scene = draw_room(sofa="#8A8884")
+    photo[CUSHION] = (47, 128, 208)
+
+    assert analyze_room(photo, scene).get_feature(Surface.ACCENT).color_name == "blue"
+
+
+@pytest.mark.parametrize("light", [(1.0, 0.88, 0.72), (0.82, 0.9, 1.0)])
+def test_gray_wall_stays_gray_under_colored_light(light):
+    photo, scene = draw_room(wall="#B4B4B4")
+
+    wall = analyze_room(apply_light(photo, light), scene).get_feature(Surface.WALL)
+
+    assert "gray" in wall.color_name
+    assert wall.color.chroma < 5
+
+
+def test_underexposed_room_is_dim_and_keeps_its_wall_color():
+    photo, scene = draw_room(wall="#5479AE")
+
+    room = analyze_room(apply_light(photo, (0.42,) * 3), scene)
+
+    assert room.is_dim
+    assert room.get_feature(Surface.WALL).color_name == "blue"
+
+
+def test_warmth_follows_the_surfaces():
+    assert analyze_room(*draw_room("#D8B890", "#A07845", "#A04E2C")).is_warm
+    assert analyze_room(*draw_room("#BCCBD3", "#8A8884", "#2B3A58")).is_cool
+
+
+def test_pattern_makes_a_room_busy():
+    photo, scene = draw_room()
+    patterned = photo.copy()
+    patterned[:, np.arange(photo.shape[1]) % 20 < 10] //= 2
+
+    assert analyze_room(photo, scene).is_calm
+    assert analyze_room(patterned, scene).is_busy
+
+
+def test_furniture_below_the_window_is_an_obstruction():
+    assert analyze_room(*draw_room()).window.obstruction == 0
+    assert analyze_room(*draw_room(sofa_area=np.s_[290:430, 220:450])).window.obstruction == 1
+
+
+def test_window_keeps_its_proportions():
+    window = analyze_room(*draw_room()).window
+
+    assert window.width / window.height == pytest.approx(160 / 168, rel=0.05)
+
+
+def test_photo_of_nothing_but_a_window_has_no_features():
+    photo, scene = draw_room()
+    corners = ((-0.1, -0.1), (1.1, -0.1), (1.1, 1.1), (-0.1, 1.1))
+    scene = replace(scene, windows=(Window(corners),), foreground=scene.foreground * 0)
+
+    room = analyze_room(photo, scene)
+
+    assert room.features == ()
+    assert not room.window.is_whole
