@@ -26,8 +26,7 @@ from pleatwise.generations.schemas import (
     PreviewCreate,
 )
 from pleatwise.media.files import purge_detached_files
-from pleatwise.projects.models import Project
-from pleatwise.projects.service import fetch_owned_project
+from pleatwise.projects.service import fetch_owned_project, find_project_ids
 from pleatwise.quota.service import mark_entries_deleted
 
 logger = logging.getLogger(__name__)
@@ -83,11 +82,11 @@ def get_generation(context: Context, user_id: UUID, generation_id: UUID) -> Gene
 def list_generations(context: Context, user_id: UUID, query: GenerationQuery) -> GenerationPage:
     lifecycle.refund_overdue_generations(context, user_id)
     statement = select(Generation).where(Generation.user_id == user_id, IS_IN_HISTORY)
-    if words := fold_text(query.search).split():
-        conditions = [Project.search_text.contains(word, autoescape=True) for word in words]
-        project_ids = select(Project.id).where(Project.user_id == user_id, *conditions)
-        statement = statement.where(Generation.project_id.in_(project_ids))
     with context.database() as session:
+        if words := fold_text(query.search).split():
+            # With a subquery instead, PostgreSQL scans the whole history when few projects match.
+            project_ids = find_project_ids(session, user_id, words)
+            statement = statement.where(Generation.project_id.in_(project_ids))
         page = fetch_page(
             session, statement, SortKey((Generation.created_at, Generation.id)), query
         )

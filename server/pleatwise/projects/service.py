@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -74,6 +75,12 @@ def _enqueue_analysis(context: Context, project_id: UUID) -> None:
         context.tasks.enqueue_task(Task.ANALYZE_PROJECT, str(project_id))
     except ServiceUnavailableError:
         fail_pending_analyses(context, Project.id == project_id)
+
+
+def find_project_ids(session: Session, user_id: UUID, folded_words: Sequence[str]) -> list[UUID]:
+    """Return the user's projects whose name contains all `folded_words`."""
+    conditions = [Project.search_text.contains(word, autoescape=True) for word in folded_words]
+    return list(session.scalars(select(Project.id).where(Project.user_id == user_id, *conditions)))
 
 
 def _set_name(project: Project, name: str | None) -> None:
