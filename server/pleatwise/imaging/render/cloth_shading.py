@@ -23,9 +23,10 @@ INTER_REFLECTION = 0.42
 PALE_ROOM_FILL = 0.14
 SHEER_FILL = 0.28
 RAKING_SHEEN_GAIN = 2.5
+MIN_DIFFUSE_SHARE = 0.5
 FLOOR_SHADE = 0.12
 FLOOR_SHADE_HEIGHT_M = 0.9
-RETURN_SHADE = 0.6
+RETURN_SHADE = 0.45
 RECESS_SHADE = 0.5
 RECESS_SHADE_WIDTH_M = 0.025
 SHEER_TRANSPARENCY = 0.54
@@ -64,7 +65,8 @@ class ClothShader:
         gloss, specular = compute_sheen(self.material.sheen, cloth, views, front.visibility, lights)
 
         illumination = self._sample_illumination(cloth)
-        gain = illumination * (self._compute_irradiance(cloth, front, key, raking) + gloss)
+        irradiance = self._compute_irradiance(cloth, front, key, raking)
+        gain = illumination * np.maximum(irradiance + gloss, MIN_DIFFUSE_SHARE * irradiance)
         peak = 1.0
         if opacity is not Opacity.BLACKOUT:
             gain += compute_glow(cloth, opacity, self.albedo, back, facing, light)
@@ -100,7 +102,7 @@ class ClothShader:
         self, cloth: Cloth, front: Horizons, key: IncidentLight, raking: IncidentLight
     ) -> FloatArray:
         """Return the diffuse RGB light, which is 1 on flat cloth that faces the room."""
-        normal_x, normal_y, normal_z = cloth.normals
+        _, normal_y, normal_z = cloth.normals
         # Light comes from the room, not from the wall, so the sides of a fold get less of it.
         ambient = front.visibility * (0.8 + 0.2 * normal_z + 0.1 * normal_y)
         direct = (1 - KEY_LIGHT_SHARE) * ambient + KEY_LIGHT_SHARE / key.direction[
@@ -109,8 +111,6 @@ class ClothShader:
         # Slopes that face the main light stay close to the fabric's true color.
         direct = np.minimum(direct, 1 + SLOPE_HIGHLIGHT * (direct - 1))
         direct = direct**TONE_CONTRAST + raking.irradiance
-        if cloth.fold_axis == ROW_AXIS:
-            direct *= 1 - RETURN_SHADE * normal_x**2
         # What a fold hides is more cloth, so troughs are lit in the fabric's own color.
         fill = INTER_REFLECTION * self.albedo * (0.4 + 0.6 * self.albedo)
         fill += PALE_ROOM_FILL * self.light.paleness
@@ -119,9 +119,11 @@ class ClothShader:
         return np.asarray(direct + shadow * fill)
 
     def _sample_illumination(self, cloth: Cloth) -> FloatArray:
-        """Return the room's RGB light, dimmed near the floor and at the edges of a recess."""
+        """Return the room's RGB light, dimmed near the floor, in a recess and on returns."""
         x, y, z = cloth.positions
         shade = 1 - FLOOR_SHADE * smooth_step(FLOOR_SHADE_HEIGHT_M, 0, y)
+        if cloth.fold_axis == ROW_AXIS:
+            shade *= 1 - RETURN_SHADE * cloth.normals[0] ** 2
         if z.min() < 0:
             clearances = [
                 np.minimum(np.minimum(x - opening.left, opening.right - x), (opening.top - y) / 2)

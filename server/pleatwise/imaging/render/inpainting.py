@@ -11,8 +11,8 @@ from scipy import ndimage
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.render.curves import interpolate_linearly, smooth_step
-from pleatwise.imaging.render.old_curtains import Selection, measure_bounds
-from pleatwise.imaging.render.room import WINDOW_GLARE_WIDTH_M, Elevation
+from pleatwise.imaging.render.old_curtains import measure_bounds
+from pleatwise.imaging.render.room import WINDOW_GLARE_WIDTH_M, Elevation, Selection
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 
 LOGARITHM_OFFSET = 0.01

@@ -7,7 +7,8 @@ from scipy import ndimage
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.color import compute_luminance
-from pleatwise.imaging.render.room import Elevation
+from pleatwise.imaging.render.old_rods import find_exposed_rods, find_rod_above_cloth
+from pleatwise.imaging.render.room import Elevation, Selection
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 
 MAX_WINDOW_DISTANCE_M = 0.4
@@ -28,12 +29,6 @@ MAX_GAP_HEIGHT_M = 0.4
 MIN_FOLD_CONTRAST = 0.012
 # Vertical and horizontal; the first takes in rings above and the hem's shadow below.
 MARGINS_M = (0.06, 0.035)
-ROD_SEARCH_HEIGHT_M = 0.07
-ROD_OVERHANG_M = 0.16
-ROD_MAX_THICKNESS_M = 0.07
-MIN_ROD_CONTRAST = 0.13
-
-Selection = NDArray[np.bool_]
 
 
 def find_old_curtains(elevation: Elevation, wall: Wall) -> Selection:
@@ -43,16 +38,27 @@ def find_old_curtains(elevation: Elevation, wall: Wall) -> Selection:
     is_visible = elevation.visibility > 0.5
     candidates = (elevation.curtain > 0.5) & is_visible
     seeds = _select_components(candidates, is_near_window, MIN_SEED_HEIGHT_M / texel_size)
-    if seeds.sum() * texel_size**2 < MIN_SEED_AREA_M2:
-        return np.zeros_like(seeds)
+    removed = find_exposed_rods(elevation, wall)
+    if seeds.sum() * texel_size**2 >= MIN_SEED_AREA_M2:
+        cloth = _grow_cloth(elevation, wall, seeds, is_near_window)
+        removed |= cloth | find_rod_above_cloth(elevation, wall, measure_bounds(elevation, cloth))
+    size = [2 * round(margin / texel_size) + 3 for margin in MARGINS_M]
+    return np.asarray(ndimage.maximum_filter(removed, size))
 
+
+def _grow_cloth(
+    elevation: Elevation, wall: Wall, seeds: Selection, is_near_window: Selection
+) -> Selection:
+    texel_size = elevation.grid.texel_size
     fold_contrast = _measure_fold_contrast(elevation)
     bins = _quantize_looks(elevation, fold_contrast)
-    is_eligible = is_visible & (elevation.grid.y < wall.ceiling_height)
+    is_eligible = (elevation.visibility > 0.5) & (elevation.grid.y < wall.ceiling_height)
     is_similar = _find_similar(bins, seeds, is_eligible, texel_size)
     # The other panel of a pair may have no seed; it looks the same, is tall and has folds.
     has_folds = is_similar & (fold_contrast > MIN_FOLD_CONTRAST)
-    seeds |= _select_components(has_folds, is_near_window, MIN_UNSEEDED_HEIGHT_M / texel_size)
+    seeds = seeds | _select_components(
+        has_folds, is_near_window, MIN_UNSEEDED_HEIGHT_M / texel_size
+    )
     reach = 2 * round(MAX_GROWTH_M / texel_size) + 1
     is_in_reach = ndimage.maximum_filter1d(seeds.any(axis=0), reach)
     cloth = _select_components((is_similar & is_in_reach) | seeds, seeds, 0)
@@ -65,9 +71,7 @@ def find_old_curtains(elevation: Elevation, wall: Wall) -> Selection:
     is_below_sill = y < min(window.bottom for window in wall.windows)
     is_above_hem = y >= measure_bounds(elevation, cloth).bottom
     cloth |= (cloth & is_below_sill).any(axis=0) & is_below_sill & is_above_hem
-    removed = cloth | _find_rod(elevation, wall, cloth)
-    size = [2 * round(margin / texel_size) + 3 for margin in MARGINS_M]
-    return np.asarray(ndimage.maximum_filter(removed, size))
+    return cloth
 
 
 def measure_bounds(elevation: Elevation, selection: Selection) -> WindowBounds:
@@ -127,17 +131,3 @@ def _find_similar(
     column = np.ones((round(MIN_PATCH_HEIGHT_M / texel_size) | 1, 1), np.uint8)
     is_similar = ((probability > MIN_PROBABILITY) & is_eligible).astype(np.uint8)
     return np.asarray(cv2.morphologyEx(is_similar, cv2.MORPH_OPEN, column), bool)
-
-
-def _find_rod(elevation: Elevation, wall: Wall, cloth: Selection) -> Selection:
-    """Return the thin horizontal objects at the top of `cloth`."""
-    grid, bounds = elevation.grid, measure_bounds(elevation, cloth)
-    lowest = max(min(window.top for window in wall.windows), bounds.top - 3 * ROD_SEARCH_HEIGHT_M)
-    highest = min(bounds.top + ROD_SEARCH_HEIGHT_M, wall.ceiling_height)
-    strip = WindowBounds(
-        bounds.left - ROD_OVERHANG_M, bounds.right + ROD_OVERHANG_M, lowest, highest
-    )
-    lightness = np.sqrt(compute_luminance(elevation.colors))
-    size = (round(ROD_MAX_THICKNESS_M / grid.texel_size) + 2, 1)
-    contrast = ndimage.grey_closing(lightness, size) - ndimage.grey_opening(lightness, size)
-    return np.asarray((contrast > MIN_ROD_CONTRAST) & (elevation.draw_rectangles([strip]) > 0.5))

@@ -5,6 +5,7 @@ from itertools import pairwise
 
 import numpy as np
 
+from pleatwise.imaging.render.wall_limits import MIN_EXTENT
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 from pleatwise.imaging.style import Length, Mount, Style
 
@@ -29,9 +30,6 @@ SHADE_TOP_OVERLAP = 0.13
 SHADE_WALL_DISTANCE = 0.032
 INSIDE_SHADE_WALL_DISTANCE = -0.012
 SHADE_GAP = 0.008
-MIN_EXTENT = 0.12
-MAX_WINDOW_HEIGHT = 7.0
-MAX_LATERAL_DISTANCE = 9.0
 
 
 @dataclass(frozen=True)
@@ -57,20 +55,6 @@ class Rod:
     pairs: tuple[Span, ...]
     has_free_left_end: bool
     has_free_right_end: bool
-
-
-def limit_windows(wall: Wall) -> Wall:
-    """Return `wall` with windows of a size that can be dressed, whatever their corners implied."""
-    camera_x = float(wall.camera_position[0])
-    windows = []
-    for window in wall.windows:
-        center = float(np.clip(camera_x, window.left, window.right))
-        left = max(window.left, center - MAX_LATERAL_DISTANCE)
-        right = float(np.clip(window.right, left + MIN_EXTENT, center + MAX_LATERAL_DISTANCE))
-        bottom = float(np.clip(window.bottom, 0, MAX_WINDOW_HEIGHT))
-        top = float(np.clip(window.top, bottom + MIN_EXTENT, bottom + MAX_WINDOW_HEIGHT))
-        windows.append(WindowBounds(float(left), right, bottom, top))
-    return replace(wall, windows=tuple(windows))
 
 
 def place_rods(wall: Wall, style: Style, old_curtains: WindowBounds | None) -> list[Rod]:

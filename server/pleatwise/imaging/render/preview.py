@@ -1,29 +1,27 @@
 """The renderer's entry point: draws a treatment into a photo."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 
 import numpy as np
 
 from pleatwise.imaging.arrays import Mask, RgbImage
 from pleatwise.imaging.generator import NoWindowError, Variant
 from pleatwise.imaging.material import Material, Opacity
+from pleatwise.imaging.render.assembly import build_assembly
 from pleatwise.imaging.render.compositing import composite_layer
-from pleatwise.imaging.render.drapery import build_drapery
 from pleatwise.imaging.render.layers import draw_assembly
-from pleatwise.imaging.render.mesh import Assembly, concatenate_vertices
+from pleatwise.imaging.render.mesh import concatenate_vertices
 from pleatwise.imaging.render.occluders import find_occluders
-from pleatwise.imaging.render.placement import limit_windows, place_rods, place_shades
 from pleatwise.imaging.render.projection import find_region, project_points
-from pleatwise.imaging.render.roman import build_shade
 from pleatwise.imaging.render.room import Room, measure_room
 from pleatwise.imaging.render.shadows import cast_shadows
 from pleatwise.imaging.render.tailoring import Tailoring
+from pleatwise.imaging.render.wall_limits import limit_walls
 from pleatwise.imaging.render.wall_setup import WallSetup, prepare_wall
 from pleatwise.imaging.scene.description import Scene, create_plain_scene
 from pleatwise.imaging.scene.layout import locate_walls
 from pleatwise.imaging.scene.wall import Wall
-from pleatwise.imaging.style import Heading, Mount, OpeningState, Style, Treatment
+from pleatwise.imaging.style import Heading, OpeningState, Style, Treatment
 
 FULL_DETAIL_PIXELS_PER_METER = 350
 FULL_DETAIL_AREA_M2 = 4.0
@@ -37,7 +35,7 @@ def render_previews(
     """Return one image of the size of `photo` per variant, or raise `NoWindowError`."""
     if not scene.windows:
         raise NoWindowError("scene.windows is empty")
-    walls = [limit_windows(wall) for wall in locate_walls(scene)]
+    walls = limit_walls(locate_walls(scene))
     room, backdrop = measure_room(photo, scene), photo.copy()
     setups = [prepare_wall(backdrop, scene.foreground, room, wall) for wall in walls]
     # The farthest wall has the smallest scale, and is drawn first.
@@ -69,22 +67,13 @@ def _choose_coarseness(setup: WallSetup, walls: list[Wall]) -> float:
     return float(np.clip(np.sqrt(excess), 1, MAX_COARSENESS))
 
 
-def _build_assembly(setup: WallSetup, tailoring: Tailoring) -> Assembly:
-    wall, style = setup.wall, tailoring.style
-    if style.mount is Mount.INSIDE:
-        wall = replace(wall, windows=setup.light.daylight.openings)
-    if style.treatment is Treatment.ROMAN:
-        spans = place_shades(wall, style)
-        return Assembly([cloth for span in spans for cloth in build_shade(span, tailoring)])
-    return build_drapery(place_rods(wall, style, setup.old_curtains), tailoring)
-
-
 def _dress_wall(
     preview: RgbImage, occluders: Mask, room: Room, setup: WallSetup, tailoring: Tailoring
 ) -> None:
     """Draw the treatments of one wall into `preview`, in place."""
-    assembly, material = _build_assembly(setup, tailoring), tailoring.variant.material
-    shadows = cast_shadows(assembly, material.opacity, setup.wall, setup.light)
+    openings = setup.light.daylight.openings
+    assembly = build_assembly(setup.wall, openings, setup.old_curtains, tailoring)
+    shadows = cast_shadows(assembly, tailoring.variant.material.opacity, setup.wall, setup.light)
     vertices = concatenate_vertices([surface.positions for surface in assembly.surfaces])
     extents = [shadow.project_extent() for shadow in shadows]
     extents.append(project_points(setup.wall.projection, vertices))

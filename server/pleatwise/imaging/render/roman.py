@@ -11,7 +11,7 @@ from pleatwise.imaging.render.curves import (
     smooth_step,
 )
 from pleatwise.imaging.render.mesh import ROW_AXIS, Cloth, Surface, stack_components
-from pleatwise.imaging.render.placement import MIN_EXTENT, Span
+from pleatwise.imaging.render.placement import Span
 from pleatwise.imaging.render.roman_profile import (
     FULL_SIZE_LENGTH,
     RING_ROW_SPACING,
@@ -19,6 +19,7 @@ from pleatwise.imaging.render.roman_profile import (
     create_profile,
 )
 from pleatwise.imaging.render.tailoring import PUCKER_WIDTH, SIDE_HEM_WIDTH, Tailoring
+from pleatwise.imaging.render.wall_limits import MIN_EXTENT
 from pleatwise.imaging.style import Heading, Mount, OpeningState
 
 # A variant's seed picks the share of the window that the shade covers from these ranges.
@@ -90,7 +91,7 @@ def _build_return(face: Cloth, span: Span, is_left: bool) -> Cloth:
     rows = np.rint((y[0] - edge_y) / (y[0] - y[1])).astype(np.intp)
     back = min(span.z - RETURN_INSET, 0.0)
     front = np.full_like(y, back + RETURN_INSET)
-    np.maximum.at(front, rows, edge_z - RETURN_INSET)
+    np.maximum.at(front, rows, edge_z)
     weights = np.linspace(0, 1, RETURN_COLUMN_COUNT)[:: 1 if is_left else -1]
     z = interpolate_linearly(back, front[:, None], weights)
     x = span.left + RETURN_INSET if is_left else span.right - RETURN_INSET

@@ -13,6 +13,7 @@ RING_ROW_SPACING = 0.2
 HOBBLE_SPACING = 0.155
 HOBBLE_OVERLAP = 0.035
 HOBBLE_BULGE = 0.046
+LEAD_IN_HEIGHT = 0.06
 FULL_SIZE_LENGTH = 0.36
 MAX_STACK_FOLD_COUNT = 4
 POINTS_PER_CONTROL = 12
@@ -59,14 +60,18 @@ def create_profile(
     fold_count = min(max(fold_count, shape.min_fold_count), MAX_STACK_FOLD_COUNT)
     scale = min(length / FULL_SIZE_LENGTH, 1.0)
     fold_height, reveal = scale * shape.fold_height, scale * shape.reveal
-    face_length = length - (fold_height + fold_count * reveal if fold_count else 0.02 * scale)
+    stack_top = length - (fold_height + fold_count * reveal if fold_count else 0.02 * scale)
+    # A smooth face curves gradually into the first fold.
+    lead_in = 0 if heading is Heading.HOBBLED or fold_count == 0 else scale * LEAD_IN_HEIGHT
+    face_length = stack_top - lead_in
 
     controls = _outline_face(heading, face_length, scale, rng)
     stack_index = len(controls)
     for index in range(fold_count):
-        start = face_length + (index + rng.uniform(-0.2, 0.2)) * reveal
+        start = stack_top + (index + rng.uniform(-0.2, 0.2)) * reveal
         bulge = shape.bulge * (1 - 0.2 * index) * rng.uniform(0.92, 1.08)
-        controls += _outline_loop(start, fold_height, -0.003 * index, bulge)
+        rise = lead_in if index == 0 else 0
+        controls += _outline_loop(start - rise, fold_height + rise, -0.003 * index, bulge)
     hem_drops = np.linspace(controls[-1][0], length, 5)[1:]
     controls += [(drop, -0.003 * fold_count - 0.002) for drop in hem_drops]
 
@@ -101,7 +106,7 @@ def _outline_loop(start: float, height: float, base: float, bulge: float) -> Con
     """Return a teardrop fold that hangs from `start` and turns back up behind itself."""
     teardrop = [
         (0, 0),
-        (0.25, 0.3),
+        (0.25, 0.25),
         (0.52, 0.78),
         (0.78, 1.06),
         (0.97, 0.88),

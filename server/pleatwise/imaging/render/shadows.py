@@ -21,7 +21,7 @@ from pleatwise.imaging.scene.wall import Wall
 
 CLOTH_DENSITIES = {Opacity.SHEER: 0.45, Opacity.FILTERING: 0.9, Opacity.BLACKOUT: 1.0}
 # Each pair is a distance from the wall, in meters, and the blur of the shadows cast from there.
-WALL_SHADOW_BLURS = ((0.0, 0.008), (0.045, 0.022), (0.11, 0.055))
+WALL_SHADOW_BLURS = ((0.0, 0.011), (0.045, 0.022), (0.11, 0.055))
 AMBIENT_SHADOW_STRENGTH = 0.42
 KEY_SHADOW_STRENGTH = 0.24
 FLOOR_SHADOW_BLURS_M = (0.016, 0.08)

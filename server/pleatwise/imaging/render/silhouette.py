@@ -9,12 +9,13 @@ from pleatwise.imaging.generator import Variant
 from pleatwise.imaging.material import Material, Opacity
 from pleatwise.imaging.render.assembly import build_assembly
 from pleatwise.imaging.render.mesh import Assembly, Cloth
+from pleatwise.imaging.render.occluders import find_occluders
 from pleatwise.imaging.render.old_curtains import find_old_curtains, measure_bounds
 from pleatwise.imaging.render.openings import find_opening
-from pleatwise.imaging.render.placement import limit_windows
 from pleatwise.imaging.render.projection import TO_OPENCV_PIXELS, project_points
 from pleatwise.imaging.render.room import Room, create_elevation, measure_room
 from pleatwise.imaging.render.tailoring import Tailoring
+from pleatwise.imaging.render.wall_limits import limit_walls
 from pleatwise.imaging.scene.description import Scene
 from pleatwise.imaging.scene.layout import locate_walls
 from pleatwise.imaging.scene.wall import Wall
@@ -32,19 +33,19 @@ CONTOUR_WIDTH_RATIO = 0.0025
 def draw_silhouette(
     photo: RgbImage, scene: Scene, style: Style, opening_state: OpeningState
 ) -> Mask:
-    """Return the part of `photo` that the treatment covers, behind `scene.foreground`."""
+    """Return the part of `photo` that the treatment covers, behind the furniture."""
     room = measure_room(photo, scene)
     variant = Variant(BLANK_MATERIAL, opening_state, seed=0)
     tailoring = Tailoring(style, variant, COARSENESS, np.random.default_rng(variant.seed))
     silhouette = np.zeros_like(scene.foreground)
-    for wall in locate_walls(scene):
-        assembly = _assemble_wall(room, limit_windows(wall), tailoring)
+    for wall in limit_walls(locate_walls(scene)):
+        assembly = _assemble_wall(room, wall, tailoring)
         for part in assembly.hardware:
             hull = cv2.convexHull(_project_grid(wall, part.positions).reshape(-1, 2))
             cv2.fillPoly(silhouette, [hull], (FULL_COVERAGE,))
         for cloth in assembly.cloths:
             _fill_cloth(silhouette, wall, cloth)
-    visibility = cv2.bitwise_not(scene.foreground)
+    visibility = cv2.bitwise_not(find_occluders(scene))
     return np.asarray(cv2.multiply(silhouette, visibility, scale=1 / FULL_COVERAGE), np.uint8)
 
 

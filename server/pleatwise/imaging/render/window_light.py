@@ -64,7 +64,7 @@ def compute_glare(cloth: Cloth, light: WallLight, bare_glass: FloatArray) -> Flo
     x, y, _ = cloth.positions
     strength = GLARE_STRENGTH * smooth_step(*GLARE_DAYLIGHT_LEVELS, light.daylight.level)
     if len(bare_glass) == 0 or strength == 0:
-        return np.zeros_like(x)
+        return np.zeros(x.shape, np.float32)
     distances = np.abs(bare_glass[:, None] - x.mean(axis=0)).min(axis=0)
     daylight = light.grid.sample_map(light.daylight.far, x, y)[..., 1]
     return np.asarray(strength * np.exp(-distances / GLARE_REACH_M) * daylight)

@@ -96,3 +96,22 @@ def test_small_false_detection_changes_nothing():
     expected = render_raised_shade(room)
     mark_curtains(room, [room.get_slices(room.window.left - 0.1, room.window.left, 1, 1.15)])
     assert np.array_equal(render_raised_shade(room), expected)
+
+
+def render_line_above_window(overhang):
+    """Return the pixels of a dark line that extends `overhang` meters past the window."""
+    room = Room()
+    window = room.window
+    line = room.get_slices(
+        window.left - overhang, window.right + overhang, window.top + 0.15, window.top + 0.18
+    )
+    room.photo[line] = ROD_COLOR
+    return render_raised_shade(room)[line]
+
+
+def test_rod_without_curtains_is_removed():
+    assert render_line_above_window(overhang=0.2).min() > 190
+
+
+def test_picture_rail_along_the_wall_is_kept():
+    assert render_line_above_window(overhang=3).max() <= max(ROD_COLOR)

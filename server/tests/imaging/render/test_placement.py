@@ -1,11 +1,15 @@
+from dataclasses import replace
+
 import numpy as np
 import pytest
+from scipy.spatial.transform import Rotation
 
 from pleatwise.imaging.generator import Variant
 from pleatwise.imaging.render.drapery import build_drapery
 from pleatwise.imaging.render.mesh import concatenate_vertices
 from pleatwise.imaging.render.placement import OLD_ROD_DROP, place_rods, place_shades
 from pleatwise.imaging.render.tailoring import Tailoring
+from pleatwise.imaging.render.wall_limits import limit_walls
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 from pleatwise.imaging.style import HEADINGS_BY_TREATMENT, Heading, OpeningState, Treatment
 from tests.imaging.render.rooms import create_solid, create_style
@@ -63,3 +67,17 @@ def test_new_drapery_spans_the_old_curtains():
     old_curtains = WindowBounds(-0.5, 1.45, 0, 2.6)
     ((pair,),) = (rod.pairs for rod in place_rods(create_wall(0), DRAPERY, old_curtains))
     assert (pair.left, pair.right, pair.top) == pytest.approx((-0.5, 1.45, 2.6 - OLD_ROD_DROP))
+
+
+def test_facets_of_a_bay_end_halfway_between_their_windows():
+    front = create_wall(0)
+    front = replace(
+        front, projection=np.array([[500, 0, -250, 600], [0, -500, -200, 1300], [0, 0, -1, 3.0]])
+    )
+    # The second facet starts at x = 1.05 on the first, and turns 30 degrees toward the room.
+    to_front = np.eye(4)
+    to_front[:3, :3] = Rotation.from_euler("y", -30, degrees=True).as_matrix()
+    to_front[0, 3] = 1.05
+    side = replace(create_wall(0.05), projection=front.projection @ to_front)
+    front, side = limit_walls([front, side])
+    assert (front.right_limit, side.left_limit) == pytest.approx((1.05, 0), abs=0.015)

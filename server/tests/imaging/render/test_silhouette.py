@@ -4,6 +4,8 @@ import numpy as np
 import pytest
 
 from pleatwise.imaging.render.silhouette import draw_silhouette
+from pleatwise.imaging.scene.corrections import BrushStroke, paint_foreground
+from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.style import Heading, Length, Mount, OpeningState
 from tests.imaging.render.rooms import Room, create_solid, create_style, select_red_pixels
 
@@ -60,6 +62,31 @@ def test_furniture_stays_in_front_of_the_silhouette():
     room.scene.foreground[250:] = 255
 
     np.testing.assert_array_equal(select_silhouette(room), expected)
+
+
+def create_room_with_floor_below_furniture():
+    room = Room()
+    class_map = np.full((100, 120), SurfaceClass.WALL, np.uint8)
+    class_map[60:70], class_map[70:] = SurfaceClass.FOREGROUND, SurfaceClass.FLOOR
+    room.scene.foreground[240:280] = 255
+    room.scene = replace(room.scene, class_map=class_map, floor_point=(0.5, 0.95))
+    return room
+
+
+def test_floor_below_furniture_hides_the_silhouette_as_it_hides_the_preview():
+    room = create_room_with_floor_below_furniture()
+
+    assert not select_red_pixels(room.render_preview(create_solid()))[250:].any()
+    assert not select_silhouette(room)[250:].any()
+
+
+def test_cover_stroke_also_works_on_the_floor_below_furniture():
+    room = create_room_with_floor_below_furniture()
+
+    room.scene = paint_foreground(room.scene, [BrushStroke([(0.4, 0.85)], 0.05, False)])
+
+    assert select_red_pixels(room.render_preview(create_solid()))[340, 192]
+    assert select_silhouette(room)[340, 192]
 
 
 def test_scene_without_a_window_has_an_empty_silhouette():
