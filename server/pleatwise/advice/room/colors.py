@@ -35,7 +35,7 @@ ACCENT_CHROMAS = (18, 32, 60, 58, 26, 11, 11, 17, 18)
 
 def find_features(interior: Interior, lab: FloatArray) -> tuple[Feature, ...]:
     """`lab` is the interior in CIELAB, corrected for the light."""
-    pixel_count = max(np.count_nonzero(interior.classes != SurfaceClass.WINDOW), 1)
+    pixel_count = max(int(np.count_nonzero(interior.classes != SurfaceClass.WINDOW)), 1)
 
     def find_main_colors(surface: Surface, source: SurfaceClass, count: int) -> list[Feature]:
         pixels = lab[interior.select(source, margin_px=2)]

@@ -35,7 +35,7 @@ def straighten_ceiling(ceiling: Selection, log_colors: FloatArray) -> Selection:
 
     smooth = cv2.GaussianBlur(log_colors, (0, 0), 1.0)
     slopes = np.clip(np.gradient(smooth, axis=0), -MAX_SLOPE, MAX_SLOPE)
-    lines = [_snap_segment(slopes, start, end) for start, end in pairwise(corners)]
+    lines = [_snap_segment(slopes, start, end) for start, end in pairwise(corners.tolist())]
     joints = [
         _find_joint(first, second, x)
         for (first, second), x in zip(pairwise(lines), corners[1:-1, 0], strict=True)
@@ -47,9 +47,9 @@ def straighten_ceiling(ceiling: Selection, log_colors: FloatArray) -> Selection:
     return np.asarray(np.arange(height)[:, None] < slope * x + intercept)
 
 
-def _snap_segment(slopes: FloatArray, start: FloatArray, end: FloatArray) -> tuple[float, float]:
+def _snap_segment(slopes: FloatArray, start: list[int], end: list[int]) -> tuple[float, float]:
     """Return the slope and intercept of the most evident line near the segment."""
-    (left, left_y), (right, right_y) = start.tolist(), end.tolist()
+    (left, left_y), (right, right_y) = start, end
     if right - left >= MIN_SEGMENT_WIDTH_PX and max(left_y, right_y) > 0:
         shifts = np.arange(-MAX_SHIFT_PX, MAX_SHIFT_PX + 1)
         left_shifts, right_shifts = (grid.reshape(-1, 1) for grid in np.meshgrid(shifts, shifts))

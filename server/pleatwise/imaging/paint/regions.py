@@ -60,7 +60,8 @@ def find_edges(
     slopes = np.sqrt(np.einsum("ijk->ij", across**2 + down**2))
     threshold = max(MIN_EDGE_SLOPE, TEXTURE_MULTIPLE * float(np.percentile(slopes[wall], 35)))
     outlines = cv2.Canny(
-        *((slope / SLOPE_UNIT).astype(np.int16) for slope in (across, down)),
+        (across / SLOPE_UNIT).astype(np.int16),
+        (down / SLOPE_UNIT).astype(np.int16),
         threshold / SLOPE_UNIT * 0.6,
         threshold / SLOPE_UNIT * 1.3,
         L2gradient=True,

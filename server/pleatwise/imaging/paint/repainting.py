@@ -25,11 +25,11 @@ STRIP_HEIGHT_PX = 128
 def repaint_walls(photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage:
     """Return `photo` with walls of the sRGB color `paint`; unchanged if it shows no wall."""
     interior = measure_interior(photo, scene, WORKING_LONG_SIDE)
-    evidence = find_paint(interior)
-    core = erode_selection(evidence > 0, 1)
+    painted = find_paint(interior)
+    core = erode_selection(painted, 1)
     if not core.any():
         return photo.copy()
-    matte = create_matte(photo, encode_srgb(interior.colors), evidence)
+    matte = create_matte(photo, encode_srgb(interior.colors), painted.astype(np.uint8))
     old_wall = spread_values(interior.colors, core.astype(np.float32), level_count=1) + MIN_LEVEL
     new_wall = _shade_paint(old_wall, core, decode_srgb(paint) * interior.light)
     return _blend_change(photo, matte, old_wall, new_wall)

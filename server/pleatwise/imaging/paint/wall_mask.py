@@ -25,6 +25,7 @@ CLASS_MARGIN_PX = 4
 REGION_MAJORITY = 0.72
 MIN_SEED_RADIUS_PX = 7
 WIDE_RADIUS_PX = 18
+SPECK_SHARE = 0.0002
 MAX_SPOT_SHARE = 0.004
 MAX_STRAY_SHARE = 0.002
 STRAY_OVERLAP = 0.75
@@ -44,12 +45,12 @@ SPREAD_RADIUS_PX = 24
 EDGE_COST_PX = 40
 
 
-def find_paint(interior: Interior) -> FloatArray:
-    """Return a map from -1 to 1 that is positive where the wall's main color covers a wall."""
+def find_paint(interior: Interior) -> Selection:
+    """Return the pixels where the walls' main color covers a wall."""
     log_colors = compute_log_colors(interior.colors)
     ceiling = straighten_ceiling(interior.select(SurfaceClass.CEILING), log_colors)
     wall = interior.select(SurfaceClass.WALL, SurfaceClass.CEILING) & ~ceiling
-    nothing = np.full(wall.shape, -1, np.float32)
+    nothing = np.zeros_like(wall)
     if wall.mean() < MIN_WALL_SHARE:
         return nothing
     edges = find_edges(interior.colors, log_colors, wall, ceiling ^ erode_selection(ceiling, 1))
@@ -70,9 +71,9 @@ def find_paint(interior: Interior) -> FloatArray:
     votes = smooth_within_edges(np.dstack([support, opposition]), barriers, SPREAD_RADIUS_PX)
     doubt = 0.01 * (mismatch - 1).clip(-1, 1) + 0.01 * ~wall
     evidence = (votes[..., 0] - votes[..., 1] - doubt) / (votes.sum(axis=2) + 0.02)
-    evidence = np.where(_find_missed_spots(evidence > 0, wall & ~framed, mismatch), 1, evidence)
-    evidence = np.where(_find_stray_spots(evidence > 0, wall), -1, evidence)
-    return np.where(ceiling, -1, evidence).astype(np.float32)
+    painted = cv2.GaussianBlur(evidence.astype(np.float32), (0, 0), 0.8) > 0
+    painted |= _find_missed_spots(painted, wall & ~framed, mismatch)
+    return np.asarray(painted & ~_find_stray_spots(painted, wall) & ~ceiling)
 
 
 def _snap_to_regions(wall: Selection, edges: Edges) -> tuple[Selection, Selection]:
@@ -129,18 +130,16 @@ def _measure_mismatch(log_colors: FloatArray, seeds: Selection, tolerance: float
 def _find_missed_spots(painted: Selection, wall: Selection, mismatch: FloatArray) -> Selection:
     """Return the small gaps in `painted` that are nearly its color, such as a patch of sun."""
     gaps = find_regions(~painted)
-    return gaps.select(
-        (gaps.areas < MAX_SPOT_SHARE * painted.size)
-        & (gaps.average(mismatch) < MAX_SPOT_MISMATCH)
-        & (gaps.average(wall) > 0.5)
-    )
+    is_alike = (gaps.average(mismatch) < MAX_SPOT_MISMATCH) & (gaps.average(wall) > 0.5)
+    return gaps.select(gaps.areas < np.where(is_alike, MAX_SPOT_SHARE, SPECK_SHARE) * painted.size)
 
 
 def _find_stray_spots(painted: Selection, wall: Selection) -> Selection:
     """Return the small islands of `painted` that lie on furniture."""
     islands = find_regions(painted)
     is_on_furniture = islands.average(dilate_selection(~wall, CLASS_MARGIN_PX)) > STRAY_OVERLAP
-    return islands.select((islands.areas < MAX_STRAY_SHARE * painted.size) & is_on_furniture)
+    max_shares = np.where(is_on_furniture, MAX_STRAY_SHARE, SPECK_SHARE)
+    return islands.select(islands.areas < max_shares * painted.size)
 
 
 def _find_framed_objects(wall: Selection, edges: Edges, mismatch: FloatArray) -> Selection:
