@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { colors, radii, spacing } from '../constants/theme';
+import { colors, radii, sizes, spacing } from '../constants/theme';
 
 /** A modal sheet that is open for as long as it is mounted. */
 export function BottomSheet({ title, children, footer, onClose }) {
@@ -25,7 +25,7 @@ export function BottomSheet({ title, children, footer, onClose }) {
         <Pressable
           accessible={false}
           onPress={onClose}
-          style={[styles.dismissArea, { minHeight: insets.top + spacing.xl }]}
+          style={[styles.dismissArea, { minHeight: insets.top + sizes.header }]}
         />
         <Animated.View
           entering={SlideInDown}

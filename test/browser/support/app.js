@@ -8,6 +8,7 @@ const { expect } = playwright;
 const FIXTURE_DIRECTORY = path.join(__dirname, '..', '..', 'fixtures');
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '..', '..', '..', 'screenshots');
 const SETTLE_DELAY_MS = 900;
+const IMAGE_FADE_DELAY_MS = 500;
 
 // Runs in the page. Hidden images and those below the fold load lazily.
 function areVisibleImagesLoaded() {
@@ -91,6 +92,20 @@ class AppPage {
     });
   }
 
+  /** Starts on Home. */
+  async openFromMenu(name) {
+    await this.press('Open menu');
+    await this.press(name);
+  }
+
+  async swipeLeft(control) {
+    await control.hover();
+    const { x, y, height } = await control.boundingBox();
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + 20, y + height / 2, { steps: 10 });
+    await this.page.mouse.up();
+  }
+
   /** Picks `file`, a path that is absolute or relative to test/fixtures, on the Photo step. */
   async pickPhoto(file) {
     const fileChooser = this.page.waitForEvent('filechooser');
@@ -117,6 +132,7 @@ class AppPage {
   async capture(name) {
     await this.page.waitForTimeout(SETTLE_DELAY_MS);
     await this.page.waitForFunction(areVisibleImagesLoaded);
+    await this.page.waitForTimeout(IMAGE_FADE_DELAY_MS);
     await this.page.screenshot({
       path: path.join(SCREENSHOT_DIRECTORY, this.projectName, `${name}.png`)
     });
