@@ -30,19 +30,26 @@ from pleatwise.imaging.render.window_light import find_bare_glass
 from pleatwise.imaging.style import HardwareFinish
 
 TEXTURE_OVERSAMPLING = 1.3
-# Cloth that covers more pixels than this is drawn smaller and enlarged, which bounds the time.
-MAX_CLOTH_PIXEL_COUNT = 1_700_000
 ENLARGEMENT_BLUR_PX = 0.6
+# Empty pixels take little time, but as much memory as covered ones.
+EMPTY_PIXELS_PER_CLOTH_PIXEL = 2
 OUTLINE_STRIDE = 8
 
 
 def draw_assembly(
-    assembly: Assembly, tailoring: Tailoring, setup: WallSetup, region: Region, blur_px: float
+    assembly: Assembly,
+    tailoring: Tailoring,
+    setup: WallSetup,
+    region: Region,
+    max_pixel_count: float,
 ) -> FloatArray:
-    """Return a premultiplied RGBA layer, blurred by `blur_px`, to be stretched over `region`."""
+    """Return a premultiplied RGBA layer, as sharp as the photo, to be stretched over `region`.
+
+    Cloth that would cover more than `max_pixel_count` is drawn smaller, which bounds the time.
+    """
     to_region = np.array([[1, 0, -region.left], [0, 1, -region.top], [0, 0, 1]])
     projection = to_region @ setup.wall.projection
-    scale = _choose_scale(assembly, projection, region)
+    scale = min(math.sqrt(max_pixel_count / _count_cloth_pixels(assembly, projection, region)), 1)
     width, height = math.ceil(region.width * scale), math.ceil(region.height * scale)
     projection = np.diag([width / region.width, height / region.height, 1]) @ projection
 
@@ -51,19 +58,20 @@ def draw_assembly(
         finish = tailoring.style.hardware_finish
         meshes.insert(0, _shade_parts(assembly.hardware, finish, setup, projection))
     layer = draw_meshes(meshes, width, height)
+    blur_px = setup.light.response.blur_px
     if scale == 1 or blur_px > ENLARGEMENT_BLUR_PX:
         kernel_size = 2 * round(2 * blur_px) + 1
         cv2.GaussianBlur(layer, (kernel_size, kernel_size), blur_px * scale, dst=layer)
     return layer
 
 
-def _choose_scale(assembly: Assembly, projection: FloatArray, region: Region) -> float:
-    pixel_count = 1
+def _count_cloth_pixels(assembly: Assembly, projection: FloatArray, region: Region) -> int:
+    pixel_count = 0
     for cloth in assembly.cloths:
         vertices = cloth.positions[:, ::OUTLINE_STRIDE, ::OUTLINE_STRIDE].reshape(3, -1)
         bounds = find_region(project_points(projection, vertices), region.width, region.height)
         pixel_count += 0 if bounds is None else bounds.width * bounds.height
-    return min(math.sqrt(MAX_CLOTH_PIXEL_COUNT / pixel_count), 1)
+    return max(pixel_count, region.width * region.height // EMPTY_PIXELS_PER_CLOTH_PIXEL, 1)
 
 
 def _shade_cloths(

@@ -13,7 +13,7 @@ from pleatwise.imaging.render.layers import draw_assembly
 from pleatwise.imaging.render.mesh import concatenate_vertices
 from pleatwise.imaging.render.occluders import find_occluders
 from pleatwise.imaging.render.projection import find_region, project_points
-from pleatwise.imaging.render.room import Room, measure_room
+from pleatwise.imaging.render.room import measure_room
 from pleatwise.imaging.render.shadows import cast_shadows
 from pleatwise.imaging.render.tailoring import Tailoring
 from pleatwise.imaging.render.wall_limits import limit_walls
@@ -26,6 +26,7 @@ from pleatwise.imaging.style import Heading, OpeningState, Style, Treatment
 FULL_DETAIL_PIXELS_PER_METER = 350
 FULL_DETAIL_AREA_M2 = 4.0
 MAX_COARSENESS = 6.0
+MAX_CLOTH_PIXEL_COUNT = 1_700_000
 SIDE_EXTENSIONS_M = 0.5
 
 
@@ -36,17 +37,15 @@ def render_previews(
     if not scene.windows:
         raise NoWindowError("scene.windows is empty")
     walls = limit_walls(locate_walls(scene))
-    room, backdrop = measure_room(photo, scene), photo.copy()
-    setups = [prepare_wall(backdrop, scene.foreground, room, wall) for wall in walls]
-    # The farthest wall has the smallest scale, and is drawn first.
-    setups.sort(key=lambda setup: setup.pixels_per_meter)
+    backdrop = photo.copy()
+    setups = _prepare_walls(backdrop, scene, walls)
     occluders, previews = find_occluders(scene), []
     for variant in variants:
         preview, rng = backdrop.copy(), np.random.default_rng(variant.seed)
         for setup in setups:
             coarseness = _choose_coarseness(setup, walls)
             tailoring = Tailoring(style, variant, coarseness, rng)
-            _dress_wall(preview, occluders, room, setup, tailoring)
+            _dress_wall(preview, occluders, setup, tailoring, MAX_CLOTH_PIXEL_COUNT / len(walls))
         previews.append(preview)
     return previews
 
@@ -59,6 +58,13 @@ def warm_up_renderer() -> None:
     render_previews(photo, scene, Style(Treatment.ROMAN, Heading.FLAT), [variant])
 
 
+def _prepare_walls(backdrop: RgbImage, scene: Scene, walls: list[Wall]) -> list[WallSetup]:
+    """Clear `backdrop` of old curtains, in place, and return the setups from far to near."""
+    room = measure_room(backdrop, scene)
+    setups = [prepare_wall(backdrop, scene.foreground, room, wall) for wall in walls]
+    return sorted(setups, key=lambda setup: setup.pixels_per_meter)
+
+
 def _choose_coarseness(setup: WallSetup, walls: list[Wall]) -> float:
     """Space vertices wider where the cloth is far away, or where there is a lot of it."""
     windows = [window for wall in walls for window in wall.windows]
@@ -68,7 +74,11 @@ def _choose_coarseness(setup: WallSetup, walls: list[Wall]) -> float:
 
 
 def _dress_wall(
-    preview: RgbImage, occluders: Mask, room: Room, setup: WallSetup, tailoring: Tailoring
+    preview: RgbImage,
+    occluders: Mask,
+    setup: WallSetup,
+    tailoring: Tailoring,
+    max_pixel_count: float,
 ) -> None:
     """Draw the treatments of one wall into `preview`, in place."""
     openings = setup.light.daylight.openings
@@ -77,8 +87,8 @@ def _dress_wall(
     vertices = concatenate_vertices([surface.positions for surface in assembly.surfaces])
     extents = [shadow.project_extent() for shadow in shadows]
     extents.append(project_points(setup.wall.projection, vertices))
-    region = find_region(np.hstack(extents), *room.size)
+    region = find_region(np.hstack(extents), *occluders.shape[::-1])
     if region is None:
         return
-    layer = draw_assembly(assembly, tailoring, setup, region, room.response.blur_px)
-    composite_layer(preview, region, layer, shadows, occluders, room.response)
+    layer = draw_assembly(assembly, tailoring, setup, region, max_pixel_count)
+    composite_layer(preview, region, layer, shadows, occluders, setup.light.response)

@@ -100,7 +100,7 @@ def _rasterize_triangles(
         bx, by = np.float64(corners[index, b, 0]), corners[index, b, 1] * SAMPLE_COUNT - 0.5
         cx, cy = np.float64(corners[index, c, 0]), corners[index, c, 1] * SAMPLE_COUNT - 0.5
         area = (bx - ax) * (cy - ay) - (cx - ax) * (by - ay)
-        if abs(area) < MIN_TRIANGLE_AREA_PX:
+        if abs(area) < MIN_TRIANGLE_AREA_PX or max(ax, bx, cx) < 0 or min(ax, bx, cx) > width:
             continue
         a_nearness = corners[index, a, 2]
         b_rise, c_rise = corners[index, b, 2] - a_nearness, corners[index, c, 2] - a_nearness
