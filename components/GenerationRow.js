@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PaletteThumbnail } from './advice/PaletteThumbnail';
 import { Badge } from './Badge';
 import { ListRow } from './ListRow';
 import { Thumbnail } from './Thumbnail';
@@ -9,14 +10,20 @@ import { describeGeneration, isGenerationActive, joinDetails } from '../libs/gen
 /** A generation in a list. Other props go to `ListRow`. */
 export function GenerationRow({ generation, ...rowProps }) {
   const { t } = useTranslation();
-  const { createdAt, status, thumbnailKey } = generation;
+  const { createdAt, schemes, status, thumbnailKey } = generation;
   const { title, details } = describeGeneration(generation);
 
   return (
     <ListRow
       title={title}
       subtitle={joinDetails(details[0], formatDay(createdAt))}
-      leading={<Thumbnail image={{ mediaKey: thumbnailKey }} recyclingKey={thumbnailKey} />}
+      leading={
+        schemes ? (
+          <PaletteThumbnail schemes={schemes} />
+        ) : (
+          <Thumbnail image={{ mediaKey: thumbnailKey }} recyclingKey={thumbnailKey} />
+        )
+      }
       badge={
         status !== 'succeeded' && (
           <Badge

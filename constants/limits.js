@@ -8,6 +8,9 @@ export const MAX_UPLOAD_SIDE_PX = 2048;
 export const MAX_FABRIC_COUNT = 3;
 export const MAX_VARIANT_COUNT = 4;
 export const CREDITS_PER_VARIANT = 1;
+export const CREDITS_PER_ADVICE = 1;
+/** A direction must leave a different fabric for each of three color schemes. */
+export const MIN_MATCHING_FABRIC_COUNT = 3;
 export const MAX_DIRECTION_LENGTH = 200;
 export const MAX_PROJECT_NAME_LENGTH = 80;
 export const MAX_SEARCH_LENGTH = 80;

@@ -41,6 +41,7 @@ export const sizes = {
   floatingButton: 56,
   thumbnail: 60,
   emblem: 72,
+  colorStrip: 80,
   magnifier: 112,
   sideMenu: 272,
   border: 1,
@@ -69,7 +70,8 @@ export const typography = {
   label: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   labelStrong: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
-  captionStrong: { fontFamily: fonts.strong, fontSize: 12, lineHeight: 16 }
+  captionStrong: { fontFamily: fonts.strong, fontSize: 12, lineHeight: 16 },
+  code: { fontFamily: fonts.regular, fontSize: 10, lineHeight: 14 }
 };
 
 /** Limit for text in bars and on pictures, whose containers cannot grow. */

@@ -14,9 +14,14 @@ export function formatDay(timestamp) {
   return format(date, isThisYear(date) ? 'MMM d' : 'MMM d, yyyy');
 }
 
+/** Formats an ISO 8601 timestamp as "3:12 PM". */
+export function formatTime(timestamp) {
+  return format(parseISO(timestamp), 'p');
+}
+
 /** Formats an ISO 8601 timestamp as "Today, 3:12 PM" or "Jan 6, 3:12 PM". */
 export function formatDayAndTime(timestamp) {
-  return `${formatDay(timestamp)}, ${format(parseISO(timestamp), 'p')}`;
+  return `${formatDay(timestamp)}, ${formatTime(timestamp)}`;
 }
 
 /** Formats an ISO 8601 timestamp as "January 2027". */

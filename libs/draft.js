@@ -8,7 +8,10 @@ export const EMPTY_DRAFT = {
   name: '',
   fabrics: [],
   style: DEFAULT_STYLE_BY_TREATMENT.drapery,
+  /** A direction in the user's own words also has the `hardwareFinish` that they ask for. */
   direction: { choice: null, text: '' },
+  /** The server's response, with the `projectId` and `direction` of the request. */
+  recommendation: null,
   /** Null until the user picks a count. */
   variantCount: null,
   /** `{ idempotencyKey, requestJson }` of the last attempt to generate. */
@@ -34,17 +37,23 @@ export function getGenerationPhoto({ photoKey, photoWidth, photoHeight }) {
   return { mediaKey: photoKey, width: photoWidth, height: photoHeight };
 }
 
-/** Returns a draft with the photo and choices of a preview, without its inactive fabrics. */
+/** Returns a draft with the photo and choices of a generation, without its inactive fabrics. */
 export function createDraftFromGeneration(generation) {
   const { treatment, heading, mount, length, openingState, hardwareFinish } = generation;
   const direction = parseDirection(generation.direction);
   const defaultFinish = resolveHardwareFinish({ hardwareFinish: null }, direction);
-
-  return {
+  const draft = {
     ...EMPTY_DRAFT,
     photo: getGenerationPhoto(generation),
     projectId: generation.projectId,
     name: generation.projectName ?? '',
+    direction
+  };
+  // Color schemes, and a concept that did not finish, have no style.
+  if (treatment === null) return draft;
+
+  return {
+    ...draft,
     fabrics: generation.fabrics.filter((fabric) => fabric.active),
     style: {
       treatment,
@@ -54,7 +63,6 @@ export function createDraftFromGeneration(generation) {
       openingState,
       hardwareFinish: hardwareFinish === defaultFinish ? null : hardwareFinish
     },
-    direction,
     variantCount: generation.variants === generation.fabrics.length ? null : generation.variants
   };
 }

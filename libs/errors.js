@@ -2,11 +2,13 @@ import { i18n } from '../locales';
 
 /** An expected failure. `code` selects the user's message under `errors` in the locale file. */
 export class AppError extends Error {
-  constructor(code, { status = null, cause } = {}) {
+  constructor(code, { status = null, retryAt = null, cause } = {}) {
     super(`code=${code} status=${status}`, { cause });
     this.name = 'AppError';
     this.code = code;
     this.status = status;
+    /** The ISO 8601 time from which a rate-limited request can succeed. */
+    this.retryAt = retryAt;
   }
 }
 

@@ -26,13 +26,21 @@ export function describeFabrics(fabrics) {
   return i18n.t('generation.fabricsAndMore', { name, count: otherFabrics.length });
 }
 
+function describeSchemes(schemes) {
+  return schemes && i18n.t('generation.schemeCount', { count: schemes.length });
+}
+
+export function joinFabricNames(fabrics) {
+  return fabrics.map(({ name }) => name).join(', ');
+}
+
 /** Returns the `title` of a generation in a list, and its `details`, most telling first. */
-export function describeGeneration({ fabrics, heading, kind, projectName }) {
+export function describeGeneration({ concept, fabrics, heading, kind, projectName, schemes }) {
   const summaries =
     kind === 'preview'
       ? [describeFabrics(fabrics), i18n.t(`heading.${heading}.summary`)]
-      : [i18n.t(`generation.kind.${kind}`)];
-  const [title, ...details] = projectName ? [projectName, ...summaries] : summaries;
+      : [i18n.t(`generation.kind.${kind}`), concept?.name ?? describeSchemes(schemes)];
+  const [title, ...details] = [projectName, ...summaries].filter(Boolean);
   return { title, details };
 }
 

@@ -24,7 +24,10 @@ export function changeStyle(style, field, value) {
 /** Returns the user's own choice of finish, or else the default of the design direction. */
 export function resolveHardwareFinish(style, direction) {
   return (
-    style.hardwareFinish ?? HARDWARE_FINISH_BY_DIRECTION[direction.choice] ?? HARDWARE_FINISHES[0]
+    style.hardwareFinish ??
+    HARDWARE_FINISH_BY_DIRECTION[direction.choice] ??
+    direction.hardwareFinish ??
+    HARDWARE_FINISHES[0]
   );
 }
 

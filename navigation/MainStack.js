@@ -5,6 +5,7 @@ import { STACK_SCREEN_OPTIONS } from './Header';
 import { HomeHeaderBalance, MenuButton } from './HomeHeaderItems';
 import { ROUTES } from './routes';
 import { ActivityScreen } from '../screens/ActivityScreen';
+import { AdviceRequestScreen } from '../screens/AdviceRequestScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { EditorScreen } from '../screens/EditorScreen';
@@ -68,6 +69,7 @@ export function MainStack() {
         // A back swipe from anywhere on the screen would compete with the swipe to compare.
         options={{ title: t('result.title'), fullScreenGestureEnabled: false }}
       />
+      <Stack.Screen name={ROUTES.adviceRequest} component={AdviceRequestScreen} />
       <Stack.Screen
         name={ROUTES.viewer}
         component={ViewerScreen}

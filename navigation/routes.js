@@ -13,6 +13,7 @@ export const ROUTES = {
   review: 'Review',
   editor: 'Editor',
   result: 'Result',
+  adviceRequest: 'AdviceRequest',
   viewer: 'Viewer',
   history: 'History',
   activity: 'Activity',

@@ -34,8 +34,10 @@ function convertError(error) {
   // A retried request passes through the interceptors once per attempt.
   if (error instanceof AppError) return error;
   if (!error.response) return new AppError('network', { cause: error });
-  const { status, data } = error.response;
-  return new AppError(data?.code ?? 'unknown', { status });
+  const { status, data, headers } = error.response;
+  const retryDelayMs = Number(headers['retry-after']) * 1000;
+  const retryAt = retryDelayMs ? new Date(Date.now() + retryDelayMs).toISOString() : null;
+  return new AppError(data?.code ?? 'unknown', { status, retryAt });
 }
 
 function isCurrentTokenRejected({ config, response }) {

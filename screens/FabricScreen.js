@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { Recommendations } from '../components/advice/Recommendations';
 import { EmptyState } from '../components/EmptyState';
 import { FabricDetailSheet } from '../components/fabric/FabricDetailSheet';
 import { FabricFilters } from '../components/fabric/FabricFilters';
@@ -30,7 +31,7 @@ import { ROUTES } from '../navigation/routes';
 const COLUMN_COUNT = 3;
 const NO_FILTERS = { search: '', colorFamily: null, opacity: null };
 
-function CatalogHeader({ filters, onChangeFilters, onChangePhoto }) {
+function CatalogHeader({ filters, onChangeFilters, onChangePhoto, onShowDetails }) {
   const { t } = useTranslation();
   const photo = useDraftStore((draft) => draft.photo);
   const project = useDraftProject();
@@ -53,6 +54,10 @@ function CatalogHeader({ filters, onChangeFilters, onChangePhoto }) {
         />
       </View>
       <FabricFilters filters={filters} onChange={onChangeFilters} />
+      <Recommendations
+        isHidden={Object.values(filters).some(Boolean)}
+        onShowDetails={onShowDetails}
+      />
     </View>
   );
 }
@@ -111,6 +116,7 @@ export function FabricScreen({ navigation }) {
             filters={filters}
             onChangeFilters={(changes) => setFilters({ ...filters, ...changes })}
             onChangePhoto={() => openStep(navigation, ROUTES.photo)}
+            onShowDetails={setDetailFabric}
           />
         }
         ListEmptyComponent={

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
+import { SwatchDots } from '../components/fabric/SwatchDot';
 import { FooterHint } from '../components/FooterHint';
+import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { PhotoGuide } from '../components/project/PhotoGuide';
 import { RoomPhoto } from '../components/project/RoomPhoto';
@@ -15,6 +17,7 @@ import { useDraftStore } from '../hooks/useDraftStore';
 import { usePhotoImport } from '../hooks/usePhotoImport';
 import { useServices } from '../hooks/useServices';
 import { getErrorMessage } from '../libs/errors';
+import { joinFabricNames } from '../libs/generation';
 import { openStep } from '../navigation/projectSteps';
 import { ROUTES } from '../navigation/routes';
 
@@ -34,6 +37,20 @@ function ImportError({ error }) {
       tone="warning"
       message={getErrorMessage(error)}
       action={{ label: t('common.openSettings'), onPress: () => systemSettings.open() }}
+    />
+  );
+}
+
+function SelectedFabrics() {
+  const { t } = useTranslation();
+  const fabrics = useDraftStore((draft) => draft.fabrics);
+  if (fabrics.length === 0) return null;
+
+  return (
+    <ListRow
+      title={t('photo.selectedFabrics', { count: fabrics.length })}
+      subtitle={joinFabricNames(fabrics)}
+      leading={<SwatchDots fabrics={fabrics} />}
     />
   );
 }
@@ -88,6 +105,7 @@ export function PhotoScreen({ navigation, route }) {
     <ScrollScreen footer={footer}>
       <StepIndicator step="photo" />
       {error && <ImportError error={error} />}
+      <SelectedFabrics />
       {photo ? <RoomPhoto photo={photo} /> : <PhotoGuide />}
       <FooterHint message={t(photo ? 'photo.replaceHint' : 'photo.formats')} />
       {isSampleSheetOpen && (

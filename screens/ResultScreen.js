@@ -2,6 +2,8 @@ import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ConceptResult } from '../components/advice/ConceptResult';
+import { SchemesResult } from '../components/advice/SchemesResult';
 import { Button } from '../components/Button';
 import { ListRowSkeletons } from '../components/ListRow';
 import { QueryFallback } from '../components/QueryFallback';
@@ -16,6 +18,7 @@ import { useDraftActions } from '../hooks/useDraftActions';
 import { useGeneration } from '../hooks/useGenerations';
 import { createDraftFromGeneration } from '../libs/draft';
 import { isGenerationActive } from '../libs/generation';
+import { showToast } from '../libs/toast';
 import { openStep } from '../navigation/projectSteps';
 import { ROUTES } from '../navigation/routes';
 
@@ -33,11 +36,12 @@ export function ResultScreen({ navigation, route }) {
   const query = useGeneration(route.params.generationId);
   const { startDraft } = useDraftActions();
   const generation = query.data;
-  const projectName = generation?.projectName;
+  const isAdvice = generation !== undefined && generation.kind !== 'preview';
+  const title = isAdvice ? t(`generation.kind.${generation.kind}`) : generation?.projectName;
 
   useLayoutEffect(() => {
-    if (projectName) navigation.setOptions({ title: projectName });
-  }, [navigation, projectName]);
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
 
   /** Opens `step` with this generation's photo and choices. Nothing is charged before Review. */
   async function reopenAt(step) {
@@ -45,6 +49,28 @@ export function ResultScreen({ navigation, route }) {
     const needsFabric = step === ROUTES.review && draft.fabrics.length === 0;
     if (await startDraft(draft)) openStep(navigation, needsFabric ? ROUTES.fabric : step);
   }
+
+  /** Starts a project with the active ones of `fabrics`, and offers this generation's photo. */
+  async function startWithFabrics(fabrics) {
+    const activeFabrics = fabrics.filter((fabric) => fabric.active);
+    if (!(await startDraft({ ...createDraftFromGeneration(generation), fabrics: activeFabrics })))
+      return;
+    if (activeFabrics.length < fabrics.length) showToast(t('schemes.discontinued'));
+    openStep(navigation, ROUTES.photo);
+  }
+
+  function requestAdvice(kind) {
+    const { projectId, photoKey, direction } = generation;
+    navigation.navigate(ROUTES.adviceRequest, {
+      kind,
+      projectId,
+      photoKey,
+      initialDirection: direction
+    });
+  }
+
+  const tryAgain = () => (isAdvice ? requestAdvice(generation.kind) : reopenAt(ROUTES.review));
+  const openViewer = (image, label) => navigation.navigate(ROUTES.viewer, { image, label });
 
   if (!generation) {
     return (
@@ -74,7 +100,7 @@ export function ResultScreen({ navigation, route }) {
           />
         </>
       ) : (
-        <Button label={t('common.tryAgain')} onPress={() => reopenAt(ROUTES.review)} />
+        <Button label={t('common.tryAgain')} onPress={tryAgain} />
       );
     return (
       <ScrollScreen footer={footer}>
@@ -83,14 +109,40 @@ export function ResultScreen({ navigation, route }) {
     );
   }
 
+  if (generation.kind === 'scheme') {
+    return (
+      <ScrollScreen>
+        <SchemesResult
+          generation={generation}
+          onSelectFabrics={startWithFabrics}
+          onRequestAdvice={requestAdvice}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  if (generation.kind === 'concept') {
+    return (
+      <ScrollScreen isPadded={false} footer={<Disclaimer />}>
+        <ConceptResult
+          generation={generation}
+          onExpand={openViewer}
+          onPreviewFabric={() => reopenAt(ROUTES.review)}
+          onRequestAdvice={requestAdvice}
+        />
+      </ScrollScreen>
+    );
+  }
+
   return (
     <ScrollScreen isPadded={false} footer={<Disclaimer />}>
       <PreviewResult
         generation={generation}
-        onExpand={(image, label) => navigation.navigate(ROUTES.viewer, { image, label })}
+        onExpand={openViewer}
         onRegenerate={() => reopenAt(ROUTES.review)}
         onAdjust={() => reopenAt(ROUTES.editor)}
         onChangeFabrics={() => reopenAt(ROUTES.fabric)}
+        onRequestAdvice={requestAdvice}
       />
     </ScrollScreen>
   );

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { SuggestedStyle } from '../components/advice/SuggestedStyle';
 import { Button } from '../components/Button';
 import { FooterHint } from '../components/FooterHint';
-import { DirectionPicker } from '../components/project/DirectionPicker';
+import { DraftDirection } from '../components/project/DraftDirection';
 import { StepIndicator } from '../components/project/StepIndicator';
 import { StyleChoices } from '../components/project/StyleChoices';
 import { ScrollScreen } from '../components/Screen';
@@ -21,16 +22,6 @@ import { describeStyle } from '../libs/generation';
 import { changeStyle, isLengthAvailable, resolveHardwareFinish } from '../libs/style';
 import { openStep } from '../navigation/projectSteps';
 import { ROUTES } from '../navigation/routes';
-
-function DraftDirection() {
-  const direction = useDraftStore((draft) => draft.direction);
-  return (
-    <DirectionPicker
-      direction={direction}
-      onChange={(value) => updateDraft({ direction: value })}
-    />
-  );
-}
 
 export function StyleScreen({ navigation }) {
   const { t } = useTranslation();
@@ -66,6 +57,7 @@ export function StyleScreen({ navigation }) {
   return (
     <ScrollScreen footer={footer}>
       <StepIndicator step="style" />
+      <SuggestedStyle />
       <StyleChoices {...getChoiceProps('treatment')} values={TREATMENTS} />
       <StyleChoices
         {...getChoiceProps('heading')}
@@ -83,7 +75,7 @@ export function StyleScreen({ navigation }) {
         {...getChoiceProps('openingState')}
         values={OPENING_STATES_BY_TREATMENT[treatment]}
       />
-      <DraftDirection />
+      <DraftDirection noneDescription={t('direction.none.description')} />
       {isDrapery && (
         <StyleChoices {...getChoiceProps('hardwareFinish')} values={HARDWARE_FINISHES} />
       )}

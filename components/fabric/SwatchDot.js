@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes } from '../../constants/theme';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { Picture } from '../Picture';
 
 export function SwatchDot({ fabric }) {
@@ -12,7 +12,18 @@ export function SwatchDot({ fabric }) {
   );
 }
 
+export function SwatchDots({ fabrics }) {
+  return (
+    <View style={styles.row}>
+      {fabrics.map((fabric) => (
+        <SwatchDot key={fabric.id} fabric={fabric} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
   dot: {
     width: sizes.swatchDot,
     height: sizes.swatchDot,

@@ -4,19 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_DIRECTION_LENGTH } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
 import { DIRECTION_PRESETS } from '../../constants/treatments';
+import { Interpretation } from '../advice/Interpretation';
 import { Chip } from '../Chip';
 import { Section } from '../Section';
 import { TextField } from '../TextField';
 
 const CHOICES = [...DIRECTION_PRESETS, 'custom'];
 
-/** `direction` is `{ choice, text }`. Pressing the selected choice clears it and keeps the text. */
-export function DirectionPicker({ direction, onChange }) {
+/**
+ * `direction` is `{ choice, text }`, and `interpretation` the result of `useInterpretation` for it.
+ * Pressing the selected choice clears it and keeps the text.
+ */
+export function DirectionPicker({ direction, interpretation, noneDescription, onChange }) {
   const { t } = useTranslation();
   const { choice, text } = direction;
 
   return (
-    <Section title={t('direction.title')} caption={t(`direction.${choice ?? 'none'}.description`)}>
+    <Section
+      title={t('direction.title')}
+      caption={choice ? t(`direction.${choice}.description`) : noneDescription}
+    >
       <View style={styles.choices}>
         {CHOICES.map((value) => (
           <Chip
@@ -40,6 +47,7 @@ export function DirectionPicker({ direction, onChange }) {
           submitBehavior="blurAndSubmit"
         />
       )}
+      {interpretation && <Interpretation interpretation={interpretation} />}
     </Section>
   );
 }

@@ -27,10 +27,12 @@ export function GenerationProgress({ generation }) {
       <Card
         accessible
         role="progressbar"
-        aria-label={t(`generation.stage.${generation.stage}`)}
+        aria-label={t(`generation.stage.${generation.stage}`, { context: generation.kind })}
         aria-live="polite"
       >
-        <AppText variant="title">{t('result.inProgress', { count: generation.variants })}</AppText>
+        <AppText variant="title">
+          {t('result.inProgress', { count: generation.variants, context: generation.kind })}
+        </AppText>
         {GENERATION_STAGES.map((stage, index) => (
           <View key={stage} style={styles.stage}>
             <View style={styles.marker}>
@@ -41,7 +43,7 @@ export function GenerationProgress({ generation }) {
               color={index > currentIndex ? 'textMuted' : 'text'}
               style={styles.label}
             >
-              {t(`generation.stage.${stage}`)}
+              {t(`generation.stage.${stage}`, { context: generation.kind })}
             </AppText>
           </View>
         ))}

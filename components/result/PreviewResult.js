@@ -15,7 +15,14 @@ import { Button } from '../Button';
 import { RoundButton } from '../RoundButton';
 
 /** A succeeded preview: the comparison, its variants and what can be done with them. */
-export function PreviewResult({ generation, onExpand, onRegenerate, onAdjust, onChangeFabrics }) {
+export function PreviewResult({
+  generation,
+  onExpand,
+  onRegenerate,
+  onAdjust,
+  onChangeFabrics,
+  onRequestAdvice
+}) {
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [baselineKey, setBaselineKey] = useState(null);
@@ -83,12 +90,23 @@ export function PreviewResult({ generation, onExpand, onRegenerate, onAdjust, on
             onPress={() => setIsShareSheetOpen(true)}
           />
           <RoundButton icon="refresh-cw" label={t('result.regenerate')} onPress={onRegenerate} />
+          <RoundButton
+            icon="home"
+            label={t('generation.kind.concept')}
+            onPress={() => onRequestAdvice('concept')}
+          />
+          <RoundButton
+            icon="droplet"
+            label={t('generation.kind.scheme')}
+            onPress={() => onRequestAdvice('scheme')}
+          />
         </View>
         <Button variant="secondary" label={t('result.changeFabrics')} onPress={onChangeFabrics} />
         <Button variant="link" icon="crop" label={t('editor.adjustLabel')} onPress={onAdjust} />
       </View>
       {isShareSheetOpen && (
         <ShareSheet
+          heading={t('share.title')}
           photo={photo}
           imageKey={variant.imageKey}
           title={variant.fabric.name}

@@ -1,24 +1,15 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Disclaimer } from './Disclaimer';
 import { PicturePanes } from './PicturePanes';
-import { colors, spacing } from '../../constants/theme';
-import { useViewSharing } from '../../hooks/useImageExport';
-import { AppText } from '../AppText';
-import { BottomSheet } from '../BottomSheet';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { ShareCardSheet } from './ShareCardSheet';
 import { SegmentedControl } from '../SegmentedControl';
 
 const LAYOUTS = ['beforeAndAfter', 'previewOnly'];
 
-/** Shows the picture that will be shared: the images, their caption and the disclaimer. */
-export function ShareSheet({ photo, imageKey, title, subtitle, onClose }) {
+/** Shares the image at `imageKey`, alone or with `photo`. Other props go to `ShareCardSheet`. */
+export function ShareSheet({ photo, imageKey, ...sheetProps }) {
   const { t } = useTranslation();
-  const cardRef = useRef(null);
-  const sharing = useViewSharing(cardRef);
   const [layout, setLayout] = useState(LAYOUTS[0]);
   const [loadedKeys, setLoadedKeys] = useState([]);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
@@ -34,56 +25,29 @@ export function ShareSheet({ photo, imageKey, title, subtitle, onClose }) {
     setLayout(value);
   }
 
-  const footer = (
-    <>
-      {hasLoadFailed && <Notice tone="error" message={t('share.loadFailed')} />}
-      {sharing.isError && <Notice tone="error" message={t('share.failed')} />}
-      <Button
-        icon="share-2"
-        label={t('share.submit')}
-        isDisabled={hasLoadFailed}
-        isLoading={sharing.isPending || (!isLoaded && !hasLoadFailed)}
-        onPress={() => sharing.mutate(undefined, { onSuccess: onClose })}
-      />
-    </>
+  const controls = (
+    <SegmentedControl
+      label={t('share.layout')}
+      options={LAYOUTS.map((value) => ({ value, label: t(`share.layouts.${value}`) }))}
+      value={layout}
+      onChange={selectLayout}
+    />
   );
 
   return (
-    <BottomSheet title={t('share.title')} footer={footer} onClose={onClose}>
-      <SegmentedControl
-        label={t('share.layout')}
-        options={LAYOUTS.map((value) => ({ value, label: t(`share.layouts.${value}`) }))}
-        value={layout}
-        onChange={selectLayout}
+    <ShareCardSheet
+      controls={controls}
+      isLoaded={isLoaded}
+      hasLoadFailed={hasLoadFailed}
+      {...sheetProps}
+    >
+      <PicturePanes
+        panes={panes}
+        aspectRatio={photo.width / photo.height}
+        isStacked={photo.width >= photo.height}
+        onLoad={(mediaKey) => setLoadedKeys((keys) => [...keys, mediaKey])}
+        onError={() => setHasLoadFailed(true)}
       />
-      <View ref={cardRef} collapsable={false} style={styles.card}>
-        <PicturePanes
-          panes={panes}
-          aspectRatio={photo.width / photo.height}
-          isStacked={photo.width >= photo.height}
-          onLoad={(mediaKey) => setLoadedKeys((keys) => [...keys, mediaKey])}
-          onError={() => setHasLoadFailed(true)}
-        />
-        <View style={styles.caption}>
-          <View style={styles.titleRow}>
-            <View style={styles.titles}>
-              <AppText variant="title">{title}</AppText>
-              <AppText variant="caption">{subtitle}</AppText>
-            </View>
-            <AppText variant="captionStrong" color="primary">
-              {t('common.appName')}
-            </AppText>
-          </View>
-          <Disclaimer />
-        </View>
-      </View>
-    </BottomSheet>
+    </ShareCardSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { backgroundColor: colors.surface },
-  caption: { gap: spacing.sm, padding: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  titles: { flex: 1 }
-});
