@@ -76,7 +76,7 @@ function Editor({ navigation, project }) {
     <Screen>
       <EditorCanvas photo={photo} editor={editor} placement={placementQuery.data} />
       <ToolPanel editor={editor} placementQuery={placementQuery}>
-        {placementQuery.isError && !saving.isError && (
+        {placementQuery.isError && !saving.isError && !blockedReasonKey && (
           <Button
             variant="link"
             icon="refresh-cw"
@@ -84,7 +84,9 @@ function Editor({ navigation, project }) {
             onPress={() => placementQuery.refetch()}
           />
         )}
-        {saving.isError && <Notice tone="error" message={getErrorMessage(saving.error)} />}
+        {saving.isError && !blockedReasonKey && (
+          <Notice tone="error" message={getErrorMessage(saving.error)} />
+        )}
         {blockedReasonKey && <FooterHint message={t(blockedReasonKey)} />}
         <Button
           label={t('editor.save')}

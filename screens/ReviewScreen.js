@@ -75,7 +75,7 @@ export function ReviewScreen({ navigation }) {
       <ProjectPhoto
         photo={draft.photo}
         query={project}
-        silhouette={placement.isPlaceholderData ? null : placement.data?.silhouette}
+        placement={placement.isPlaceholderData ? null : placement.data}
         onAdjust={() => navigation.navigate(ROUTES.editor)}
         onChangePhoto={() => openStep(navigation, ROUTES.photo)}
       />

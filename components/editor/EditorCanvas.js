@@ -14,22 +14,24 @@ import { colors, sizes, spacing } from '../../constants/theme';
 import { useEditorGesture } from '../../hooks/useEditorGesture';
 import { useZoomTransform } from '../../hooks/useZoomTransform';
 import { findMainWindow } from '../../libs/editor/edits';
-import { fitPhoto } from '../../libs/editor/view';
+import { getCenter } from '../../libs/editor/shapes';
+import { convertToViewport, fitPhoto } from '../../libs/editor/view';
 import { IconButton } from '../IconButton';
 import { Picture } from '../Picture';
 import { MaskOverlay } from '../project/MaskOverlay';
+import { Silhouette } from '../project/Silhouette';
 
 // The window's frame and the floor must show through while the user aims at them.
 const SILHOUETTE_OPACITY_BY_TOOL = { windows: 0.4, floor: 0.55, brush: 0.75 };
 const FOREGROUND_OPACITY = 0.4;
 
-function ViewButtons({ zoom, isMoving, onToggleMoving }) {
+function ViewButtons({ isZoomed, isMoving, onToggleZoom, onToggleMoving }) {
   const { t } = useTranslation();
   const buttonProps = { color: 'onPrimary', size: sizes.icon };
 
   return (
     <View style={styles.viewButtons}>
-      {zoom.isZoomed && (
+      {isZoomed && (
         <IconButton
           {...buttonProps}
           icon="move"
@@ -42,9 +44,9 @@ function ViewButtons({ zoom, isMoving, onToggleMoving }) {
       )}
       <IconButton
         {...buttonProps}
-        icon={zoom.isZoomed ? 'zoom-out' : 'zoom-in'}
-        label={t(zoom.isZoomed ? 'result.zoomOut' : 'result.zoomIn')}
-        onPress={zoom.toggleZoom}
+        icon={isZoomed ? 'zoom-out' : 'zoom-in'}
+        label={t(isZoomed ? 'result.zoomOut' : 'result.zoomIn')}
+        onPress={onToggleZoom}
         style={styles.viewButton}
       />
     </View>
@@ -82,6 +84,11 @@ function Viewport({ photo, editor, placement, viewport }) {
   };
   const { drag, gesture } = useEditorGesture({ view, zoom, targets, onRelease: editor.applyDrag });
 
+  function toggleZoom() {
+    const focus = getCenter(editor.selectedWindow?.corners ?? [[0.5, 0.5]]);
+    zoom.toggleZoomAt(...convertToViewport(focus, view));
+  }
+
   return (
     <>
       <GestureDetector gesture={gesture}>
@@ -102,9 +109,9 @@ function Viewport({ photo, editor, placement, viewport }) {
                 />
               )}
               {placement && (
-                <MaskOverlay
-                  uri={placement.silhouette}
-                  color={BRUSH_COLORS.cover}
+                <Silhouette
+                  placement={placement}
+                  hasContour={tool === 'brush'}
                   opacity={SILHOUETTE_OPACITY_BY_TOOL[tool]}
                 />
               )}
@@ -136,7 +143,8 @@ function Viewport({ photo, editor, placement, viewport }) {
         </View>
       </GestureDetector>
       <ViewButtons
-        zoom={zoom}
+        isZoomed={zoom.isZoomed}
+        onToggleZoom={toggleZoom}
         isMoving={isMoving}
         onToggleMoving={() => setSuspendedTool(isMoving ? null : activeTool)}
       />

@@ -74,7 +74,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.viewer
   },
-  hairline: { position: 'absolute', backgroundColor: colors.primary },
+  hairline: {
+    position: 'absolute',
+    outlineWidth: sizes.border,
+    outlineStyle: 'solid',
+    outlineColor: colors.surface,
+    backgroundColor: colors.primary
+  },
   horizontal: { width: sizes.touchTarget, height: sizes.selectionBorder },
   vertical: { width: sizes.selectionBorder, height: sizes.touchTarget }
 });

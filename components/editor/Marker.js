@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { NUDGE_DISTANCE } from '../../constants/editor';
-import { sizes } from '../../constants/theme';
+import { colors, radii, shadows, sizes } from '../../constants/theme';
 import { convertToViewport } from '../../libs/editor/view';
 
+const LABEL_WIDTH = 4 * sizes.touchTarget;
 const NUDGE_OFFSETS = {
   moveLeft: [-NUDGE_DISTANCE, 0],
   moveRight: [NUDGE_DISTANCE, 0],
@@ -44,7 +45,10 @@ export function Marker({ point, view, label, onNudge, onActivate, children }) {
   );
 }
 
-const LABEL_WIDTH = 4 * sizes.touchTarget;
+/** The visible grip of a draggable `Marker`. */
+export function Knob() {
+  return <View style={styles.knob} />;
+}
 
 const styles = StyleSheet.create({
   marker: {
@@ -55,5 +59,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center'
   },
   handle: { left: -sizes.touchTarget / 2, width: sizes.touchTarget },
-  label: { left: -LABEL_WIDTH / 2, width: LABEL_WIDTH, pointerEvents: 'box-none' }
+  label: { left: -LABEL_WIDTH / 2, width: LABEL_WIDTH, pointerEvents: 'box-none' },
+  knob: {
+    width: sizes.icon,
+    height: sizes.icon,
+    borderRadius: radii.round,
+    borderWidth: sizes.selectionBorder + sizes.border,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+    ...shadows.floating
+  }
 });

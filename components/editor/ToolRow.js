@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 /** A tool's instruction over its `ToolButton` children. */
 export function ToolRow({ hint, children }) {
   return (
-    <View>
+    <View style={styles.row}>
       <View style={styles.hint}>
         <AppText variant="label" color="textMuted" isCentered aria-live="polite">
           {hint}
@@ -18,7 +18,8 @@ export function ToolRow({ hint, children }) {
 }
 
 const styles = StyleSheet.create({
+  row: { gap: spacing.xs },
   // Every hint takes two lines, so that the photo keeps its size from tool to tool.
-  hint: { minHeight: 2 * typography.label.lineHeight + spacing.xs, justifyContent: 'center' },
+  hint: { minHeight: 2 * typography.label.lineHeight, justifyContent: 'center' },
   buttons: { flexDirection: 'row', gap: spacing.xs }
 });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { GuideLine } from './GuideLine';
-import { Marker } from './Marker';
-import { colors, radii, shadows, sizes } from '../../constants/theme';
+import { Knob, Marker } from './Marker';
+import { colors, sizes } from '../../constants/theme';
 import { getCenter, moveCorners } from '../../libs/editor/shapes';
 import { describeWidth } from '../../libs/editor/width';
 import { Badge } from '../Badge';
@@ -18,7 +18,7 @@ function CornerHandle({ corners, index, ...markerProps }) {
 
   return (
     <Marker point={point} label={t(`editor.corners.${CORNER_NAMES[index]}`)} {...markerProps}>
-      <View style={styles.handle} />
+      <Knob />
     </Marker>
   );
 }
@@ -72,15 +72,6 @@ export function WindowShape({ editor, index, view, drag }) {
 }
 
 const styles = StyleSheet.create({
-  handle: {
-    width: sizes.icon,
-    height: sizes.icon,
-    borderRadius: radii.round,
-    borderWidth: sizes.selectionBorder + sizes.border,
-    borderColor: colors.surface,
-    backgroundColor: colors.primary,
-    ...shadows.floating
-  },
   label: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ToolButton } from './ToolButton';
 import { ToolRow } from './ToolRow';
 import { WidthSheet } from './WidthSheet';
 import { MAX_WINDOW_COUNT } from '../../constants/editor';
 import { showToast } from '../../libs/toast';
+import { Icon } from '../Icon';
 
 function getHintKey({ edits, selectedWindow }) {
   if (!selectedWindow) return 'editor.windows.emptyHint';
@@ -33,11 +35,14 @@ export function WindowTools({ editor }) {
         onPress={addWindow}
       />
       <ToolButton
-        icon="maximize-2"
         label={t('editor.width.action')}
         isDisabled={!selectedWindow || isSwitchedOff}
         onPress={() => setIsWidthSheetOpen(true)}
-      />
+      >
+        <View style={styles.widthIcon}>
+          <Icon name="maximize-2" />
+        </View>
+      </ToolButton>
       <ToolButton
         icon={isSwitchedOff ? 'eye' : 'eye-off'}
         label={t(isSwitchedOff ? 'editor.windows.switchOn' : 'editor.windows.switchOff')}
@@ -61,3 +66,7 @@ export function WindowTools({ editor }) {
     </ToolRow>
   );
 }
+
+const styles = StyleSheet.create({
+  widthIcon: { transform: [{ rotate: '45deg' }] }
+});

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MaskOverlay } from './MaskOverlay';
 import { RoomPhoto } from './RoomPhoto';
+import { Silhouette } from './Silhouette';
 import { UploadError } from './UploadError';
 import { WindowOutlines } from './WindowOutlines';
 import { spacing } from '../../constants/theme';
@@ -11,7 +11,7 @@ import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
-const SILHOUETTE_OPACITY = 0.8;
+const SILHOUETTE_OPACITY = 0.9;
 
 function describeProgress(t, { data: project, isFetching }) {
   if (!project) return isFetching && t('review.uploading');
@@ -23,15 +23,15 @@ function describeProgress(t, { data: project, isFetching }) {
 
 /**
  * The draft's photo with what the `useDraftProject` query has found in it so far, and with the
- * `silhouette` of the treatment once that has loaded.
+ * silhouette of `placement` once that has loaded.
  */
-export function ProjectPhoto({ photo, query, silhouette, onAdjust, onChangePhoto }) {
+export function ProjectPhoto({ photo, query, placement, onAdjust, onChangePhoto }) {
   const { t } = useTranslation();
   const project = query.data;
   const progress = describeProgress(t, query);
   const isAnalyzed = Boolean(project) && project.analysisStatus !== 'pending';
   const hasNoWindow = project?.analysisStatus === 'succeeded' && project.windows.length === 0;
-  const hasSilhouette = Boolean(silhouette) && !hasNoWindow;
+  const hasSilhouette = Boolean(placement) && !hasNoWindow;
 
   return (
     <>
@@ -54,14 +54,7 @@ export function ProjectPhoto({ photo, query, silhouette, onAdjust, onChangePhoto
       )}
       <View style={styles.figure}>
         <RoomPhoto photo={photo}>
-          {hasSilhouette && (
-            <MaskOverlay
-              uri={silhouette}
-              color="primary"
-              opacity={SILHOUETTE_OPACITY}
-              label={t('editor.silhouette')}
-            />
-          )}
+          {hasSilhouette && <Silhouette placement={placement} opacity={SILHOUETTE_OPACITY} />}
           {project && (!hasSilhouette || project.isConfidenceLow) && (
             <WindowOutlines photo={photo} windows={project.windows} />
           )}

@@ -93,12 +93,12 @@ describe('Review', () => {
     await setGeneratorMode('low_confidence');
     const { account } = await renderSignedInApp();
     await openReviewStep();
-    expect(await screen.findByText('Please check the outline')).toBeOnTheScreen();
+    expect(await screen.findByText('Is this your window?')).toBeOnTheScreen();
 
     await enterEditor('Check the outline');
     await saveEdits(account);
 
-    expect(screen.queryByText('Please check the outline')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Is this your window?')).not.toBeOnTheScreen();
   });
 
   test('lets the user mark a window that was not found', async () => {
@@ -196,7 +196,7 @@ describe('the editor', () => {
   test('moves the floor line with a drag and with its buttons', async () => {
     const { account } = await openEditor();
     await press('Floor', 'radio');
-    await screen.findByText('Floor line');
+    await screen.findByText(/^Drag the line/);
 
     await dragThrough([[0.5, 0.75], [0.5, 0.8]]);
     await press('Raise');

@@ -1,4 +1,4 @@
-const { test } = require('../browser/support/app');
+const { expect, test } = require('../browser/support/app');
 const { EditorPage } = require('../browser/support/editor');
 const { setGeneratorMode } = require('../support/server');
 
@@ -14,10 +14,10 @@ function waitForPlacement(page) {
   return page.waitForResponse((response) => isPlacementRequest(new URL(response.url())));
 }
 
-test('Editor', async ({ app, page }) => {
+test('Editor with the Windows tool', async ({ app, page }) => {
   const editor = new EditorPage(page);
   await openReview(app);
-  await app.waitForText('where you see red');
+  await app.waitForText('Red shows where');
   await app.capture('review-silhouette');
   await app.press('Adjust');
   await app.capture('editor-windows');
@@ -37,20 +37,26 @@ test('Editor', async ({ app, page }) => {
   await app.press('Add a window');
   await app.press('Switch off');
   await app.capture('editor-switched-off');
+});
 
+test('Editor with the Floor and Furniture tools', async ({ app, page }) => {
+  const editor = new EditorPage(page);
+  await openReview(app);
+  await app.press('Adjust');
   await app.press('Floor', 'radio');
+  await expect(app.getControl('Raise')).toBeEnabled();
   await app.capture('editor-floor');
 
   await app.press('Furniture', 'radio');
   await app.capture('editor-furniture');
   await app.press('Zoom in');
   await app.capture('editor-zoomed');
-  await editor.beginDrag([0.35, 0.55], [0.5, 0.6], [0.65, 0.55]);
+  await editor.beginDrag([0.35, 0.55], [0.45, 0.5], [0.55, 0.55]);
   await app.capture('editor-painting');
   await Promise.all([waitForPlacement(page), page.mouse.up()]);
 
   await app.press('Save');
-  await app.waitForText('where you see red');
+  await app.waitForText('Red shows where');
   await app.capture('review-adjusted');
   await app.press('Generate');
   await app.waitForText('Regenerate');
@@ -61,7 +67,7 @@ test('Editor', async ({ app, page }) => {
 test('Editor after a doubtful detection', async ({ app }) => {
   await setGeneratorMode('low_confidence');
   await openReview(app);
-  await app.waitForText('where you see red');
+  await app.waitForText('Red shows where');
   await app.capture('review-low-confidence');
 });
 
@@ -81,7 +87,7 @@ test('Editor without a connection to the server', async ({ app, page, context })
   await app.capture('review-without-silhouette');
   await app.press('Adjust');
   await app.press('Floor', 'radio');
-  await app.waitForText('didn’t load');
+  await app.waitForText('Reload the fabric’s shape');
   await app.capture('editor-placement-failed');
 
   await app.press('Windows', 'radio');

@@ -1,4 +1,5 @@
 import { ROLES, UNSET_ROLE } from '../../constants/account';
+import * as editor from '../../constants/editor';
 import { COLOR_FAMILY_SAMPLES, OPACITIES } from '../../constants/fabrics';
 import * as treatments from '../../constants/treatments';
 import { GENERATION_STAGES } from '../../libs/generation';
@@ -12,10 +13,12 @@ test.each([
   ['HardwareFinish', treatments.HARDWARE_FINISHES],
   ['Heading', Object.values(treatments.HEADINGS_BY_TREATMENT).flat()],
   ['Length', treatments.LENGTHS],
+  ['LengthUnit', Object.keys(editor.WIDTH_RANGES)],
   ['Mount', treatments.MOUNTS],
   ['Opacity', OPACITIES],
   ['OpeningState', treatments.OPENING_STATES_BY_TREATMENT.drapery],
   ['Role', [...ROLES, UNSET_ROLE]],
+  ['StrokeMode', Object.keys(editor.BRUSH_COLORS)],
   ['Treatment', treatments.TREATMENTS]
 ])("the app offers exactly the API's values of %s", (schemaName, values) => {
   expect(new Set(values)).toEqual(new Set(schemas[schemaName].enum));
@@ -42,4 +45,20 @@ test.each([
   const keys = schemas[schemaName].enum.map((value) => keyPattern.replace('*', value));
 
   expect(keys.filter((key) => !i18n.exists(key))).toEqual([]);
+});
+
+test("the editor keeps to the API's limits", () => {
+  const { windows, strokes } = schemas.ProjectUpdate.properties;
+  const { radius, points } = schemas.Stroke.properties;
+  const [coordinate] = points.items.prefixItems;
+
+  expect(editor).toMatchObject({
+    MAX_WINDOW_COUNT: windows.anyOf[0].maxItems,
+    MAX_STROKE_COUNT: strokes.anyOf[0].maxItems,
+    MAX_STROKE_POINT_COUNT: points.maxItems,
+    MIN_STROKE_RADIUS: radius.minimum,
+    MAX_STROKE_RADIUS: radius.maximum,
+    MIN_COORDINATE: coordinate.minimum,
+    MAX_COORDINATE: coordinate.maximum
+  });
 });

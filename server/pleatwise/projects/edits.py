@@ -10,8 +10,8 @@ from typing import Annotated, Self
 from pydantic import AfterValidator, Field, model_validator
 
 from pleatwise.core.schemas import Schema
+from pleatwise.imaging.scene.corrections import BrushStroke, paint_foreground, replace_windows
 from pleatwise.imaging.scene.description import Quad, Scene, Window
-from pleatwise.imaging.scene.painting import paint_stroke
 
 MAX_WINDOW_COUNT = 8
 MIN_COORDINATE = -0.5
@@ -36,7 +36,6 @@ class StrokeMode(StrEnum):
 
 METERS_PER_UNIT = {LengthUnit.INCH: 0.0254, LengthUnit.CENTIMETER: 0.01}
 WIDTH_RANGES = {LengthUnit.INCH: (8, 400), LengthUnit.CENTIMETER: (20, 1000)}
-FOREGROUND_COVERAGES = {StrokeMode.KEEP: 255, StrokeMode.COVER: 0}
 
 Coordinate = Annotated[float, Field(ge=MIN_COORDINATE, le=MAX_COORDINATE)]
 PhotoPoint = tuple[Coordinate, Coordinate]
@@ -139,13 +138,13 @@ class SceneEdits(Schema):
 
 
 def apply_edits(scene: Scene, edits: SceneEdits) -> Scene:
-    windows = edits.build_windows()
-    foreground = scene.foreground.copy()
-    for stroke in edits.strokes or []:
-        paint_stroke(foreground, stroke.points, stroke.radius, FOREGROUND_COVERAGES[stroke.mode])
-    return replace(
-        scene,
-        windows=scene.windows if windows is None else windows,
-        floor_point=edits.floor_point,
-        foreground=foreground,
-    )
+    scene = replace(scene, floor_point=edits.floor_point)
+    if (windows := edits.build_windows()) is not None:
+        scene = replace_windows(scene, windows)
+    if edits.strokes:
+        strokes = [
+            BrushStroke(stroke.points, stroke.radius, stroke.mode is StrokeMode.KEEP)
+            for stroke in edits.strokes
+        ]
+        scene = paint_foreground(scene, strokes)
+    return scene

@@ -10,7 +10,7 @@ from PIL import Image
 from pleatwise.core.context import Context
 from pleatwise.core.rate_limits import RateLimit
 from pleatwise.imaging.arrays import Mask
-from pleatwise.imaging.render.silhouette import draw_silhouette
+from pleatwise.imaging.render.silhouette import draw_silhouette, trace_contour
 from pleatwise.imaging.scene.floor_line import find_floor_line
 from pleatwise.projects.analysis import load_photo, load_scene
 from pleatwise.projects.edits import SceneEdits, apply_edits
@@ -37,6 +37,7 @@ def compute_placement(
     floor_line = find_floor_line(scene)
     return PlacementResponse(
         silhouette=_encode_mask(silhouette),
+        contour=_encode_mask(trace_contour(silhouette)),
         foreground=_encode_mask(scene.foreground),
         floor_line=None if floor_line is None else FloorLineResponse.model_validate(floor_line),
     )

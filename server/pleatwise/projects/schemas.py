@@ -108,5 +108,6 @@ class PlacementResponse(Schema):
     """Each mask is the data URI of a PNG whose alpha channel spans the photo."""
 
     silhouette: str = Field(description="The part of the treatment that furniture leaves visible.")
+    contour: str = Field(description="A thin line around the silhouette.")
     foreground: str = Field(description="What stays in front of any treatment.")
     floor_line: FloorLineResponse | None

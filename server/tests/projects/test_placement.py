@@ -49,6 +49,15 @@ def test_silhouette_follows_the_stored_edits_unless_others_are_sent(account):
     assert is_masked(fetch_mask(account, edits={}), 0.6, 0.4)
 
 
+def test_contour_surrounds_the_silhouette(account):
+    silhouette, contour = fetch_mask(account), fetch_mask(account, "contour")
+
+    columns = np.flatnonzero(silhouette[len(silhouette) // 2])
+
+    assert contour[len(contour) // 2, [columns[0] - 1, columns[-1] + 1]].all()
+    assert not is_masked(contour, 0.4, 0.5)
+
+
 def test_kept_area_moves_from_the_silhouette_to_the_foreground(account):
     edits = {"strokes": [{"mode": "keep", "radius": 0.05, "points": [[0.4, 0.5]]}]}
 

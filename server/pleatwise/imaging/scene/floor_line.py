@@ -7,7 +7,7 @@ import numpy as np
 from pleatwise.imaging.scene.description import Point, Scene
 from pleatwise.imaging.scene.layout import locate_walls
 
-SIDE_EXTENSION_M = 0.6
+SIDE_EXTENSION_M = 1.2
 MIN_DEPTH_M = 0.3
 SAMPLE_COUNT = 32
 
