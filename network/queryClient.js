@@ -3,6 +3,8 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 30_000;
+// Short, since a mutation may hold a password. At 0 an unobserved pending one is polled nonstop.
+const MUTATION_GC_TIME_MS = 500;
 // Android cannot read an AsyncStorage value of more than 2 MB, and the cache is one value.
 const MAX_PERSISTED_PAGE_COUNT = 5;
 const MAX_PERSISTED_QUERY_COUNT = 100;
@@ -13,7 +15,7 @@ export function createQueryClient() {
       // The API client retries. Data is never collected, so that it stays available offline.
       queries: { retry: false, staleTime: STALE_TIME_MS, gcTime: Infinity },
       // A paused mutation would run on reconnect, and could spend credits long after the tap.
-      mutations: { networkMode: 'always', gcTime: 0 }
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS }
     }
   });
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LedgerRow, PaymentRow, QuotaRow } from '../components/activity/ActivityRows';
-import { AppText } from '../components/AppText';
 import { EmptyState } from '../components/EmptyState';
 import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
@@ -41,11 +40,7 @@ export function ActivityScreen() {
         key={tab}
         query={query}
         emptyState={<EmptyState icon={icon} message={t('activity.empty')} />}
-        ListHeaderComponent={
-          <AppText variant="caption" color="textMuted">
-            {t(`activity.tabs.${tab}.description`)}
-          </AppText>
-        }
+        caption={t(`activity.tabs.${tab}.description`)}
         renderItem={({ item }) => <Row record={item} />}
       />
     </Screen>

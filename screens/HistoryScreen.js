@@ -1,8 +1,7 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../components/AppText';
 import { EmptyState } from '../components/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../components/FloatingButton';
 import { HistoryRow } from '../components/history/HistoryRow';
@@ -15,10 +14,9 @@ import { useDraftActions } from '../hooks/useDraftActions';
 import { useGenerationDeletion, useHistory } from '../hooks/useHistory';
 import { ROUTES } from '../navigation/routes';
 
-export function HistoryScreen({ navigation }) {
+// Memoized, so that typing a search does not render the rows.
+const HistoryList = memo(function HistoryList({ navigation, search, onChangeSearch }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
   const { query, generations } = useHistory(search);
   const { confirmDeletion, deletingIds } = useGenerationDeletion();
   const { startDraft } = useDraftActions();
@@ -32,7 +30,7 @@ export function HistoryScreen({ navigation }) {
       icon="search"
       title={t('history.noMatches')}
       message={t('history.noMatchesHint', { search })}
-      action={{ label: t('history.showAll'), onPress: () => setSearchText('') }}
+      action={{ label: t('history.showAll'), onPress: () => onChangeSearch('') }}
     />
   ) : (
     <EmptyState
@@ -41,28 +39,17 @@ export function HistoryScreen({ navigation }) {
       action={{ label: t('history.addPhoto'), onPress: startProject }}
     />
   );
-  const swipeHint = generations?.length > 0 && (
-    <AppText variant="caption" color="textMuted" aria-hidden>
-      {t('history.swipeHint')}
-    </AppText>
-  );
 
   return (
-    <Screen>
-      <SearchField
-        label={t('history.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        style={styles.search}
-      />
+    <>
       <PagedList
         // A new search starts at the top.
         key={search}
         query={query}
         data={generations}
+        caption={t('history.swipeHint')}
         emptyState={emptyState}
         bottomClearance={FLOATING_BUTTON_CLEARANCE}
-        ListHeaderComponent={swipeHint || null}
         renderItem={({ item }) => (
           <HistoryRow
             generation={item}
@@ -73,6 +60,24 @@ export function HistoryScreen({ navigation }) {
         )}
       />
       <FloatingButton icon="plus" label={t('home.newProject')} onPress={startProject} />
+    </>
+  );
+});
+
+export function HistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+
+  return (
+    <Screen>
+      <SearchField
+        label={t('history.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      <HistoryList navigation={navigation} search={search} onChangeSearch={setSearchText} />
     </Screen>
   );
 }

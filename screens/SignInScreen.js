@@ -45,7 +45,7 @@ export function SignInScreen({ navigation }) {
   return (
     <FormScreen form={form} submitLabel={t('signIn.submit')} errorAction={verificationAction}>
       <Picture image={SAMPLE_PREVIEW} style={styles.picture} />
-      <FormIntro heading={t('home.heading')} message={t('home.tagline')} />
+      <FormIntro heading={t('home.heading')} />
       <EmailField form={form} nextName="password" />
       <PasswordField form={form} name="password" label={t('account.password')} />
       <View style={styles.links}>

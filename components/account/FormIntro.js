@@ -9,7 +9,7 @@ export function FormIntro({ heading, message }) {
       <AppText variant="display" role="heading">
         {heading}
       </AppText>
-      <AppText color="textMuted">{message}</AppText>
+      {message && <AppText color="textMuted">{message}</AppText>}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,18 +38,19 @@ function StatusLine({ generation, isDeleting }) {
 /** A generation with its kind, status and time. A swipe, long press or action calls `onDelete`. */
 export function HistoryRow({ generation, isDeleting, onOpen, onDelete }) {
   const { t } = useTranslation();
+  const [isSwiped, setIsSwiped] = useState(false);
   const { title, details } = describeGeneration(generation);
   const kind = t(`generation.kind.${generation.kind}`);
 
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onDelete={onDelete} onSwipeChange={setIsSwiped}>
       <GenerationRow
         generation={generation}
         subtitle={joinDetails(title !== kind && kind, ...details.filter((text) => text !== kind))}
         badge={<StatusLine generation={generation} isDeleting={isDeleting} />}
-        disabled={isDeleting}
+        disabled={isDeleting || isSwiped}
         onPress={onOpen}
-        onLongPress={onDelete}
+        onLongPress={isSwiped ? undefined : onDelete}
         accessibilityActions={[{ name: 'delete', label: t('history.delete') }]}
         onAccessibilityAction={onDelete}
       />

@@ -25,8 +25,11 @@ function DeleteAction({ progress, onPress }) {
   );
 }
 
-/** A left swipe reveals a Delete button. Screen readers skip it: give the row its own action. */
-export function SwipeToDelete({ onDelete, children }) {
+/**
+ * A left swipe reveals a Delete button. Screen readers skip it: give the row its own action.
+ * `onSwipeChange(isSwiped)` is true from the start of a drag until the row is back in place.
+ */
+export function SwipeToDelete({ onDelete, onSwipeChange, children }) {
   function renderAction(progress, translation, swipeable) {
     function handlePress() {
       swipeable.close();
@@ -36,7 +39,12 @@ export function SwipeToDelete({ onDelete, children }) {
   }
 
   return (
-    <Swipeable renderRightActions={renderAction} containerStyle={styles.container}>
+    <Swipeable
+      renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => onSwipeChange(true)}
+      onSwipeableClose={() => onSwipeChange(false)}
+      containerStyle={styles.container}
+    >
       {children}
     </Swipeable>
   );

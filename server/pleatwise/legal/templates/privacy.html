@@ -47,7 +47,8 @@
 <h2>On your phone</h2>
 <p>
   The app keeps your sign-in, your draft, and recent lists and images for offline use. Signing out
-  removes them. Images that you saved or shared stay where you put them.
+  removes them. The receipt of a pending purchase stays until it is settled or you delete your
+  account. Images that you saved or shared stay where you put them.
 </p>
 
 <h2>Who else receives data</h2>
