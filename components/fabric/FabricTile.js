@@ -24,7 +24,6 @@ export function FabricTile({ fabric, width, position, onToggle, onShowDetails })
         aria-checked={isSelected}
         aria-label={`${fabric.name}, ${opacityLabel}`}
         onPress={() => onToggle(fabric)}
-        onLongPress={() => onShowDetails(fabric)}
       >
         <Picture
           image={{ path: fabric.swatchUrl }}
