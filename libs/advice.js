@@ -37,7 +37,7 @@ export function describeSource(value) {
 export function describeSuggestedStyle({ treatment, heading, length }) {
   return joinDetails(
     i18n.t(`treatment.${treatment}.label`),
-    i18n.t(`heading.${heading}.summary`),
+    i18n.t(`heading.${heading}.label`),
     i18n.t(`length.${length}.summary`)
   );
 }

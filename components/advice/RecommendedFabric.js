@@ -39,7 +39,7 @@ export function RecommendedFabric({ fabric, reason, isSelected, onToggle, onShow
         </View>
       </Touchable>
       <IconButton
-        icon="maximize-2"
+        icon="info"
         label={t('fabric.showDetails', { name: fabric.name })}
         color="textMuted"
         size={sizes.iconSmall}

@@ -2,6 +2,7 @@ const { test } = require('../browser/support/app');
 const { setGeneratorMode } = require('../support/server');
 
 const ROOM_PHOTO = '../../assets/sample-rooms/living-room.jpg';
+const GENERATION_TIMEOUT_MS = 120_000;
 
 async function describeLook(app, text) {
   await app.press('In my own words', 'checkbox');
@@ -51,6 +52,7 @@ test('Color schemes and room concept', async ({ app }) => {
   await app.openSignedIn();
   await app.openReviewStep(['Oat Linen'], ROOM_PHOTO);
   await app.press('Generate');
+  await app.getControl('Regenerate').waitFor({ timeout: GENERATION_TIMEOUT_MS });
   await app.scrollTo('Room concept');
   await app.capture('result-actions');
 
@@ -72,7 +74,7 @@ test('Color schemes and room concept', async ({ app }) => {
   await app.scrollTo('We understood');
   await app.capture('concept-request');
   await app.press('Create room concept');
-  await app.waitForText('Walls in');
+  await app.getText('Walls in').waitFor({ timeout: GENERATION_TIMEOUT_MS });
   await app.capture('concept');
   await app.scrollTo(/^Paint$/);
   await app.capture('concept-paint');

@@ -41,9 +41,11 @@ class Candidate:
 
     @property
     def description(self) -> str:
-        """For example "navy velvet" or "sage green stripe"."""
+        """For example "navy velvet" or "sage green stripe". A dark ground is named too."""
         cloth = self.fabric.motif or self.fabric.fiber
-        return f"{name_color(self.color).name} {_CLOTH_NAMES.get(cloth, cloth)}"
+        colors = [self.ground, self.color] if Tone.DARK in self.tags else [self.color]
+        names = dict.fromkeys(name_color(color).name for color in colors)
+        return f"{' and '.join(names)} {_CLOTH_NAMES.get(cloth, cloth)}"
 
 
 def create_candidates(fabrics: Iterable[AnyFabric]) -> list[Candidate]:

@@ -25,12 +25,14 @@ from pleatwise.catalog.attributes import ColorFamily
 from pleatwise.imaging.material import Opacity
 
 ECHO_DISTANCE = 9.5
+WARM_ECHO_HUE_DISTANCE = 13
 BLEND_DISTANCE = 4.5
 TONAL_HUE_DISTANCE = 24
 TONAL_STEP_RANGE = (10, 34)
 MIN_CONTRAST = 32
 MIN_DISTINCT_DISTANCE = 9
 GRAY_CHROMA = 6
+MAX_QUIET_CHROMA = 21
 # The warm color that designers set against a gray of each lightness: ochre on charcoal,
 # terracotta on mid gray, rose on pale gray, and brick on white.
 GRAY_LIGHTNESSES = (15, 35, 55, 75, 92)
@@ -85,16 +87,19 @@ def list_ideas(room: RoomProfile) -> list[Idea]:
 
 def is_echo(color: Color, feature: Feature) -> bool:
     """Return whether a person would call `color` the color of `feature`."""
-    families = name_color(color).families
+    # Between red and yellow, a small turn of hue already changes a color's name.
+    is_warm = Tone.WARM in list_color_tags(color) & list_color_tags(feature.color)
+    hue_distance = measure_hue_distance(color.hue, feature.color.hue)
     return (
-        get_family(feature.color) in families
+        get_family(feature.color) in name_color(color).families
+        and not (is_warm and hue_distance > WARM_ECHO_HUE_DISTANCE)
         and measure_name_distance(color, feature.color) < ECHO_DISTANCE
     )
 
 
 def is_same_hue(first: Color, second: Color) -> bool:
     if max(first.chroma, second.chroma) < GRAY_CHROMA + 2:
-        return True
+        return is_neutral(first) == is_neutral(second)
     is_similar_chroma = abs(first.chroma - second.chroma) < 8 + 0.3 * second.chroma
     has_hues = min(first.chroma, second.chroma) > GRAY_CHROMA - 2
     is_near = measure_hue_distance(first.hue, second.hue) < TONAL_HUE_DISTANCE
@@ -230,7 +235,7 @@ def _list_atmosphere_ideas(room: RoomProfile) -> Iterator[Idea]:
         return max(lightnesses) - min(lightnesses) > 12
 
     def is_quiet(candidate: Candidate) -> bool:
-        return not candidate.is_print and Tone.MUTED in candidate.tags
+        return not candidate.is_print and candidate.color.chroma < MAX_QUIET_CHROMA
 
     def passes_light(candidate: Candidate) -> bool:
         return candidate.fabric.opacity is not Opacity.BLACKOUT and Tone.LIGHT in candidate.tags

@@ -97,7 +97,7 @@ def write_lighting_notes(
     elif room.is_warm:
         bulbs = "{your} room's colors already run warm. Bulbs of 3000 K keep {wall} from yellowing."
     elif room.is_cool:
-        bulbs = "{your} room has few warm colors. Bulbs of 2700 K will soften it in the evening."
+        bulbs = "{your} room leans cool rather than warm. Bulbs of 2700 K will soften it at night."
     else:
         bulbs = "Choose bulbs of 2700 K to bring out the warmth of the room in the evening."
     return [
@@ -109,7 +109,8 @@ def write_lighting_notes(
 
 def _describe_change(present: Color, new: Color) -> str:
     lightness_step = new.lightness - present.lightness
-    warmth_step = new.warmth - present.warmth
+    # A green measures warmer than a gray, but nobody would call it so.
+    warmth_step = min(new.warmth - present.warmth, 0 if Tone.COOL in list_color_tags(new) else 100)
     changes = [
         (lightness_step, NOTICEABLE_LIGHTNESS_STEP, "lighter", "deeper"),
         (warmth_step, 5, "warmer", "cooler"),
@@ -133,10 +134,7 @@ def _write_furnishing_note(writer: Writer, wall: Paint) -> str | None:
     elif step > MIN_FURNITURE_CONTRAST / 2:
         templates = ["Keep {feature}; it will look fresher against {wall}."]
     else:
-        templates = [
-            "{feature} is close to {wall} in depth. One darker piece would add definition.",
-            "{wall} and {feature} are similar in depth, so vary the textures between them.",
-        ]
+        templates = ["{wall} and {feature} are similar in depth, so vary their textures."]
     return writer.write_line(templates, feature=writer.describe_feature(feature), wall=wall.name)
 
 

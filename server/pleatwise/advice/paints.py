@@ -20,6 +20,7 @@ MIN_VISIBLE_CHANGE = 11.0
 MIN_FABRIC_DIFFERENCE = 12.0
 DIRECTION_WEIGHT = 1.0
 MAX_LIGHTNESS_CHANGE = 24
+DARK_WALL_LIGHTNESS = 38
 
 
 @dataclass(frozen=True)
@@ -57,9 +58,13 @@ def choose_wall_paint(room: RoomProfile, direction: Direction, fabric_color: Col
     colors = [paint.color for paint in paints]
     wall = room.get_feature(Surface.WALL)
     changes = measure_differences(wall.color, colors) if wall else [100.0] * len(paints)
+    is_dark_requested = any(
+        Tone.DARK in term.tags or term.weights.get(Tone.DARK, 0) >= 1
+        for term in direction.preferred
+    )
     scores = [
         DIRECTION_WEIGHT * score_fit(direction, list_color_tags(color), color)
-        + _score_with_room(room, color)
+        + _score_with_room(room, color, is_dark_requested)
         + _score_with_fabric(fabric_color, color)
         - 2 * (change < MIN_VISIBLE_CHANGE)
         - (contrast < MIN_FABRIC_DIFFERENCE)
@@ -102,10 +107,12 @@ def find_opposed_feature(room: RoomProfile, color: Color) -> Feature | None:
     return None
 
 
-def _score_with_room(room: RoomProfile, color: Color) -> float:
+def _score_with_room(room: RoomProfile, color: Color, is_dark_requested: bool) -> float:
     wall = room.get_feature(Surface.WALL)
     present_lightness = wall.color.lightness if wall else 70
     ideal_lightness = min(present_lightness + 18, 82) if room.is_dim else present_lightness / 2 + 32
+    if is_dark_requested:
+        ideal_lightness = DARK_WALL_LIGHTNESS
     excess_change = max(abs(color.lightness - present_lightness) - MAX_LIGHTNESS_CHANGE, 0)
     # Large furnishings of the wall's color would disappear against it.
     is_camouflage = any(

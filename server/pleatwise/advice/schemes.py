@@ -149,8 +149,9 @@ def _build_swatches(
     ]
     colors = [candidate.color for candidate in fabrics]
     colors = extend_palette(colors, options, direction, MAX_SWATCH_COUNT)
-    colors = extend_palette(
-        colors, list_tints_and_shades(lead_color), direction, USUAL_SWATCH_COUNT
-    )
+    tints = list_tints_and_shades(lead_color)
+    if lead.idea.relation in LIGHT_RELATIONS:
+        tints.sort(key=lambda tint: -tint.lightness)
+    colors = extend_palette(colors, tints, direction, USUAL_SWATCH_COUNT)
     # The strip runs between dark and light, and begins at the leading color's end.
     return sorted(colors, key=lambda color: color.lightness, reverse=lead_color.lightness > 66)

@@ -50,7 +50,7 @@ class Writer:
         line = re.sub(
             r"\b([Aa]) (?=[aeio])", r"\1n ", template.format(your=self.possessive, **values)
         )
-        return capitalize_first(line)
+        return capitalize_first(line).replace("'", "\N{RIGHT SINGLE QUOTATION MARK}")
 
 
 def name_feature(feature: Feature) -> str:

@@ -46,5 +46,5 @@ def _select_inside(interior: Interior) -> Selection:
 
 def _measure_busyness(lab: FloatArray, is_inside: Selection) -> float:
     slopes = [cv2.Sobel(lab, cv2.CV_32F, *order, scale=1 / 8) for order in ((1, 0), (0, 1))]
-    contrast = np.linalg.norm(np.dstack(slopes), axis=2)
+    contrast = np.sqrt(np.einsum("ijk->ij", slopes[0] ** 2 + slopes[1] ** 2))
     return min(float((contrast[is_inside] > EDGE_CONTRAST).mean()) / FULL_BUSYNESS_EDGE_SHARE, 1)

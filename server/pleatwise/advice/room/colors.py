@@ -11,7 +11,7 @@ from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.paint.interior import Interior, Selection, erode_selection, sample_evenly
 from pleatwise.imaging.scene.description import SurfaceClass
 
-SAMPLE_COUNT = 500
+SAMPLE_COUNT = 360
 CLUSTER_RADIUS = 7.0
 # Shading changes a surface's lightness far more than its hue.
 LIGHTNESS_WEIGHTS = {Surface.WALL: 0.25, Surface.FLOOR: 0.3, Surface.FURNITURE: 0.45}
