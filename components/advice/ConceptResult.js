@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { ColorStrip, PrintedColorStrip } from './ColorStrip';
 import { ConceptDetails } from './ConceptDetails';
 import { spacing } from '../../constants/theme';
-import { useImageSaving } from '../../hooks/useImageExport';
 import { describeSource, describeSuggestedStyle } from '../../libs/advice';
 import { getGenerationPhoto } from '../../libs/draft';
 import { joinDetails } from '../../libs/generation';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Comparison } from '../result/Comparison';
+import { ResultActions } from '../result/ResultActions';
 import { ShareSheet } from '../result/ShareSheet';
-import { RoundButton } from '../RoundButton';
 
 function PrintedConcept({ concept, fabric }) {
   const { t } = useTranslation();
@@ -45,7 +44,6 @@ export function ConceptResult({ generation, onExpand, onPreviewFabric, onRequest
   const [{ imageKey, thumbnailKey }] = outputs;
   const photo = getGenerationPhoto(generation);
   const image = { ...photo, mediaKey: imageKey, placeholder: { mediaKey: thumbnailKey } };
-  const saving = useImageSaving(imageKey);
 
   return (
     <>
@@ -68,29 +66,12 @@ export function ConceptResult({ generation, onExpand, onPreviewFabric, onRequest
             </AppText>
           </View>
         </Card>
-        <View style={styles.actions}>
-          <RoundButton
-            icon="download"
-            label={t('result.save')}
-            isLoading={saving.isPending}
-            onPress={() => saving.mutate()}
-          />
-          <RoundButton
-            icon="share-2"
-            label={t('result.share')}
-            onPress={() => setIsShareSheetOpen(true)}
-          />
-          <RoundButton
-            icon="compass"
-            label={t('advice.newDirection')}
-            onPress={() => onRequestAdvice('concept')}
-          />
-          <RoundButton
-            icon="droplet"
-            label={t('generation.kind.scheme')}
-            onPress={() => onRequestAdvice('scheme')}
-          />
-        </View>
+        <ResultActions
+          kind="concept"
+          imageKey={imageKey}
+          onShare={() => setIsShareSheetOpen(true)}
+          onRequestAdvice={onRequestAdvice}
+        />
         <ConceptDetails concept={concept} fabric={fabrics[0]} onPreviewFabric={onPreviewFabric} />
       </View>
       {isShareSheetOpen && (
@@ -110,6 +91,5 @@ export function ConceptResult({ generation, onExpand, onPreviewFabric, onRequest
 
 const styles = StyleSheet.create({
   details: { gap: spacing.lg, paddingHorizontal: spacing.lg },
-  titles: { gap: spacing.xs, padding: spacing.lg },
-  actions: { flexDirection: 'row' }
+  titles: { gap: spacing.xs, padding: spacing.lg }
 });

@@ -9,8 +9,8 @@ import { describeSource, listSchemeFabrics, listSwatches } from '../../libs/advi
 import { joinFabricNames } from '../../libs/generation';
 import { AppText } from '../AppText';
 import { Disclaimer } from '../result/Disclaimer';
+import { ResultActions } from '../result/ResultActions';
 import { ShareCardSheet } from '../result/ShareCardSheet';
-import { RoundButton } from '../RoundButton';
 import { Thumbnail } from '../Thumbnail';
 
 function SchemesShareSheet({ generation, onClose }) {
@@ -66,23 +66,11 @@ export function SchemesResult({ generation, onSelectFabrics, onRequestAdvice }) 
           />
         );
       })}
-      <View style={styles.actions}>
-        <RoundButton
-          icon="share-2"
-          label={t('result.share')}
-          onPress={() => setIsShareSheetOpen(true)}
-        />
-        <RoundButton
-          icon="compass"
-          label={t('advice.newDirection')}
-          onPress={() => onRequestAdvice('scheme')}
-        />
-        <RoundButton
-          icon="home"
-          label={t('generation.kind.concept')}
-          onPress={() => onRequestAdvice('concept')}
-        />
-      </View>
+      <ResultActions
+        kind="scheme"
+        onShare={() => setIsShareSheetOpen(true)}
+        onRequestAdvice={onRequestAdvice}
+      />
       <Disclaimer />
       {isShareSheetOpen && (
         <SchemesShareSheet generation={generation} onClose={() => setIsShareSheetOpen(false)} />
@@ -94,6 +82,5 @@ export function SchemesResult({ generation, onSelectFabrics, onRequestAdvice }) 
 const styles = StyleSheet.create({
   introduction: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   introductionText: { flex: 1, gap: spacing.xxs },
-  actions: { flexDirection: 'row' },
   printedScheme: { gap: spacing.xs }
 });

@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { BaselinePicker } from './BaselinePicker';
 import { Comparison } from './Comparison';
+import { ResultActions } from './ResultActions';
 import { ShareSheet } from './ShareSheet';
 import { VariantPicker } from './VariantPicker';
 import { spacing } from '../../constants/theme';
-import { useImageSaving } from '../../hooks/useImageExport';
 import { getGenerationPhoto } from '../../libs/draft';
 import { describeStyle, listVariants } from '../../libs/generation';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { RoundButton } from '../RoundButton';
 
 /** A succeeded preview: the comparison, its variants and what can be done with them. */
 export function PreviewResult({
@@ -39,7 +38,6 @@ export function PreviewResult({
     placeholder: { mediaKey: variant.thumbnailKey }
   };
   const styleSummary = describeStyle({ ...generation, openingState: variant.openingState });
-  const saving = useImageSaving(variant.imageKey);
 
   const panes = baseline
     ? {
@@ -77,30 +75,13 @@ export function PreviewResult({
             onSelect={setBaselineKey}
           />
         )}
-        <View style={styles.actions}>
-          <RoundButton
-            icon="download"
-            label={t('result.save')}
-            isLoading={saving.isPending}
-            onPress={() => saving.mutate()}
-          />
-          <RoundButton
-            icon="share-2"
-            label={t('result.share')}
-            onPress={() => setIsShareSheetOpen(true)}
-          />
-          <RoundButton icon="refresh-cw" label={t('result.regenerate')} onPress={onRegenerate} />
-          <RoundButton
-            icon="home"
-            label={t('generation.kind.concept')}
-            onPress={() => onRequestAdvice('concept')}
-          />
-          <RoundButton
-            icon="droplet"
-            label={t('generation.kind.scheme')}
-            onPress={() => onRequestAdvice('scheme')}
-          />
-        </View>
+        <ResultActions
+          kind="preview"
+          imageKey={variant.imageKey}
+          onRegenerate={onRegenerate}
+          onShare={() => setIsShareSheetOpen(true)}
+          onRequestAdvice={onRequestAdvice}
+        />
         <Button variant="secondary" label={t('result.changeFabrics')} onPress={onChangeFabrics} />
         <Button variant="link" icon="crop" label={t('editor.adjustLabel')} onPress={onAdjust} />
       </View>
@@ -121,6 +102,5 @@ export function PreviewResult({
 const styles = StyleSheet.create({
   details: { gap: spacing.md, paddingHorizontal: spacing.lg },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  titles: { flexGrow: 1, flexBasis: '50%' },
-  actions: { flexDirection: 'row' }
+  titles: { flexGrow: 1, flexBasis: '50%' }
 });
