@@ -13,7 +13,7 @@ from numpy.typing import NDArray
 from pleatwise.imaging.arrays import RgbImage
 from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.scene.resizing import resize_image
-from pleatwise.imaging.scene.tensors import normalize_image
+from pleatwise.imaging.scene.tensors import INPUT_MULTIPLE, normalize_image
 from training.augmentation import LabelledImage, add_photo_detail, crop_image, vary_colors
 from training.exposure import expose_view
 from training.exterior import draw_exterior
@@ -28,7 +28,7 @@ FRESH_EXPOSURES_PER_BATCH = 5
 """Lighting a view costs a fifth of training on it, so exposures are reused from a pool."""
 EXPOSURE_POOL_SIZE = 400
 PHOTO_SHORT_SIDE = 256
-DETAIL_STRENGTH_BY_CLASS = np.array([0.12, 0.5, 0.08, 0.2, 0.4, 1], np.float32)
+DETAIL_STRENGTH_BY_CLASS = np.array([0.25, 0.9, 0.1, 0.3, 0.5, 0.8], np.float32)
 
 
 @dataclass(frozen=True)
@@ -70,7 +70,7 @@ class BatchSource:
         self.pending_paths: list[Path] = []
         self.exposures = deque((self._expose_next_view() for _ in range(60)), EXPOSURE_POOL_SIZE)
 
-    def draw_batch(self) -> Batch:
+    def draw_batch(self, crop_scale: float) -> Batch:
         sampler, photos = self.sampler, self.photos
         self.exposures.extend(self._expose_next_view() for _ in range(FRESH_EXPOSURES_PER_BATCH))
         sources = sampler.sample(self.exposures, SYNTHETIC_COUNT)
@@ -78,7 +78,11 @@ class BatchSource:
         sources += sampler.sample(photos.without_windows, OTHER_PHOTO_COUNT)
         if sampler.draw_boolean(0.5):
             sources[-1] = _label_photo(sampler.choice(photos.backgrounds), UNLABELLED)
-        size = sampler.choice(CROP_SIZES)
+        width, height = (
+            round(side * crop_scale / INPUT_MULTIPLE) * INPUT_MULTIPLE
+            for side in sampler.choice(CROP_SIZES)
+        )
+        size = (width, height)
         samples = [self._augment_crop(crop_image(sampler, source, size)) for source in sources]
         images = torch.from_numpy(np.stack([normalize_image(sample.image) for sample in samples]))
         labels = torch.from_numpy(np.stack([sample.labels for sample in samples]))

@@ -13,19 +13,22 @@ from training.dataset import SYNTHETIC_COUNT
 from training.view import MAX_HEIGHT_M, Label
 
 WINDOW_VICINITY_CELLS = 13
-REAL_CLASS_WEIGHT = 0.6
-"""Region labels of real photos are coarser than rendered labels."""
+SYNTHETIC_CLASS_WEIGHTS = torch.tensor([1.1, 1.4, 1.0, 1.0, 1.5, 0.85])
+REAL_CLASS_WEIGHTS = torch.tensor([0.8, 1.2, 0.8, 0.8, 1.2, 0.35])
+"""By `SurfaceClass`. Real photos are half furniture, and their furniture regions take in wall."""
 
 
 def compute_loss(outputs: Tensor, labels: Tensor) -> Tensor:
     window_numbers = labels[:, Label.WINDOW].float()
     window = _pool_samples((window_numbers > 0).float())
     outline = _pool_samples(_find_outlines(window_numbers)).clamp(max=0.5) * 2
-    is_near_window = _dilate_map(window, WINDOW_VICINITY_CELLS)
-    class_weight = 0.7 + is_near_window
-    class_weight[SYNTHETIC_COUNT:] *= REAL_CLASS_WEIGHT
+    drapery_zone = _dilate_map(window, WINDOW_VICINITY_CELLS).cummax(1).values
+    class_weights = REAL_CLASS_WEIGHTS.repeat(len(labels), 1)
+    class_weights[:SYNTHETIC_COUNT] = SYNTHETIC_CLASS_WEIGHTS
     class_loss = _compute_cross_entropy(
-        outputs[:, tensors.CLASS_CHANNELS], labels[:, Label.SURFACE_CLASS]
+        outputs[:, tensors.CLASS_CHANNELS],
+        labels[:, Label.SURFACE_CLASS],
+        class_weights[..., None, None],
     )
     window_loss = functional.binary_cross_entropy_with_logits(
         outputs[:, tensors.WINDOW_CHANNEL], window, 1 + outline
@@ -34,7 +37,12 @@ def compute_loss(outputs: Tensor, labels: Tensor) -> Tensor:
         outputs[:, tensors.OUTLINE_CHANNEL], outline
     )
     shell_loss = _compute_shell_loss(outputs[:SYNTHETIC_COUNT], labels[:SYNTHETIC_COUNT])
-    return (class_loss * class_weight).mean() + 2 * window_loss + 2 * outline_loss + shell_loss
+    return (
+        (class_loss * (0.6 + 1.2 * drapery_zone)).mean()
+        + 2 * window_loss
+        + 2 * outline_loss
+        + shell_loss
+    )
 
 
 def _compute_shell_loss(outputs: Tensor, labels: Tensor) -> Tensor:
@@ -53,11 +61,11 @@ def _compute_shell_loss(outputs: Tensor, labels: Tensor) -> Tensor:
     return (0.4 * shell_loss + (0.4 * height_loss + 0.5 * yaw_loss) * is_wall).mean()
 
 
-def _compute_cross_entropy(logits: Tensor, classes: Tensor) -> Tensor:
+def _compute_cross_entropy(logits: Tensor, classes: Tensor, weights: Tensor | float = 1) -> Tensor:
     """Return the loss per cell; unlabelled samples match no class and contribute nothing."""
     class_ids = torch.arange(logits.shape[1], dtype=torch.uint8)[:, None, None]
     shares = _pool_samples((classes[:, None] == class_ids).float())
-    return -(shares * logits.contiguous().log_softmax(1)).sum(1)
+    return -(weights * shares * logits.contiguous().log_softmax(1)).sum(1)
 
 
 def _find_outlines(window_numbers: Tensor) -> Tensor:

@@ -22,7 +22,6 @@ from training.network import SceneNetwork
 from training.optimizer import SharedOptimizer
 from training.sampler import Sampler
 
-PEAK_LEARNING_RATE = 3e-3
 WARMUP_SECONDS = 60
 MAX_STALE_STEPS = 10
 AVERAGING_INTERVAL_SECONDS = 2
@@ -34,6 +33,7 @@ CHECKPOINT_INTERVAL_SECONDS = 60
 class Schedule:
     """A warm-up, a constant rate, then a linear decay over the last `decay_seconds`."""
 
+    peak_rate: float
     start_time: float
     end_time: float
     decay_seconds: float
@@ -47,7 +47,7 @@ class Schedule:
         factor = min(
             1, (now - self.start_time) / WARMUP_SECONDS, (self.end_time - now) / self.decay_seconds
         )
-        return PEAK_LEARNING_RATE * max(0, factor)
+        return self.peak_rate * max(0, factor)
 
 
 class Trainer:
@@ -58,10 +58,10 @@ class Trainer:
         self.step_count = torch.zeros((), dtype=torch.int64).share_memory_()
         self.mean_loss = torch.zeros(()).share_memory_()
 
-    def run_worker(self, view_directory: Path, photos: RealPhotos) -> None:
+    def run_worker(self, view_directory: Path, photos: RealPhotos, crop_scale: float) -> None:
         batches = BatchSource(Sampler(secrets.randbits(32)), view_directory, photos)
         while self.schedule.is_running:
-            batch = batches.draw_batch()
+            batch = batches.draw_batch(crop_scale)
             first_step = int(self.step_count)
             self.network.zero_grad()
             loss = compute_loss(self.network(batch.images), batch.labels)
@@ -94,6 +94,8 @@ def main() -> None:
     parser.add_argument("--checkpoint", type=Path, required=True)
     parser.add_argument("--minutes", type=float, required=True)
     parser.add_argument("--decay-minutes", type=float, required=True)
+    parser.add_argument("--learning-rate", type=float, default=3e-3)
+    parser.add_argument("--crop-scale", type=float, default=1, help="enlarges every crop")
     parser.add_argument("--workers", type=int, default=multiprocessing.cpu_count())
     arguments = parser.parse_args()
     torch.set_num_threads(1)
@@ -106,12 +108,17 @@ def main() -> None:
     )
     now = time.monotonic()
     trainer = Trainer(
-        network, Schedule(now, now + arguments.minutes * 60, arguments.decay_minutes * 60)
+        network,
+        Schedule(
+            arguments.learning_rate, now, now + arguments.minutes * 60, arguments.decay_minutes * 60
+        ),
     )
     context = multiprocessing.get_context("fork")
     for _ in range(arguments.workers):
         context.Process(
-            target=trainer.run_worker, args=(arguments.views, photos), daemon=True
+            target=trainer.run_worker,
+            args=(arguments.views, photos, arguments.crop_scale),
+            daemon=True,
         ).start()
     trainer.save_checkpoints(arguments.checkpoint)
 

@@ -37,7 +37,7 @@ def refine_masks(photo: RgbImage, image: RgbImage, probabilities: FloatArray) ->
     """Return one mask of the size of `photo` per map; `image` is a reduced copy of `photo`."""
     voting = ColorVoting(image)
     return [
-        create_matte(photo, image, voting.sharpen_map(probability))
+        create_matte(photo, image, voting.segment_map(probability))
         if probability.max() > 0.5
         else np.zeros(photo.shape[:2], np.uint8)
         for probability in probabilities

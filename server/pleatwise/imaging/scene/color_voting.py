@@ -5,8 +5,9 @@ This is mean-field inference in a dense random field, on a grid of position and 
 
 import cv2
 import numpy as np
+from numpy.typing import NDArray
 
-from pleatwise.imaging.arrays import FloatArray, RgbImage
+from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
 
 LAB_BIN_SIZES = np.array([22, 7, 7])
 GRID_SHIFTS = (0.0, 0.33, 0.67)
@@ -16,6 +17,8 @@ ITERATION_COUNT = 3
 MAX_LOGIT = 3.0
 VOTE_WEIGHT = 3.5
 SMOOTHING_WEIGHT = 1.5
+ISLAND_LOGIT, HOLE_LOGIT = 2.0, -1.0
+"""An island or a hole stays only if the network alone is this sure of some part of it."""
 
 
 class ColorGrid:
@@ -52,8 +55,8 @@ class ColorVoting:
         self._size = (image.shape[1], image.shape[0])
         self._grids = [ColorGrid(lab, shift) for shift in GRID_SHIFTS]
 
-    def sharpen_map(self, probability: FloatArray) -> FloatArray:
-        """Return logits at the image's size."""
+    def segment_map(self, probability: FloatArray) -> Mask:
+        """Return a map of 0 and 1 at the image's size."""
         coarse_logits = np.log((probability + 1e-4) / (1 + 1e-4 - probability))
         prior = np.clip(
             cv2.resize(coarse_logits, self._size), -MAX_LOGIT, MAX_LOGIT, dtype=np.float32
@@ -63,4 +66,11 @@ class ColorVoting:
             votes = np.tanh(logits / 2)
             color_votes = sum(grid.average_votes(votes) for grid in self._grids) / len(self._grids)
             logits = prior + VOTE_WEIGHT * color_votes + SMOOTHING_WEIGHT * cv2.blur(votes, (5, 5))
-        return np.asarray(logits, np.float32)
+        inside = _select_components(cv2.GaussianBlur(logits, (0, 0), 0.8) > 0, prior > ISLAND_LOGIT)
+        return (~_select_components(~inside, prior < HOLE_LOGIT)).astype(np.uint8)
+
+
+def _select_components(mask: NDArray[np.bool_], seeds: NDArray[np.bool_]) -> NDArray[np.bool_]:
+    """Return the connected components of `mask` that contain a pixel of `seeds`."""
+    labels = np.asarray(cv2.connectedComponents(mask.astype(np.uint8))[1], np.int32)
+    return np.isin(labels, labels[seeds & mask], kind="table")

@@ -5,21 +5,19 @@ import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
 
-MIN_ISLAND_SHARE = 0.0003
 COLOR_WINDOW = (7, 7)
 MIN_COLOR_DISTANCE = 22.0
 """Where the two sides differ by less than this, in 8-bit RGB, the segmentation's edge stands."""
+MAX_COLOR_TRUST = 0.8
 EDGE_STEEPNESS = 2.2
 
 
-def create_matte(photo: RgbImage, image: RgbImage, logits: FloatArray) -> Mask:
-    """Return the coverage of `photo`, from `logits` at the size of its reduced copy `image`.
+def create_matte(photo: RgbImage, image: RgbImage, inside: Mask) -> Mask:
+    """Return the coverage of `photo`, from the 0 or 1 map `inside` of its reduced copy `image`.
 
     Near an edge, coverage is the pixel's position between the local colors of the two sides.
     """
     size = (photo.shape[1], photo.shape[0])
-    inside = _remove_islands(np.asarray(cv2.GaussianBlur(logits, (0, 0), 0.8) > 0, np.uint8))
-    inside = 1 - _remove_islands(1 - inside)
     matte = np.asarray(cv2.resize(cv2.GaussianBlur(inside * 255, (0, 0), 0.9), size), np.uint8)
     rows, columns = np.nonzero((matte > 2) & (matte < 253))
     cells = (rows * image.shape[0] // size[1], columns * image.shape[1] // size[0])
@@ -30,21 +28,12 @@ def create_matte(photo: RgbImage, image: RgbImage, logits: FloatArray) -> Mask:
         squared_distance + 1
     )
     coarse = matte[rows, columns] / np.float32(255)
-    trust = (
-        squared_distance
-        / (squared_distance + MIN_COLOR_DISTANCE**2)
-        * np.minimum(1, 12 * coarse * (1 - coarse))
-        * 0.8
-    )
+    distinctness = squared_distance / (squared_distance + MIN_COLOR_DISTANCE**2)
+    edge_proximity = np.minimum(1, 12 * coarse * (1 - coarse))
+    trust = MAX_COLOR_TRUST * distinctness * edge_proximity
     coverage = coarse + trust * (np.clip(position, 0, 1) - coarse)
     matte[rows, columns] = np.clip((coverage - 0.5) * EDGE_STEEPNESS + 0.5, 0, 1) * 255
     return matte
-
-
-def _remove_islands(mask: Mask) -> Mask:
-    _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask)
-    is_kept = statistics[:, cv2.CC_STAT_AREA] >= MIN_ISLAND_SHARE * mask.size
-    return np.asarray(mask * is_kept[np.asarray(labels, np.int32)], np.uint8)
 
 
 def _average_color(image: RgbImage, side: Mask, cells: tuple[np.ndarray, np.ndarray]) -> FloatArray:

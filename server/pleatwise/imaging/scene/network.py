@@ -18,7 +18,7 @@ MAP_LONG_SIDE = 256
 INPUT_LONG_SIDES = (224, 288, 352, 480)
 CLASS_WEIGHTS = (0.1, 0.25, 0.35, 0.3)
 """Larger inputs resolve furniture edges better."""
-LAYOUT_WEIGHTS = (0.35, 0.4, 0.25, 0.0)
+LAYOUT_WEIGHTS = (0.15, 0.3, 0.35, 0.2)
 """Smaller inputs put whole windows and walls within the receptive field."""
 
 
