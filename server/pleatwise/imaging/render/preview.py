@@ -24,9 +24,9 @@ from pleatwise.imaging.scene.wall import Wall
 from pleatwise.imaging.style import Heading, OpeningState, Style, Treatment
 
 FULL_DETAIL_PIXELS_PER_METER = 350
-FULL_DETAIL_AREA_M2 = 4.0
+FULL_DETAIL_AREA_M2 = 3.5
 MAX_COARSENESS = 6.0
-MAX_CLOTH_PIXEL_COUNT = 1_700_000
+MAX_CLOTH_PIXEL_COUNT = 1_500_000
 SIDE_EXTENSIONS_M = 0.5
 
 

@@ -8,7 +8,13 @@ import numpy as np
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.material import Sheen
 from pleatwise.imaging.render.curves import create_noise
-from pleatwise.imaging.render.mesh import Cloth, compute_dot_products, normalize_vectors
+from pleatwise.imaging.render.mesh import (
+    COLUMN_AXIS,
+    ROW_AXIS,
+    Cloth,
+    compute_dot_products,
+    normalize_vectors,
+)
 
 # Each pair scales a highlight's part in the fabric's color, and its white part.
 HIGHLIGHT_STRENGTHS = {
@@ -17,7 +23,7 @@ HIGHLIGHT_STRENGTHS = {
     Sheen.VELVET: (2.0, 0.022),
 }
 SILK_SHARPNESS = 16
-MAX_BROAD_HIGHLIGHT = 0.45
+MAX_BROAD_HIGHLIGHTS = {COLUMN_AXIS: 0.52, ROW_AXIS: 0.33}
 SILK_DIFFUSE_LOSS = 0.3
 MAX_VELVET_DIFFUSE_LOSS = 0.4
 RIM_EXPONENT = 1.3
@@ -46,7 +52,8 @@ def compute_sheen(
             highlight += light.irradiance * np.exp(SILK_SHARPNESS * (cosine - 1))
         # Where broad surfaces mirror the light, a full highlight would hide the fabric's color.
         broad_level = float(np.percentile(highlight[::4, ::4], 88))
-        highlight *= MAX_BROAD_HIGHLIGHT / max(broad_level, MAX_BROAD_HIGHLIGHT)
+        limit = MAX_BROAD_HIGHLIGHTS[cloth.fold_axis]
+        highlight *= limit / max(broad_level, limit)
         gloss = colored_strength * highlight - SILK_DIFFUSE_LOSS * visibility
         return gloss, white_strength * highlight
 

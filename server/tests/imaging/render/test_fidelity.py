@@ -61,7 +61,7 @@ def build_pair(heading, opening_state):
     return [build_panel(span, is_left, tailoring).cloths[0] for is_left in (True, False)]
 
 
-@pytest.mark.parametrize("heading", [Heading.PINCH_PLEAT, Heading.FLAT])
+@pytest.mark.parametrize("heading", Heading)
 @pytest.mark.parametrize("fabric", PLAIN_BLACKOUT_FABRICS, ids=lambda fabric: fabric.id)
 def test_lit_face_matches_the_catalog_color(fabric, heading):
     assert measure_color_difference(fabric, heading, Room()) <= MAX_COLOR_DIFFERENCE
