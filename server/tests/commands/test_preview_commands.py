@@ -98,7 +98,7 @@ def test_photo_is_never_overwritten(photo_path):
             "tied_back",
         ),
         (("--corners", "0.3,0.2"), "--corners is not JSON"),
-        (("--corners", "[[0, 0], [1, 0], [0, 1], [1, 1]]"), "order must be"),
+        (("--corners", "[[0, 0], [1, 0], [0, 1], [1, 1]]"), "The corners cross"),
         (("--corners", "[[NaN, 0], [1, 0], [1, 1], [0, 1]]"), "finite number"),
         (("--output", "out.gif"), "must end in .png or .jpg"),
     ],
