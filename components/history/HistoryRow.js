@@ -25,11 +25,11 @@ function StatusLine({ generation, isDeleting }) {
   return (
     <View style={styles.status}>
       <Icon name={icon} color={color} size={sizes.iconTiny} />
-      <AppText variant="caption" color="textMuted" style={styles.statusText}>
-        <AppText variant="captionStrong" color={color}>
-          {t(isDeleting ? 'history.deleting' : `generation.status.${generation.status}`)}
-        </AppText>
-        {` · ${formatDayAndTime(generation.createdAt)}`}
+      <AppText variant="captionStrong" color={color} style={styles.statusText}>
+        {t(isDeleting ? 'history.deleting' : `generation.status.${generation.status}`)}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {formatDayAndTime(generation.createdAt)}
       </AppText>
     </View>
   );
@@ -59,6 +59,12 @@ export function HistoryRow({ generation, isDeleting, onOpen, onDelete }) {
 }
 
 const styles = StyleSheet.create({
-  status: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  statusText: { flex: 1 }
+  status: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs
+  },
+  statusText: { marginRight: spacing.xxs }
 });

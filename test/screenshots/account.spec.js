@@ -96,6 +96,9 @@ test('History with items', async ({ app, context }) => {
   await context.setOffline(true);
   await app.scrollTo('Load more');
   await app.capture('history-offline');
+  // The first scroll mounted the remaining rows above the button.
+  await app.scrollTo('Load more');
+  await app.capture('history-offline-load-more');
 });
 
 test('Account activity', async ({ app }) => {
