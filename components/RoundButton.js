@@ -12,7 +12,8 @@ export function RoundButton({
   isTinted,
   isDisabled = false,
   isLoading = false,
-  onPress
+  onPress,
+  style
 }) {
   const color = isDisabled ? 'textMuted' : 'text';
 
@@ -22,7 +23,7 @@ export function RoundButton({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, style]}
     >
       <View
         style={[

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { useImageSaving } from '../../hooks/useImageExport';
 import { RoundButton } from '../RoundButton';
 
@@ -29,7 +30,12 @@ export function ResultActions({ kind, imageKey, onShare, onRegenerate, onRequest
       {imageKey && <SaveButton imageKey={imageKey} />}
       <RoundButton icon="share-2" label={t('result.share')} onPress={onShare} />
       {onRegenerate && (
-        <RoundButton icon="refresh-cw" label={t('result.regenerate')} onPress={onRegenerate} />
+        <RoundButton
+          icon="refresh-cw"
+          label={t('result.regenerate')}
+          onPress={onRegenerate}
+          style={styles.longLabel}
+        />
       )}
       {Object.entries(ADVICE_ICONS).map(([adviceKind, icon]) => (
         <RoundButton
@@ -44,5 +50,7 @@ export function ResultActions({ kind, imageKey, onShare, onRegenerate, onRequest
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' }
+  actions: { flexDirection: 'row', gap: spacing.xs, marginHorizontal: -spacing.sm },
+  // With five buttons on a small phone, an equal share would break the word.
+  longLabel: { flex: 1.25 }
 });

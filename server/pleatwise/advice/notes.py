@@ -143,9 +143,9 @@ def _write_floor_note(writer: Writer) -> str | None:
     if floor is None:
         return None
     if floor.color.lightness < 42:
-        template = "A lighter rug would lift {floor}."
+        template = "{floor} is dark, so lighter pieces will stand out on it."
     elif is_neutral(floor.color):
-        template = "{floor} is a quiet base, and could take a rug in one of these colors."
+        template = "{floor} is a quiet base that suits every color in this palette."
     else:
         template = "{floor} brings color of its own, so keep any rug plain."
     return writer.write_line([template], floor=writer.describe_feature(floor))

@@ -99,7 +99,7 @@ SCHEME_REASONS = {
     Relation.DEEPER: ("Starts a few shades deeper than {feature}", "More depth for {feature}"),
     Relation.LIGHTER: (
         "Starts a few shades lighter than {feature}",
-        "Lifts {feature} with {color}",
+        "A lighter touch for {feature}",
     ),
     Relation.FRAME: ("Strong contrast for {feature}", "{color} anchors {feature}"),
     Relation.LIFT: ("{color} lightens {feature}", "Light relief for {feature}"),

@@ -47,7 +47,7 @@ def straighten_ceiling(ceiling: Selection, log_colors: FloatArray) -> Selection:
     return np.asarray(np.arange(height)[:, None] < slope * x + intercept)
 
 
-def _snap_segment(slopes: FloatArray, start: list[int], end: list[int]) -> tuple[float, float]:
+def _snap_segment(slopes: FloatArray, start: list[float], end: list[float]) -> tuple[float, float]:
     """Return the slope and intercept of the most evident line near the segment."""
     (left, left_y), (right, right_y) = start, end
     if right - left >= MIN_SEGMENT_WIDTH_PX and max(left_y, right_y) > 0:
