@@ -7,7 +7,8 @@ const sourceMapPaths = fs.globSync(`${exportDirectory}/**/*.js.map`);
 assert.equal(sourceMapPaths.length, 2, 'expected one source map per platform');
 
 for (const sourceMapPath of sourceMapPaths) {
-  const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  const { sections } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  const sources = sections.flatMap(({ map }) => map.sources);
   assert.ok(sources.includes('/App.js'), `${sourceMapPath} does not list /App.js`);
   assert.deepEqual(
     sources.filter((source) => /^\/(dev|test)\//.test(source)),
