@@ -2,9 +2,9 @@
 
 import numpy as np
 
-from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
+from pleatwise.imaging.arrays import RgbImage
 from pleatwise.imaging.scene.calibration import detect_segments, estimate_camera
-from pleatwise.imaging.scene.color_voting import ColorVoting
+from pleatwise.imaging.scene.color_voting import ColorVoting, Thresholds
 from pleatwise.imaging.scene.description import Scene, SurfaceClass
 from pleatwise.imaging.scene.matting import create_matte
 from pleatwise.imaging.scene.network import SceneNetwork
@@ -14,6 +14,11 @@ from pleatwise.imaging.scene.window_fitting import fit_window
 
 GEOMETRY_LONG_SIDE = 1024
 MASK_LONG_SIDE = 640
+THRESHOLDS_BY_CLASS = {
+    SurfaceClass.FOREGROUND: Thresholds(extent=0.5, seed=0.88),
+    # A false curtain gets a wall repainted, so only a sure one counts, but then generously.
+    SurfaceClass.CURTAIN: Thresholds(extent=0.3, seed=0.85),
+}
 
 
 def analyze_scene(photo: RgbImage, network: SceneNetwork) -> Scene:
@@ -26,19 +31,10 @@ def analyze_scene(photo: RgbImage, network: SceneNetwork) -> Scene:
         fit_window(geometry_image, region, camera, segments, prediction.shell)
         for region in find_window_regions(prediction)
     )
-    foreground, curtain = refine_masks(
-        photo, mask_image, prediction.classes[[SurfaceClass.FOREGROUND, SurfaceClass.CURTAIN]]
+    voting = ColorVoting(mask_image)
+    foreground, curtain = (
+        create_matte(photo, mask_image, voting.segment_map(prediction.classes[surface], thresholds))
+        for surface, thresholds in THRESHOLDS_BY_CLASS.items()
     )
     class_map = prediction.classes.argmax(axis=0).astype(np.uint8)
     return Scene(windows, camera, foreground, curtain, class_map, prediction.shell)
-
-
-def refine_masks(photo: RgbImage, image: RgbImage, probabilities: FloatArray) -> list[Mask]:
-    """Return one mask of the size of `photo` per map; `image` is a reduced copy of `photo`."""
-    voting = ColorVoting(image)
-    return [
-        create_matte(photo, image, voting.segment_map(probability))
-        if probability.max() > 0.5
-        else np.zeros(photo.shape[:2], np.uint8)
-        for probability in probabilities
-    ]

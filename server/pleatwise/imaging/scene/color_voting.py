@@ -3,9 +3,12 @@
 This is mean-field inference in a dense random field, on a grid of position and quantized color.
 """
 
+from dataclasses import dataclass
+
 import cv2
 import numpy as np
 from numpy.typing import NDArray
+from scipy.special import logit
 
 from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
 
@@ -17,8 +20,16 @@ ITERATION_COUNT = 3
 MAX_LOGIT = 3.0
 VOTE_WEIGHT = 3.5
 SMOOTHING_WEIGHT = 1.5
-ISLAND_LOGIT, HOLE_LOGIT = 2.0, -1.0
-"""An island or a hole stays only if the network alone is this sure of some part of it."""
+HOLE_LOGIT = -1.0
+"""A hole stays only if the network alone is this sure of some part of it."""
+
+
+@dataclass(frozen=True)
+class Thresholds:
+    """Probabilities: a region extends to about `extent`, and stays only if it reaches `seed`."""
+
+    extent: float
+    seed: float
 
 
 class ColorGrid:
@@ -55,9 +66,10 @@ class ColorVoting:
         self._size = (image.shape[1], image.shape[0])
         self._grids = [ColorGrid(lab, shift) for shift in GRID_SHIFTS]
 
-    def segment_map(self, probability: FloatArray) -> Mask:
+    def segment_map(self, probability: FloatArray, thresholds: Thresholds) -> Mask:
         """Return a map of 0 and 1 at the image's size."""
-        coarse_logits = np.log((probability + 1e-4) / (1 + 1e-4 - probability))
+        offset = logit(thresholds.extent)
+        coarse_logits = logit(np.clip(probability, 1e-4, 1 - 1e-4)) - offset
         prior = np.clip(
             cv2.resize(coarse_logits, self._size), -MAX_LOGIT, MAX_LOGIT, dtype=np.float32
         )
@@ -66,7 +78,9 @@ class ColorVoting:
             votes = np.tanh(logits / 2)
             color_votes = sum(grid.average_votes(votes) for grid in self._grids) / len(self._grids)
             logits = prior + VOTE_WEIGHT * color_votes + SMOOTHING_WEIGHT * cv2.blur(votes, (5, 5))
-        inside = _select_components(cv2.GaussianBlur(logits, (0, 0), 0.8) > 0, prior > ISLAND_LOGIT)
+        inside = _select_components(
+            cv2.GaussianBlur(logits, (0, 0), 0.8) > 0, prior > logit(thresholds.seed) - offset
+        )
         return (~_select_components(~inside, prior < HOLE_LOGIT)).astype(np.uint8)
 
 

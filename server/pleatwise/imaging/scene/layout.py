@@ -39,6 +39,10 @@ class Elevation:
     def get_height(self, y: float) -> float:
         return self.scale * y + self.camera_height
 
+    def change_scale(self, scale: float) -> "Elevation":
+        """Return the elevation of `scale` whose floor line lies on the same pixels."""
+        return Elevation(scale, self.camera_height * scale / self.scale)
+
 
 def locate_walls(scene: Scene) -> list[Wall]:
     """Return the walls that hold `scene.windows`; the main window's wall comes first."""
@@ -48,7 +52,8 @@ def locate_walls(scene: Scene) -> list[Wall]:
 def _measure_wall(scene: Scene, plane: WindowPlane) -> Wall:
     ceiling_y = _find_boundary(scene, plane, scene.class_map, SurfaceClass.CEILING)
     elevation = _estimate_elevation(scene, plane, ceiling_y)
-    scale = elevation.scale
+    scale = plane.measured_scale or elevation.scale
+    elevation = elevation.change_scale(scale)
     windows = tuple(
         WindowBounds(
             window.left * scale,
@@ -112,7 +117,7 @@ def _fit_elevation(observations: list[tuple[float, float, float]], plane: Window
     window = plane.windows[0]
     limits = np.array(WINDOW_HEIGHT_RANGE_M) / (window.top - window.bottom)
     fitted_scale = np.polyfit(y, heights, 1, w=1 / deviations)[0]
-    scale = plane.measured_scale or float(np.clip(fitted_scale, *limits))
+    scale = float(np.clip(fitted_scale, *limits))
     camera_height = float(np.average(heights - scale * y, weights=deviations**-2))
     return Elevation(scale, max(camera_height, *(-scale * item.bottom for item in plane.windows)))
 

@@ -75,3 +75,12 @@ def test_a_marked_floor_point_overrides_the_detected_floor():
     (wall,) = locate_walls(replace(scene, floor_point=tuple(marked / SIZE)))
 
     assert project_onto_photo(wall, wall.windows[0].left, 0) == pytest.approx(marked, abs=1)
+
+
+def test_a_typed_width_does_not_move_the_floor_line():
+    window = Window(OBLIQUE.project_window(-0.8, 0.8), width_m=3.0)
+
+    (wall,) = locate_walls(replace(OBLIQUE.create_scene(), windows=(window,)))
+
+    (expected,) = OBLIQUE.project_points([(-0.8, 0, 0)])
+    assert project_onto_photo(wall, wall.windows[0].left, 0) == pytest.approx(expected, abs=3)
