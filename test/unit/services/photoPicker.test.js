@@ -24,10 +24,10 @@ test('limited library access opens the picker for original images', async () => 
 });
 
 test.each([
-  ['pickPhoto', 'requestMediaLibraryPermissionsAsync', 'library_permission_denied'],
-  ['takePhoto', 'requestCameraPermissionsAsync', 'camera_permission_denied']
+  ['pickPhoto', ImagePicker.requestMediaLibraryPermissionsAsync, 'library_permission_denied'],
+  ['takePhoto', ImagePicker.requestCameraPermissionsAsync, 'camera_permission_denied']
 ])('%s rejects if the permission is denied', async (method, requestPermission, code) => {
-  ImagePicker[requestPermission].mockResolvedValue({ granted: false });
+  requestPermission.mockResolvedValue({ granted: false });
 
   await expect(photoPicker[method]()).rejects.toMatchObject({ code });
 });
