@@ -15,7 +15,7 @@ from pleatwise.imaging.scene.window_fitting import fit_window
 GEOMETRY_LONG_SIDE = 1024
 MASK_LONG_SIDE = 640
 THRESHOLDS_BY_CLASS = {
-    SurfaceClass.FOREGROUND: Thresholds(extent=0.5, seed=0.88),
+    SurfaceClass.FOREGROUND: Thresholds(extent=0.42, seed=0.8),
     # A false curtain gets a wall repainted, so only a sure one counts, but then generously.
     SurfaceClass.CURTAIN: Thresholds(extent=0.3, seed=0.85),
 }

@@ -15,11 +15,8 @@ from pleatwise.imaging.scene.resizing import resize_image, scale_size
 MODEL_PATH = Path(__file__).with_name("scene_model.onnx")
 MAP_LONG_SIDE = 256
 
-INPUT_LONG_SIDES = (224, 288, 352, 480)
-CLASS_WEIGHTS = (0.1, 0.25, 0.35, 0.3)
-"""Larger inputs resolve furniture edges better."""
-LAYOUT_WEIGHTS = (0.15, 0.3, 0.35, 0.2)
-"""Smaller inputs put whole windows and walls within the receptive field."""
+WEIGHTS_BY_LONG_SIDE = {224: 0.1, 288: 0.25, 352: 0.35, 480: 0.3}
+"""Large inputs resolve edges; small ones put whole windows within the receptive field."""
 
 
 @dataclass(frozen=True, eq=False)
@@ -42,12 +39,8 @@ class SceneNetwork:
         """Average the network's output over several input sizes and a mirrored input."""
         map_size = scale_size(image, MAP_LONG_SIDE)
         channels = np.zeros((tensors.CHANNEL_COUNT, *map_size[::-1]), np.float32)
-        for long_side, class_weight, layout_weight in zip(
-            INPUT_LONG_SIDES, CLASS_WEIGHTS, LAYOUT_WEIGHTS, strict=True
-        ):
-            weights = np.full((tensors.CHANNEL_COUNT, 1, 1), layout_weight, np.float32)
-            weights[tensors.CLASS_CHANNELS] = class_weight
-            output = self._run_mirrored(image, long_side) * weights
+        for long_side, weight in WEIGHTS_BY_LONG_SIDE.items():
+            output = self._run_mirrored(image, long_side) * weight
             for total, plane in zip(channels, output, strict=True):
                 total += cv2.resize(plane, map_size, interpolation=cv2.INTER_CUBIC)
         class_odds = np.exp(channels[tensors.CLASS_CHANNELS])
