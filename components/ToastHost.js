@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import FlashMessage from 'react-native-flash-message';
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -11,6 +12,12 @@ const ICONS = { default: 'info', success: 'check-circle', danger: 'alert-circle'
 
 function Toast({ message }) {
   const insets = useSafeAreaInsets();
+
+  // The library's own timer outlives a host that unmounts while the toast slides in.
+  useEffect(() => {
+    const timer = setTimeout(() => hideMessage(), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
 
   return (
     <View
@@ -26,7 +33,7 @@ function Toast({ message }) {
 }
 
 export function ToastHost() {
-  return <FlashMessage position="top" duration={TOAST_DURATION_MS} MessageComponent={Toast} />;
+  return <FlashMessage position="top" autoHide={false} MessageComponent={Toast} />;
 }
 
 const styles = StyleSheet.create({
