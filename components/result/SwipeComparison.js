@@ -10,7 +10,8 @@ import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { Picture } from '../Picture';
 
-const INITIAL_FRACTION = 0.5;
+// In the middle, the divider would hide the whole treatment of a window left of center.
+const INITIAL_FRACTION = 0.2;
 const ACCESSIBILITY_STEPS = { increment: 0.25, decrement: -0.25 };
 const ACCESSIBILITY_ACTIONS = Object.keys(ACCESSIBILITY_STEPS).map((name) => ({ name }));
 // A vertical drag scrolls the screen instead.
