@@ -16,8 +16,6 @@ MIN_SEED_AREA_M2 = 0.12
 MIN_SEED_HEIGHT_M = 0.4
 MIN_UNSEEDED_HEIGHT_M = 0.9
 MAX_GROWTH_M = 0.25
-# Growth beyond this ratio has spread over a wall or window of the curtains' color.
-MAX_GROWTH_RATIO = 3.5
 MIN_PROBABILITY = 0.6
 # Lower limits, upper limits and bin counts of lightness, two chroma axes and fold contrast.
 FEATURE_MINIMA = np.array([0, -0.6, -0.6, 0], np.float32)
@@ -44,8 +42,6 @@ def find_old_curtains(elevation: Elevation, wall: Wall) -> Selection:
     removed = find_exposed_rods(elevation, wall)
     if seeds.sum() * texel_size**2 >= MIN_SEED_AREA_M2:
         cloth = _grow_cloth(elevation, wall, seeds, is_near_window)
-        if cloth.sum() > MAX_GROWTH_RATIO * seeds.sum():
-            cloth = seeds
         removed |= cloth | find_rod_above_cloth(elevation, wall, measure_bounds(elevation, cloth))
     size = [2 * round(margin / texel_size) + 3 for margin in MARGINS_M]
     return np.asarray(ndimage.maximum_filter(removed, size))

@@ -46,8 +46,14 @@ class Segments:
         across = np.column_stack([-dy, dx, x * dy - y * dx]).astype(np.float32) @ points
         along = np.column_stack([dx, dy, -x * dx - y * dy]).astype(np.float32) @ points
         tolerance = (0.01 + 0.0008 / self.lengths).astype(np.float32)[:, None]
-        squared_error = across * across / (along * along * tolerance**2 + 1e-12)
-        return np.asarray(self.lengths.astype(np.float32) @ (1 / (1 + squared_error)))
+        # The support is 1 / (1 + (across / (along * tolerance))**2), computed in place.
+        along *= tolerance
+        along *= along
+        across *= across
+        across += along
+        across += 1e-20
+        along /= across
+        return np.asarray(self.lengths.astype(np.float32) @ along)
 
 
 def detect_segments(image: RgbImage) -> Segments:

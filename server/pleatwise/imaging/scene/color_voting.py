@@ -47,17 +47,27 @@ class ColorGrid:
         self._indices = (rows[:, None] * self._shape[1] + columns) * self._shape[2] + color_indices[
             codes
         ]
-        self._counts = self._accumulate(None) + 1e-6
+        self._scratch = np.empty(self._shape, np.float32)
+        self._counts = self._accumulate(np.ones(height * width, np.float32)) + 1e-6
 
     def average_votes(self, votes: FloatArray) -> FloatArray:
         """Return, per pixel, the mean of `votes` over nearby pixels of its color."""
-        return np.asarray((self._accumulate(votes.ravel()) / self._counts).take(self._indices))
+        means = self._accumulate(votes.ravel())
+        means /= self._counts
+        return np.asarray(means.take(self._indices))
 
-    def _accumulate(self, weights: FloatArray | None) -> FloatArray:
-        totals = np.bincount(self._indices.ravel(), weights, int(np.prod(self._shape)))
-        grid = np.pad(totals.astype(np.float32).reshape(self._shape), ((1, 1), (1, 1), (0, 0)))
-        grid = grid[:-2] + grid[1:-1] + grid[2:]
-        return np.asarray(grid[:, :-2] + grid[:, 1:-1] + grid[:, 2:])
+    def _accumulate(self, weights: FloatArray) -> FloatArray:
+        """Return each cell's total of `weights` over its 3 by 3 spatial neighborhood."""
+        totals = np.zeros(self._shape, np.float32)
+        np.add.at(totals.ravel(), self._indices.ravel(), weights)
+        for source, target in [
+            (totals, self._scratch),
+            (self._scratch.swapaxes(0, 1), totals.swapaxes(0, 1)),
+        ]:
+            target[:] = source
+            target[1:] += source[:-1]
+            target[:-1] += source[1:]
+        return totals
 
 
 class ColorVoting:
@@ -68,6 +78,8 @@ class ColorVoting:
 
     def segment_map(self, probability: FloatArray, thresholds: Thresholds) -> Mask:
         """Return a map of 0 and 1 at the image's size."""
+        if probability.max() < thresholds.seed:
+            return np.zeros(self._size[::-1], np.uint8)
         offset = logit(thresholds.extent)
         coarse_logits = logit(np.clip(probability, 1e-4, 1 - 1e-4)) - offset
         prior = np.clip(

@@ -17,6 +17,8 @@ def create_matte(photo: RgbImage, image: RgbImage, inside: Mask) -> Mask:
 
     Near an edge, coverage is the pixel's position between the local colors of the two sides.
     """
+    if not inside.any():
+        return np.zeros(photo.shape[:2], np.uint8)
     size = (photo.shape[1], photo.shape[0])
     matte = np.asarray(cv2.resize(cv2.GaussianBlur(inside * 255, (0, 0), 0.9), size), np.uint8)
     rows, columns = np.nonzero((matte > 2) & (matte < 253))
