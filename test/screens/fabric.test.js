@@ -67,6 +67,7 @@ test('the detail sheet shows a large swatch and selects the fabric', async () =>
   await renderSignedInApp();
   await openFabricStep();
   await fillField('Search fabrics', 'Sage Stripe');
+  await waitFor(async () => expect(await listTileNames()).toEqual(['Sage Stripe']));
 
   await press('Details of Sage Stripe');
   expect(screen.getByLabelText('Swatch of Sage Stripe')).toBeOnTheScreen();

@@ -7,6 +7,7 @@ const { createAccount, setGeneratorMode } = require('../../support/server');
 const { expect } = playwright;
 const FIXTURE_DIRECTORY = path.join(__dirname, '..', '..', 'fixtures');
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '..', '..', '..', 'screenshots');
+const MAX_MATCH_COUNT = 5;
 const SETTLE_DELAY_MS = 900;
 const IMAGE_FADE_DELAY_MS = 500;
 
@@ -115,6 +116,8 @@ class AppPage {
 
   async selectFabric(name) {
     await this.fill('Search fabrics', name);
+    // The results replace the tiles, which would drop a click in progress.
+    await expect.poll(() => this.page.getByRole('checkbox').count()).toBeLessThan(MAX_MATCH_COUNT);
     await this.press(new RegExp(`^${name},`), 'checkbox');
   }
 
