@@ -9,6 +9,7 @@ from pleatwise.catalog.models import Fabric
 from pleatwise.catalog.service import fetch_fabrics
 from pleatwise.generations.models import Generation, GenerationKind
 from pleatwise.generations.schemas import GenerationRecord, GenerationResponse
+from pleatwise.projects.service import list_treated_windows
 
 
 def build_responses(
@@ -22,6 +23,7 @@ def build_responses(
 def _build_response(generation: Generation, fabrics: Mapping[str, Fabric]) -> GenerationResponse:
     record = GenerationRecord.model_validate(generation)
     upload = generation.project.upload
+    windows = list_treated_windows(generation.project, generation.edits)
     texts = {record.kind: record.output_text}
     schemes_json, concept_json = texts.get(GenerationKind.SCHEME), texts.get(GenerationKind.CONCEPT)
     return GenerationResponse(
@@ -30,6 +32,7 @@ def _build_response(generation: Generation, fabrics: Mapping[str, Fabric]) -> Ge
         photo_key=upload.photo_key,
         photo_width=upload.width,
         photo_height=upload.height,
+        window_corners=[window.corners for window in windows],
         fabrics=[fabrics[fabric_id] for fabric_id in record.fabric_ids],
         output_keys=[output.image_key for output in record.outputs],
         schemes=COLOR_SCHEMES.validate_json(schemes_json) if schemes_json else None,

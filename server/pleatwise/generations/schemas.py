@@ -16,6 +16,7 @@ from pleatwise.generations.models import (
     GenerationStage,
     GenerationStatus,
 )
+from pleatwise.imaging.scene.description import Quad
 from pleatwise.imaging.style import (
     HardwareFinish,
     Heading,
@@ -92,6 +93,7 @@ GenerationCreate = Annotated[
 
 class GenerationQuery(PageQuery):
     search: SearchText = Field(default="", description="Words of the project's name.")
+    project_id: UUID | None = None
 
 
 class GenerationOutput(Schema):
@@ -131,6 +133,9 @@ class GenerationResponse(GenerationRecord):
     photo_key: str
     photo_width: int
     photo_height: int
+    window_corners: list[Quad] = Field(
+        description="Of each window that gets a treatment; the main one is first."
+    )
     fabrics: list[FabricResponse] = Field(description="In the order of fabricIds; may be inactive.")
     output_keys: list[str]
     schemes: list[ColorScheme] | None = Field(description="outputText of the kind scheme, parsed.")

@@ -82,6 +82,8 @@ def get_generation(context: Context, user_id: UUID, generation_id: UUID) -> Gene
 def list_generations(context: Context, user_id: UUID, query: GenerationQuery) -> GenerationPage:
     lifecycle.refund_overdue_generations(context, user_id)
     statement = select(Generation).where(Generation.user_id == user_id, IS_IN_HISTORY)
+    if query.project_id is not None:
+        statement = statement.where(Generation.project_id == query.project_id)
     with context.database() as session:
         if words := fold_text(query.search).split():
             # With a subquery instead, PostgreSQL scans the whole history when few projects match.

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -88,13 +88,16 @@ def _set_name(project: Project, name: str | None) -> None:
     project.search_text = fold_text(name or "")
 
 
+def list_treated_windows(project: Project, edits: Mapping[str, object]) -> list[WindowResponse]:
+    """Return the enabled windows of `edits`, a stored `SceneEdits`, or else the detected ones."""
+    # Validating the strokes too would slow down a page of generations.
+    edited_windows = SceneEdits.model_validate({"windows": edits.get("windows")}).build_windows()
+    windows = project.detected_windows if edited_windows is None else edited_windows
+    return [WindowResponse.model_validate(window) for window in windows]
+
+
 def _build_response(project: Project) -> ProjectResponse:
-    edits = SceneEdits.model_validate(project.edits)
-    edited_windows = edits.build_windows()
-    detected_windows = [WindowResponse.model_validate(item) for item in project.detected_windows]
-    windows = detected_windows
-    if edited_windows is not None:
-        windows = [WindowResponse.model_validate(window) for window in edited_windows]
+    windows = list_treated_windows(project, project.edits)
     return ProjectResponse(
         id=project.id,
         name=project.name,
@@ -104,9 +107,9 @@ def _build_response(project: Project) -> ProjectResponse:
         photo_height=project.upload.height,
         analysis_status=project.analysis_status,
         windows=windows,
-        detected_windows=detected_windows,
+        detected_windows=list_treated_windows(project, edits={}),
         is_confidence_low=bool(windows) and windows[0].confidence < LOW_CONFIDENCE,
-        edits=edits,
+        edits=SceneEdits.model_validate(project.edits),
         has_edits=bool(project.edits),
         created_at=project.created_at,
     )

@@ -4,7 +4,7 @@ from uuid import UUID
 import pytest
 from sqlalchemy import event, insert
 
-from dev.fake_generator import FakeMode
+from dev.fake_generator import WINDOW_CORNERS, FakeMode
 from pleatwise.core.errors import ServiceUnavailableError
 from pleatwise.generations.models import Generation, GenerationKind
 from tests.support.account import read_error
@@ -55,6 +55,27 @@ def test_thumbnail_of_a_refunded_item_shows_the_photo(server, account):
     server.generator.mode = FakeMode.ERROR
 
     assert account.run_preview()["thumbnailKey"] == account.project["thumbnailKey"]
+
+
+def test_project_filter_lists_only_that_project(account):
+    generation_id = account.queue_preview()
+    account.queue_preview(projectId=account.create_project()["id"])
+
+    items = account.list_items("/generations", projectId=account.project["id"])
+
+    assert [item["id"] for item in items] == [generation_id]
+
+
+def test_window_corners_are_those_at_the_time_of_the_request(account):
+    corners = [[0.1, 0.1], [0.4, 0.1], [0.4, 0.6], [0.1, 0.6]]
+    account.run_preview()
+    account.patch(f"/projects/{account.project['id']}", json={"windows": [{"corners": corners}]})
+    account.run_preview()
+
+    edited, detected = account.list_items("/generations")
+
+    assert edited["windowCorners"] == [corners]
+    assert detected["windowCorners"] == [[list(point) for point in WINDOW_CORNERS]]
 
 
 def test_recommendations_are_not_listed(server, account):
