@@ -20,6 +20,7 @@ export const colors = {
   backdrop: 'rgba(38, 33, 29, 0.45)',
   viewer: '#161311',
   keptInFront: '#1E88F5',
+  removedCurtain: '#B43CF0',
   transparent: 'transparent'
 };
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from './useServices';
 import { useUndoHistory } from './useUndoHistory';
+import { BRUSH_MODES_BY_TOOL } from '../constants/editor';
 import {
   addStroke,
   addWindow,
@@ -29,11 +30,16 @@ export function useEditor(project) {
   const [{ savedEdits, detectedEdits, initialCorners }] = useState(() => readProject(project));
   const { value: edits, canUndo, record, undo } = useUndoHistory(savedEdits);
   const [tool, setTool] = useState('windows');
-  const [brush, setBrush] = useState({ mode: 'keep', size: 'medium' });
+  const [brush, setBrush] = useState({ mode: undefined, size: 'medium' });
   const [requestedIndex, selectWindow] = useState(0);
   const selectedIndex = Math.max(0, Math.min(requestedIndex, edits.windows.length - 1));
 
   const restoreDetection = useCallback(() => record(detectedEdits), [detectedEdits, record]);
+
+  function selectTool(nextTool) {
+    setTool(nextTool);
+    setBrush({ ...brush, mode: BRUSH_MODES_BY_TOOL[nextTool]?.[0] });
+  }
 
   function paintStroke(radius, points) {
     const paintedEdits = addStroke(edits, { mode: brush.mode, radius, points });
@@ -74,7 +80,7 @@ export function useEditor(project) {
     selectedWindow: edits.windows[selectedIndex],
     canUndo,
     undo,
-    setTool,
+    selectTool,
     selectWindow,
     setCorners,
     setFloorPoint,

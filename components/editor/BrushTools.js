@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ToolButton } from './ToolButton';
 import { ToolRow } from './ToolRow';
-import { BRUSH_COLORS, BRUSH_RADII } from '../../constants/editor';
+import { BRUSH_COLORS, BRUSH_MODES_BY_TOOL, BRUSH_RADII } from '../../constants/editor';
 import { colors, radii, sizes } from '../../constants/theme';
 
 const BRUSH_SIZES = Object.keys(BRUSH_RADII);
@@ -18,20 +18,20 @@ function Dot({ color, diameter = sizes.iconSmall }) {
   );
 }
 
-export function BrushTools({ editor: { brush, changeBrush } }) {
+export function BrushTools({ editor: { tool, brush, changeBrush } }) {
   const { t } = useTranslation();
   const nextSize = BRUSH_SIZES[(BRUSH_SIZES.indexOf(brush.size) + 1) % BRUSH_SIZES.length];
 
   return (
     <ToolRow hint={t(`editor.brush.${brush.mode}Hint`)}>
-      {Object.entries(BRUSH_COLORS).map(([mode, color]) => (
+      {BRUSH_MODES_BY_TOOL[tool].map((mode) => (
         <ToolButton
           key={mode}
           label={t(`editor.brush.${mode}`)}
           isSelected={mode === brush.mode}
           onPress={() => changeBrush({ mode })}
         >
-          <Dot color={color} />
+          <Dot color={BRUSH_COLORS[mode]} />
         </ToolButton>
       ))}
       <ToolButton

@@ -7,9 +7,10 @@ import Animated from 'react-native-reanimated';
 import { BrushCursor } from './BrushCursor';
 import { FloorGuide } from './FloorGuide';
 import { Magnifier } from './Magnifier';
+import { PlacementLayer } from './PlacementLayer';
 import { StrokeLayer } from './StrokeLayer';
 import { WindowShape } from './WindowShape';
-import { BRUSH_COLORS, BRUSH_RADII } from '../../constants/editor';
+import { BRUSH_MODES_BY_TOOL, BRUSH_RADII } from '../../constants/editor';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useEditorGesture } from '../../hooks/useEditorGesture';
 import { useZoomTransform } from '../../hooks/useZoomTransform';
@@ -18,12 +19,6 @@ import { getCenter } from '../../libs/editor/shapes';
 import { convertToViewport, fitPhoto } from '../../libs/editor/view';
 import { IconButton } from '../IconButton';
 import { Picture } from '../Picture';
-import { MaskOverlay } from '../project/MaskOverlay';
-import { Silhouette } from '../project/Silhouette';
-
-// The window's frame and the floor must show through while the user aims at them.
-const SILHOUETTE_OPACITY_BY_TOOL = { windows: 0.4, floor: 0.55, brush: 0.75 };
-const FOREGROUND_OPACITY = 0.4;
 
 function ViewButtons({ isZoomed, isMoving, onToggleZoom, onToggleMoving }) {
   const { t } = useTranslation();
@@ -72,6 +67,7 @@ function Viewport({ photo, editor, placement, viewport }) {
   const [suspendedTool, setSuspendedTool] = useState(null);
   const isMoving = zoom.isZoomed && suspendedTool === activeTool;
 
+  const isPainting = tool in BRUSH_MODES_BY_TOOL;
   const floorLine = placement?.floorLine;
   const targets = {
     tool: isMoving ? null : tool,
@@ -101,21 +97,8 @@ function Viewport({ photo, editor, placement, viewport }) {
                 allowDownscaling={false}
                 style={photoSize}
               />
-              {placement && tool === 'brush' && (
-                <MaskOverlay
-                  uri={placement.foreground}
-                  color={BRUSH_COLORS.keep}
-                  opacity={FOREGROUND_OPACITY}
-                />
-              )}
-              {placement && (
-                <Silhouette
-                  placement={placement}
-                  hasContour={tool === 'brush'}
-                  opacity={SILHOUETTE_OPACITY_BY_TOOL[tool]}
-                />
-              )}
-              {tool === 'brush' && (
+              {placement && <PlacementLayer placement={placement} tool={tool} />}
+              {isPainting && (
                 <StrokeLayer
                   strokes={edits.strokes.slice(placement?.strokeCount ?? 0)}
                   mode={brush.mode}
@@ -137,7 +120,7 @@ function Viewport({ photo, editor, placement, viewport }) {
               drag={drag}
             />
           )}
-          {tool === 'brush' && (
+          {isPainting && (
             <BrushCursor radius={targets.brushRadius} view={view} onPaint={editor.applyDrag} />
           )}
         </View>

@@ -9,7 +9,12 @@ import { TOOLS } from '../../constants/editor';
 import { colors, spacing } from '../../constants/theme';
 import { SegmentedControl } from '../SegmentedControl';
 
-const CONTROLS_BY_TOOL = { windows: WindowTools, floor: FloorTools, brush: BrushTools };
+const CONTROLS_BY_TOOL = {
+  windows: WindowTools,
+  floor: FloorTools,
+  furniture: BrushTools,
+  curtains: BrushTools
+};
 
 /** The tool picker and the active tool's controls, above `children`. It scrolls under large text. */
 export function ToolPanel({ editor, placementQuery, children }) {
@@ -27,9 +32,9 @@ export function ToolPanel({ editor, placementQuery, children }) {
     >
       <SegmentedControl
         label={t('editor.tool')}
-        options={TOOLS.map((value) => ({ value, label: t(`editor.${value}.tool`) }))}
+        options={TOOLS.map((value) => ({ value, label: t(`editor.tools.${value}`) }))}
         value={editor.tool}
-        onChange={editor.setTool}
+        onChange={editor.selectTool}
       />
       <Controls editor={editor} placementQuery={placementQuery} />
       {children}

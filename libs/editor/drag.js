@@ -61,8 +61,7 @@ export function beginDrag(point, targets, size) {
   'worklet';
   if (targets.tool === 'windows') return beginOutlineDrag(point, targets, size);
   if (targets.tool === 'floor') return beginFloorDrag(point, targets, size);
-  if (targets.tool === 'brush') return createStroke(point, targets.brushRadius, size);
-  return VIEW_DRAG;
+  return targets.tool ? createStroke(point, targets.brushRadius, size) : VIEW_DRAG;
 }
 
 function updateOutlineDrag(drag, point, offset, size) {

@@ -245,6 +245,15 @@ describe('the editor', () => {
     ]);
   });
 
+  test('marks an old curtain for removal', async () => {
+    const { account } = await openEditor();
+    await press('Curtains', 'radio');
+
+    await dragThrough([[0.25, 0.3], [0.25, 0.6]]);
+
+    expect((await saveEdits(account)).strokes).toMatchObject([{ mode: 'remove' }]);
+  });
+
   test('resets saved edits to the detection', async () => {
     const { account } = await openEditor();
     await press('Add a window');

@@ -64,6 +64,16 @@ test('Editor with the Floor and Furniture tools', async ({ app, page }) => {
   await app.capture('result-adjusted');
 });
 
+test('Editor with the Curtains tool', async ({ app, page }) => {
+  const editor = new EditorPage(page);
+  await openReview(app);
+  await app.press('Adjust');
+  await app.press('Curtains', 'radio');
+  await editor.beginDrag([0.28, 0.25], [0.28, 0.45], [0.28, 0.65]);
+  await Promise.all([waitForPlacement(page), page.mouse.up()]);
+  await app.capture('editor-curtains');
+});
+
 test('Editor after a doubtful detection', async ({ app }) => {
   await setGeneratorMode('low_confidence');
   await openReview(app);

@@ -89,8 +89,8 @@ describe('dragging', () => {
   test('the brush is finer on a zoomed photo', () => {
     const zoomedSize = { width: 2 * SIZE.width, height: 2 * SIZE.height };
 
-    expect(dragThrough('brush', [[0.5, 0.5]]).radius).toBe(0.025);
-    expect(dragThrough('brush', [[0.5, 0.5]], zoomedSize).radius).toBe(0.0125);
+    expect(dragThrough('furniture', [[0.5, 0.5]]).radius).toBe(0.025);
+    expect(dragThrough('furniture', [[0.5, 0.5]], zoomedSize).radius).toBe(0.0125);
   });
 });
 

@@ -10,7 +10,12 @@ from typing import Annotated, Self
 from pydantic import AfterValidator, Field, model_validator
 
 from pleatwise.core.schemas import Schema
-from pleatwise.imaging.scene.corrections import BrushStroke, paint_foreground, replace_windows
+from pleatwise.imaging.scene.corrections import (
+    BrushStroke,
+    StrokeMode,
+    paint_strokes,
+    replace_windows,
+)
 from pleatwise.imaging.scene.description import Quad, Scene, Window
 
 MAX_WINDOW_COUNT = 8
@@ -27,11 +32,6 @@ MAX_STROKE_RADIUS = 0.1
 class LengthUnit(StrEnum):
     INCH = "in"
     CENTIMETER = "cm"
-
-
-class StrokeMode(StrEnum):
-    KEEP = "keep"
-    COVER = "cover"
 
 
 METERS_PER_UNIT = {LengthUnit.INCH: 0.0254, LengthUnit.CENTIMETER: 0.01}
@@ -92,7 +92,7 @@ class WindowEdit(Schema):
 
 
 class Stroke(Schema):
-    """A round brush that keeps what it paints in front of the treatment, or lets it be covered."""
+    """The path of a round brush."""
 
     mode: StrokeMode
     radius: float = Field(
@@ -142,9 +142,6 @@ def apply_edits(scene: Scene, edits: SceneEdits) -> Scene:
     if (windows := edits.build_windows()) is not None:
         scene = replace_windows(scene, windows)
     if edits.strokes:
-        strokes = [
-            BrushStroke(stroke.points, stroke.radius, stroke.mode is StrokeMode.KEEP)
-            for stroke in edits.strokes
-        ]
-        scene = paint_foreground(scene, strokes)
+        strokes = [BrushStroke(item.points, item.radius, item.mode) for item in edits.strokes]
+        scene = paint_strokes(scene, strokes)
     return scene

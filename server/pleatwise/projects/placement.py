@@ -36,8 +36,9 @@ def compute_placement(
     silhouette = draw_silhouette(photo, scene, request.build_style(), request.opening_state)
     floor_line = find_floor_line(scene)
     return PlacementResponse(
-        silhouette=_encode_mask(silhouette),
-        contour=_encode_mask(trace_contour(silhouette)),
+        silhouette=_encode_mask(silhouette.treatment),
+        contour=_encode_mask(trace_contour(silhouette.treatment)),
+        old_curtains=_encode_mask(silhouette.old_curtains),
         foreground=_encode_mask(scene.foreground),
         floor_line=None if floor_line is None else FloorLineResponse.model_validate(floor_line),
     )

@@ -34,7 +34,7 @@ def test_valid_edits_have_a_placement(seed):
     scene = apply_edits(upright_scene, create_random_edits(np.random.default_rng(seed)))
     style = create_style(list(Heading)[seed % len(Heading)])
 
-    silhouette = draw_silhouette(room.photo, scene, style, OpeningState.CLOSED)
+    silhouette = draw_silhouette(room.photo, scene, style, OpeningState.CLOSED).treatment
     line = find_floor_line(scene)
 
     assert silhouette.shape == room.photo.shape[:2]

@@ -65,6 +65,13 @@ def test_kept_area_moves_from_the_silhouette_to_the_foreground(account):
     assert is_masked(fetch_mask(account, "foreground", edits=edits), 0.4, 0.5)
 
 
+def test_area_marked_for_removal_shows_as_old_curtains(account):
+    edits = {"strokes": [{"mode": "remove", "radius": 0.03, "points": [[0.25, 0.5]]}]}
+
+    assert not fetch_mask(account, "oldCurtains").any()
+    assert is_masked(fetch_mask(account, "oldCurtains", edits=edits), 0.25, 0.5)
+
+
 @pytest.mark.parametrize("floor_y", [0.75, 0.9])
 def test_hem_ends_at_the_marked_floor(account, floor_y):
     silhouette = fetch_mask(account, edits={"floorPoint": [0.5, floor_y]})

@@ -54,7 +54,7 @@ def measure_camera_response(photo: RgbImage, room_colors: FloatArray) -> CameraR
     # A photo without dark surfaces says nothing about its black level.
     has_shadows = black_level < 4 * MAX_BLACK_LEVEL
     return CameraResponse(
-        tint=_estimate_tint(room_colors),
+        tint=estimate_tint(room_colors),
         white_level=float(white_level),
         black_level=float(min(black_level / 2, MAX_BLACK_LEVEL)) if has_shadows else 0.0,
         peak_level=max(float(np.percentile(scanlines, PEAK_PERCENTILE)) ** 2.2, MIN_PEAK_LEVEL),
@@ -63,7 +63,7 @@ def measure_camera_response(photo: RgbImage, room_colors: FloatArray) -> CameraR
     )
 
 
-def _estimate_tint(colors: FloatArray) -> FloatArray:
+def estimate_tint(colors: FloatArray) -> FloatArray:
     """Average the light, nearly neutral surfaces: ceilings, casings and linen tend to be white."""
     colors = colors + 1e-3
     peaks, luminance = colors.max(axis=1), compute_luminance(colors)

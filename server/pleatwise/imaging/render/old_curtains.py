@@ -7,6 +7,7 @@ from scipy import ndimage
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.color import compute_luminance
+from pleatwise.imaging.components import select_components
 from pleatwise.imaging.render.old_rods import find_exposed_rods, find_rod_above_cloth
 from pleatwise.imaging.render.room import Elevation, Selection
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
@@ -35,16 +36,18 @@ def find_old_curtains(elevation: Elevation, wall: Wall) -> Selection:
     """Return the texels that show old curtains, their rod and their contact shadow."""
     texel_size = elevation.grid.texel_size
     is_near_window = elevation.draw_rectangles(wall.windows, MAX_WINDOW_DISTANCE_M) > 0.5
-    is_visible = elevation.visibility > 0.5
+    is_protected = elevation.curtain_marks < -0.5
+    is_visible = (elevation.visibility > 0.5) & ~is_protected
     is_on_wall = (elevation.grid.x > wall.left_limit) & (elevation.grid.x < wall.right_limit)
     candidates = (elevation.curtain > 0.5) & is_visible & is_on_wall
-    seeds = _select_components(candidates, is_near_window, MIN_SEED_HEIGHT_M / texel_size)
+    seeds = select_components(candidates, is_near_window, MIN_SEED_HEIGHT_M / texel_size)
     removed = find_exposed_rods(elevation, wall)
     if seeds.sum() * texel_size**2 >= MIN_SEED_AREA_M2:
         cloth = _grow_cloth(elevation, wall, seeds, is_near_window)
         removed |= cloth | find_rod_above_cloth(elevation, wall, measure_bounds(elevation, cloth))
     size = [2 * round(margin / texel_size) + 3 for margin in MARGINS_M]
-    return np.asarray(ndimage.maximum_filter(removed, size))
+    removed = ndimage.maximum_filter(removed & ~is_protected, size) & ~is_protected
+    return np.asarray(removed | (ndimage.maximum_filter(elevation.curtain_marks, 3) > 0.5))
 
 
 def _grow_cloth(
@@ -57,15 +60,13 @@ def _grow_cloth(
     is_similar = _find_similar(bins, seeds, is_eligible, texel_size)
     # The other panel of a pair may have no seed; it looks the same, is tall and has folds.
     has_folds = is_similar & (fold_contrast > MIN_FOLD_CONTRAST)
-    seeds = seeds | _select_components(
-        has_folds, is_near_window, MIN_UNSEEDED_HEIGHT_M / texel_size
-    )
+    seeds = seeds | select_components(has_folds, is_near_window, MIN_UNSEEDED_HEIGHT_M / texel_size)
     reach = 2 * round(MAX_GROWTH_M / texel_size) + 1
     is_in_reach = ndimage.maximum_filter1d(seeds.any(axis=0), reach)
-    cloth = _select_components((is_similar & is_in_reach) | seeds, seeds, 0)
+    cloth = select_components((is_similar & is_in_reach) | seeds, seeds)
     # Cloth darkens toward the floor; a second pass follows it down the same columns.
     is_similar = _find_similar(bins, cloth, is_eligible, texel_size)
-    cloth = _select_components((is_similar & cloth.any(axis=0)) | cloth, cloth, 0)
+    cloth = select_components((is_similar & cloth.any(axis=0)) | cloth, cloth)
     cloth = _close_gaps(cloth, MAX_GAP_WIDTH_M / texel_size, MAX_GAP_HEIGHT_M / texel_size)
     # Panels that pass the sill share one hem height, however dark they get on the way.
     y = elevation.grid.y
@@ -78,15 +79,6 @@ def _grow_cloth(
 def measure_bounds(elevation: Elevation, selection: Selection) -> WindowBounds:
     x, y = elevation.grid.x[0, selection.any(axis=0)], elevation.grid.y[selection.any(axis=1), 0]
     return WindowBounds(float(x[0]), float(x[-1]), float(y[0]), float(y[-1]))
-
-
-def _select_components(selection: Selection, anchors: Selection, min_height: float) -> Selection:
-    """Return the components of `selection` that touch `anchors` and span `min_height` rows."""
-    _, label_image, statistics, _ = cv2.connectedComponentsWithStats(selection.astype(np.uint8))
-    labels = np.asarray(label_image, np.intp)
-    is_kept = np.zeros(len(statistics), bool)
-    is_kept[labels[anchors & selection]] = True
-    return np.asarray((is_kept & (statistics[:, cv2.CC_STAT_HEIGHT] >= min_height))[labels])
 
 
 def _close_gaps(selection: Selection, width: float, height: float) -> Selection:

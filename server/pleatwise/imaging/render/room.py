@@ -8,7 +8,7 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-from pleatwise.imaging.arrays import FloatArray, RgbImage
+from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
 from pleatwise.imaging.color import compute_luminance, decode_srgb
 from pleatwise.imaging.render.camera_response import CameraResponse, measure_camera_response
 from pleatwise.imaging.render.curves import smooth_step
@@ -37,12 +37,16 @@ MAX_CORNER_OVERSHOOT = 50
 
 @dataclass(frozen=True, eq=False)
 class Room:
-    """A thumbnail of the photo in linear light, and masks from 0 to 1 at any resolution."""
+    """A thumbnail of the photo in linear light, and masks from 0 to 1 at any resolution.
+
+    `curtain_marks` is 1 where the user marked an old curtain, and -1 where they ruled one out.
+    """
 
     size: tuple[int, int]
     colors: FloatArray
     foreground: FloatArray
     curtain: FloatArray
+    curtain_marks: FloatArray
     bare_wall: FloatArray
     floor: FloatArray
     response: CameraResponse
@@ -56,6 +60,7 @@ class Elevation:
     colors: FloatArray
     foreground: FloatArray
     curtain: FloatArray
+    curtain_marks: FloatArray
     bare_wall: FloatArray
     floor: FloatArray
     visibility: FloatArray
@@ -94,10 +99,16 @@ def measure_room(photo: RgbImage, scene: Scene) -> Room:
     factor = max(round(max(scene.size) / THUMBNAIL_SIZE_PX), 1)
     size = tuple(max(extent // factor, 1) for extent in scene.size)
     colors = decode_srgb(np.asarray(cv2.resize(photo, size), np.uint8))
-    foreground, curtain = (
-        cv2.resize(mask, size).astype(np.float32) / 255
-        for mask in (scene.foreground, scene.curtain)
-    )
+
+    def reduce_mask(mask: Mask) -> FloatArray:
+        return cv2.resize(mask, size).astype(np.float32) / 255
+
+    foreground, curtain = reduce_mask(scene.foreground), reduce_mask(scene.curtain)
+    marks: FloatArray = np.zeros((1, 1), np.float32)
+    if scene.curtain_marks is not None:
+        marks = reduce_mask(scene.curtain_marks.removed) - reduce_mask(
+            scene.curtain_marks.protected
+        )
     bare_wall = np.isin(scene.class_map, BARE_WALL_CLASSES).astype(np.float32)
     floor = (scene.class_map == SurfaceClass.FLOOR).astype(np.float32)
     is_window = np.zeros(size[::-1], np.uint8)
@@ -106,7 +117,7 @@ def measure_room(photo: RgbImage, scene: Scene) -> Room:
         cv2.fillPoly(is_window, [corners.astype(np.int32)], (1,))
     samples = np.s_[::COLOR_SAMPLE_STRIDE, ::COLOR_SAMPLE_STRIDE]
     response = measure_camera_response(photo, colors[samples][is_window[samples] == 0])
-    return Room(scene.size, colors, foreground, curtain, bare_wall, floor, response)
+    return Room(scene.size, colors, foreground, curtain, marks, bare_wall, floor, response)
 
 
 def create_elevation(room: Room, wall: Wall) -> Elevation:
@@ -123,9 +134,18 @@ def create_elevation(room: Room, wall: Wall) -> Elevation:
     x, y = x / room.size[0], y / room.size[1]
     is_in_photo = (depth > NEAR_DEPTH_M) & (np.minimum(x, y) > 0) & (np.maximum(x, y) < 1)
     x, y = np.clip(x, 0, 1), np.clip(y, 0, 1)
-    colors, foreground, curtain, bare_wall, floor = (
-        sample_image(image, x * image.shape[1] - 0.5, y * image.shape[0] - 0.5)
-        for image in (room.colors, room.foreground, room.curtain, room.bare_wall, room.floor)
+
+    def sample_map(image: FloatArray) -> FloatArray:
+        return sample_image(image, x * image.shape[1] - 0.5, y * image.shape[0] - 0.5)
+
+    foreground = sample_map(room.foreground)
+    return Elevation(
+        grid=grid,
+        colors=sample_map(room.colors),
+        foreground=foreground,
+        curtain=sample_map(room.curtain),
+        curtain_marks=is_in_photo * sample_map(room.curtain_marks),
+        bare_wall=sample_map(room.bare_wall),
+        floor=sample_map(room.floor),
+        visibility=is_in_photo * (1 - foreground),
     )
-    visibility = is_in_photo * (1 - foreground)
-    return Elevation(grid, colors, foreground, curtain, bare_wall, floor, visibility)

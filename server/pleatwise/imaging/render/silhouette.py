@@ -1,5 +1,7 @@
 """Shows where a treatment will hang: the renderer's own meshes, filled without fabric or light."""
 
+from dataclasses import dataclass
+
 import cv2
 import numpy as np
 from numpy.typing import NDArray
@@ -8,12 +10,12 @@ from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
 from pleatwise.imaging.generator import Variant
 from pleatwise.imaging.material import Material, Opacity
 from pleatwise.imaging.render.assembly import build_assembly
-from pleatwise.imaging.render.mesh import Assembly, Cloth
+from pleatwise.imaging.render.mesh import Cloth
 from pleatwise.imaging.render.occluders import find_occluders
 from pleatwise.imaging.render.old_curtains import find_old_curtains, measure_bounds
 from pleatwise.imaging.render.openings import find_opening
-from pleatwise.imaging.render.projection import TO_OPENCV_PIXELS, project_points
-from pleatwise.imaging.render.room import Room, create_elevation, measure_room
+from pleatwise.imaging.render.projection import TO_OPENCV_PIXELS, Region, project_points
+from pleatwise.imaging.render.room import create_elevation, measure_room
 from pleatwise.imaging.render.tailoring import Tailoring
 from pleatwise.imaging.render.wall_limits import limit_walls
 from pleatwise.imaging.scene.description import Scene
@@ -30,23 +32,39 @@ MAX_PIXEL_COORDINATE = 20_000
 CONTOUR_WIDTH_RATIO = 0.0025
 
 
+@dataclass(frozen=True, eq=False)
+class Silhouette:
+    """The parts of a photo that the treatment covers and that are repainted, behind furniture."""
+
+    treatment: Mask
+    old_curtains: Mask
+
+
 def draw_silhouette(
     photo: RgbImage, scene: Scene, style: Style, opening_state: OpeningState
-) -> Mask:
-    """Return the part of `photo` that the treatment covers, behind the furniture."""
+) -> Silhouette:
     room = measure_room(photo, scene)
     variant = Variant(BLANK_MATERIAL, opening_state, seed=0)
     tailoring = Tailoring(style, variant, COARSENESS, np.random.default_rng(variant.seed))
-    silhouette = np.zeros_like(scene.foreground)
+    treatment, old_curtains = np.zeros_like(scene.foreground), np.zeros_like(scene.foreground)
     for wall in limit_walls(locate_walls(scene)):
-        assembly = _assemble_wall(room, wall, tailoring)
+        elevation = create_elevation(room, wall)
+        removed, removed_bounds = find_old_curtains(elevation, wall), None
+        if removed.any():
+            removed_bounds = measure_bounds(elevation, removed)
+            coverage = elevation.grid.warp_map(removed.astype(np.float32), Region(0, 0, *room.size))
+            old_curtains[coverage > 0.5] = FULL_COVERAGE
+        openings = tuple(find_opening(elevation, window) for window in wall.windows)
+        assembly = build_assembly(wall, openings, removed_bounds, tailoring)
         for part in assembly.hardware:
             hull = cv2.convexHull(_project_grid(wall, part.positions).reshape(-1, 2))
-            cv2.fillPoly(silhouette, [hull], (FULL_COVERAGE,))
+            cv2.fillPoly(treatment, [hull], (FULL_COVERAGE,))
         for cloth in assembly.cloths:
-            _fill_cloth(silhouette, wall, cloth)
-    visibility = cv2.bitwise_not(find_occluders(scene))
-    return np.asarray(cv2.multiply(silhouette, visibility, scale=1 / FULL_COVERAGE), np.uint8)
+            _fill_cloth(treatment, wall, cloth)
+    return Silhouette(
+        _subtract_occluders(treatment, find_occluders(scene)),
+        _subtract_occluders(old_curtains, scene.foreground),
+    )
 
 
 def trace_contour(silhouette: Mask) -> Mask:
@@ -57,12 +75,8 @@ def trace_contour(silhouette: Mask) -> Mask:
     return np.asarray(cv2.subtract(cv2.dilate(shape, kernel), shape), np.uint8)
 
 
-def _assemble_wall(room: Room, wall: Wall, tailoring: Tailoring) -> Assembly:
-    elevation = create_elevation(room, wall)
-    removed = find_old_curtains(elevation, wall)
-    old_curtains = measure_bounds(elevation, removed) if removed.any() else None
-    openings = tuple(find_opening(elevation, window) for window in wall.windows)
-    return build_assembly(wall, openings, old_curtains, tailoring)
+def _subtract_occluders(mask: Mask, occluders: Mask) -> Mask:
+    return np.asarray(cv2.multiply(mask, ~occluders, scale=1 / FULL_COVERAGE), np.uint8)
 
 
 def _fill_cloth(silhouette: Mask, wall: Wall, cloth: Cloth) -> None:

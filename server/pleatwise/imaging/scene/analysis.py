@@ -37,4 +37,5 @@ def analyze_scene(photo: RgbImage, network: SceneNetwork) -> Scene:
         for surface, thresholds in THRESHOLDS_BY_CLASS.items()
     )
     class_map = prediction.classes.argmax(axis=0).astype(np.uint8)
-    return Scene(windows, camera, foreground, curtain, class_map, prediction.shell)
+    fixture_map = np.zeros_like(class_map)
+    return Scene(windows, camera, foreground, curtain, class_map, fixture_map, prediction.shell)

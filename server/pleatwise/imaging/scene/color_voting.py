@@ -7,10 +7,10 @@ from dataclasses import dataclass
 
 import cv2
 import numpy as np
-from numpy.typing import NDArray
 from scipy.special import logit
 
 from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
+from pleatwise.imaging.components import select_components
 
 LAB_BIN_SIZES = np.array([22, 7, 7])
 GRID_SHIFTS = (0.0, 0.33, 0.67)
@@ -90,13 +90,7 @@ class ColorVoting:
             votes = np.tanh(logits / 2)
             color_votes = sum(grid.average_votes(votes) for grid in self._grids) / len(self._grids)
             logits = prior + VOTE_WEIGHT * color_votes + SMOOTHING_WEIGHT * cv2.blur(votes, (5, 5))
-        inside = _select_components(
+        inside = select_components(
             cv2.GaussianBlur(logits, (0, 0), 0.8) > 0, prior > logit(thresholds.seed) - offset
         )
-        return (~_select_components(~inside, prior < HOLE_LOGIT)).astype(np.uint8)
-
-
-def _select_components(mask: NDArray[np.bool_], seeds: NDArray[np.bool_]) -> NDArray[np.bool_]:
-    """Return the connected components of `mask` that contain a pixel of `seeds`."""
-    labels = np.asarray(cv2.connectedComponents(mask.astype(np.uint8))[1], np.int32)
-    return np.isin(labels, labels[seeds & mask], kind="table")
+        return (~select_components(~inside, prior < HOLE_LOGIT)).astype(np.uint8)

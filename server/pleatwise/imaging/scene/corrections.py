@@ -2,15 +2,25 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from enum import StrEnum
 
 import cv2
 import numpy as np
 
 from pleatwise.imaging.arrays import Mask
-from pleatwise.imaging.scene.description import Point, Scene, SurfaceClass, Window
+from pleatwise.imaging.scene.description import CurtainMarks, Point, Scene, SurfaceClass, Window
 from pleatwise.imaging.scene.planes import find_planes
 
 FRACTION_BIT_COUNT = 4
+
+
+class StrokeMode(StrEnum):
+    """`keep` and `cover` correct the furniture; `remove` and `leave` correct the old curtains."""
+
+    KEEP = "keep"
+    COVER = "cover"
+    REMOVE = "remove"
+    LEAVE = "leave"
 
 
 @dataclass(frozen=True)
@@ -19,7 +29,7 @@ class BrushStroke:
 
     points: Sequence[Point]
     radius: float
-    is_foreground: bool
+    mode: StrokeMode
 
 
 def replace_windows(scene: Scene, windows: tuple[Window, ...]) -> Scene:
@@ -31,15 +41,23 @@ def replace_windows(scene: Scene, windows: tuple[Window, ...]) -> Scene:
     return replace(scene, camera=replace(scene.camera, up=None))
 
 
-def paint_foreground(scene: Scene, strokes: Sequence[BrushStroke]) -> Scene:
-    foreground, erased = scene.foreground.copy(), np.zeros_like(scene.class_map)
+def paint_strokes(scene: Scene, strokes: Sequence[BrushStroke]) -> Scene:
+    foreground, covered = scene.foreground.copy(), np.zeros_like(scene.class_map)
+    marks = CurtainMarks(np.zeros_like(foreground), np.zeros_like(foreground))
     for stroke in strokes:
-        _draw_stroke(foreground, stroke, is_erasing=not stroke.is_foreground)
-        _draw_stroke(erased, stroke, is_erasing=stroke.is_foreground)
-    # Floor below furniture hides a treatment too, so erased floor must lose its class.
+        if stroke.mode in (StrokeMode.KEEP, StrokeMode.COVER):
+            _draw_stroke(foreground, stroke, is_erasing=stroke.mode is StrokeMode.COVER)
+            _draw_stroke(covered, stroke, is_erasing=stroke.mode is StrokeMode.KEEP)
+        else:
+            _draw_stroke(marks.protected, stroke, is_erasing=stroke.mode is StrokeMode.REMOVE)
+        if stroke.mode is not StrokeMode.COVER:
+            _draw_stroke(marks.removed, stroke, is_erasing=stroke.mode is not StrokeMode.REMOVE)
+    # Floor below furniture hides a treatment too, so covered floor must lose its class.
     class_map = scene.class_map.copy()
-    class_map[(erased > 0) & (class_map == SurfaceClass.FLOOR)] = SurfaceClass.FOREGROUND
-    return replace(scene, foreground=foreground, class_map=class_map)
+    class_map[(covered > 0) & (class_map == SurfaceClass.FLOOR)] = SurfaceClass.FOREGROUND
+    # An old curtain that was taken for furniture must not stay in front.
+    foreground = np.minimum(foreground, ~marks.removed)
+    return replace(scene, foreground=foreground, class_map=class_map, curtain_marks=marks)
 
 
 def _draw_stroke(mask: Mask, stroke: BrushStroke, is_erasing: bool) -> None:

@@ -54,11 +54,20 @@ class RoomShell:
 
 
 @dataclass(frozen=True, eq=False)
+class CurtainMarks:
+    """What the user painted as an old curtain, and as none. Both have the photo's resolution."""
+
+    removed: Mask
+    protected: Mask
+
+
+@dataclass(frozen=True, eq=False)
 class Scene:
     """What a photo shows. The main window comes first.
 
     `foreground` (objects in front of a treatment) and `curtain` (existing curtains and rods) have
-    the photo's resolution. `class_map` holds the visible `SurfaceClass` at a lower resolution.
+    the photo's resolution. `class_map` holds the visible `SurfaceClass` at a lower resolution,
+    and `fixture_map` the probability that a pixel of the wall class is trim, a door or a picture.
     `floor_point` is a point that the user put on the floor line of the main window's wall.
     """
 
@@ -67,8 +76,10 @@ class Scene:
     foreground: Mask
     curtain: Mask
     class_map: NDArray[np.uint8]
+    fixture_map: Mask
     shell: RoomShell | None
     floor_point: Point | None = None
+    curtain_marks: CurtainMarks | None = None
 
     @property
     def size(self) -> tuple[int, int]:
@@ -89,5 +100,6 @@ def create_plain_scene(width: int, height: int, quads: Sequence[Quad]) -> Scene:
         foreground=np.zeros((height, width), np.uint8),
         curtain=np.zeros((height, width), np.uint8),
         class_map=np.full((1, 1), SurfaceClass.WALL, np.uint8),
+        fixture_map=np.zeros((1, 1), np.uint8),
         shell=None,
     )

@@ -8,7 +8,8 @@ import numpy as np
 from pleatwise.imaging.scene.camera import Camera
 from pleatwise.imaging.scene.description import RoomShell, Scene, Window, create_quad
 
-FORMAT_VERSION = 1
+FORMAT_VERSION = 2
+"""Version 1 has no `fixture_map`."""
 
 
 def encode_scene(scene: Scene) -> bytes:
@@ -21,6 +22,7 @@ def encode_scene(scene: Scene) -> bytes:
         "foreground": scene.foreground,
         "curtain": scene.curtain,
         "class_map": scene.class_map,
+        "fixture_map": scene.fixture_map,
     }
     if scene.shell is not None:
         arrays["shell_class_map"] = scene.shell.class_map
@@ -40,7 +42,7 @@ def decode_scene(content: bytes) -> Scene:
             )
         )
         focal_length, center_y, *up = arrays["camera"].tolist()
-        shell = None
+        class_map, shell = arrays["class_map"], None
         if "shell_class_map" in arrays:
             shell = RoomShell(
                 arrays["shell_class_map"], arrays["shell_height_map"], arrays["shell_yaw_map"]
@@ -50,6 +52,7 @@ def decode_scene(content: bytes) -> Scene:
             camera=Camera(focal_length, center_y, tuple(up) or None),
             foreground=arrays["foreground"],
             curtain=arrays["curtain"],
-            class_map=arrays["class_map"],
+            class_map=class_map,
+            fixture_map=arrays.get("fixture_map", np.zeros_like(class_map)),
             shell=shell,
         )

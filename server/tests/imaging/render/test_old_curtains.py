@@ -4,6 +4,7 @@ import numpy as np
 import pytest
 
 from pleatwise.imaging.material import Opacity
+from pleatwise.imaging.scene.corrections import BrushStroke, StrokeMode, paint_strokes
 from pleatwise.imaging.style import Heading, Length, Mount, OpeningState
 from tests.imaging.render.rooms import WALL_COLOR, Room, create_solid, select_red_pixels
 
@@ -37,6 +38,18 @@ def mark_curtains(room, selections):
     for selection in selections:
         curtain[selection] = 255
     room.scene = replace(room.scene, curtain=curtain)
+
+
+def paint_panels(room, *modes):
+    """Paint a stroke down each panel, once per item of `modes`."""
+    height, width = room.photo.shape[:2]
+    strokes = []
+    for mode in modes:
+        for rows, columns in get_panel_slices(room):
+            x = (columns.start + columns.stop) / 2 / width
+            points = [(x, rows.start / height), (x, rows.stop / height)]
+            strokes.append(BrushStroke(points, 0.75 * (columns.stop - columns.start) / width, mode))
+    room.scene = paint_strokes(room.scene, strokes)
 
 
 def render_raised_shade(room):
@@ -96,6 +109,30 @@ def test_small_false_detection_changes_nothing():
     expected = render_raised_shade(room)
     mark_curtains(room, [room.get_slices(room.window.left - 0.1, room.window.left, 1, 1.15)])
     assert np.array_equal(render_raised_shade(room), expected)
+
+
+def test_undetected_curtains_are_removed_where_the_user_paints():
+    room = create_curtained_room()
+    paint_panels(room, StrokeMode.REMOVE)
+    assert not select_red_pixels(render_raised_shade(room)).any()
+
+
+def test_curtains_taken_for_furniture_are_removed_where_the_user_paints():
+    room = create_curtained_room()
+    foreground = select_red_pixels(room.photo) * np.uint8(255)
+    room.scene = replace(room.scene, foreground=foreground)
+    paint_panels(room, StrokeMode.REMOVE)
+    assert not select_red_pixels(render_raised_shade(room)).any()
+
+
+@pytest.mark.parametrize("modes", [[StrokeMode.LEAVE], [StrokeMode.REMOVE, StrokeMode.LEAVE]])
+def test_detected_curtains_stay_where_the_last_stroke_leaves_them(modes):
+    room = create_curtained_room()
+    mark_curtains(room, get_panel_slices(room))
+    paint_panels(room, *modes)
+    window = room.window
+    lower_wall = room.get_slices(window.left - 0.4, window.right + 0.4, 0, window.bottom - 0.2)
+    assert np.array_equal(render_raised_shade(room)[lower_wall], room.photo[lower_wall])
 
 
 def render_line_above_window(overhang):

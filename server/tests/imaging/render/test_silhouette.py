@@ -4,7 +4,7 @@ import numpy as np
 import pytest
 
 from pleatwise.imaging.render.silhouette import draw_silhouette
-from pleatwise.imaging.scene.corrections import BrushStroke, paint_foreground
+from pleatwise.imaging.scene.corrections import BrushStroke, StrokeMode, paint_strokes
 from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.style import Heading, Length, Mount, OpeningState
 from tests.imaging.render.rooms import Room, create_solid, create_style, select_red_pixels
@@ -14,7 +14,8 @@ INSIDE = {"mount": Mount.INSIDE, "length": Length.SILL}
 
 
 def select_silhouette(room, heading=Heading.PINCH_PLEAT, state=OpeningState.CLOSED, **options):
-    return draw_silhouette(room.photo, room.scene, create_style(heading, **options), state) > 0
+    style = create_style(heading, **options)
+    return draw_silhouette(room.photo, room.scene, style, state).treatment > 0
 
 
 def measure_overlap(first, second):
@@ -83,7 +84,7 @@ def test_floor_below_furniture_hides_the_silhouette_as_it_hides_the_preview():
 def test_cover_stroke_also_works_on_the_floor_below_furniture():
     room = create_room_with_floor_below_furniture()
 
-    room.scene = paint_foreground(room.scene, [BrushStroke([(0.4, 0.85)], 0.05, False)])
+    room.scene = paint_strokes(room.scene, [BrushStroke([(0.4, 0.85)], 0.05, StrokeMode.COVER)])
 
     assert select_red_pixels(room.render_preview(create_solid()))[340, 192]
     assert select_silhouette(room)[340, 192]

@@ -74,3 +74,11 @@ def test_a_stored_scene_keeps_its_masks():
     assert np.array_equal(
         [restored.foreground, restored.curtain], [scene.foreground, scene.curtain]
     )
+
+
+def test_scene_of_format_version_1_opens_without_fixtures():
+    scene = decode_scene((ROOM_DIRECTORY / "scene_v1.npz").read_bytes())
+
+    assert scene.windows[0].corners[0] == pytest.approx((0.3, 0.2))
+    assert scene.fixture_map.shape == scene.class_map.shape
+    assert not scene.fixture_map.any()
