@@ -21,10 +21,13 @@ class Color:
     """`lightness` (0 to 100), `chroma` and `hue` (degrees) are the polar form of `lab`."""
 
     hex: str
-    lab: tuple[float, float, float] = field(repr=False)
-    lightness: float
-    chroma: float
-    hue: float
+    lab: tuple[float, float, float] = field(compare=False, repr=False)
+    lightness: float = field(compare=False)
+    chroma: float = field(compare=False)
+    hue: float = field(compare=False)
+
+    def __hash__(self) -> int:
+        return hash(self.hex)
 
     @property
     def warmth(self) -> float:

@@ -6,12 +6,10 @@ from dataclasses import replace
 from pleatwise.advice.candidates import Candidate
 from pleatwise.advice.direction.direction import Direction
 from pleatwise.advice.errors import TooFewOptionsError
-from pleatwise.advice.notes import (
-    write_furniture_notes,
-    write_lighting_notes,
-    write_trim_note,
-    write_wall_note,
-)
+from pleatwise.advice.notes.furniture import write_furniture_notes
+from pleatwise.advice.notes.lighting import write_lighting_notes
+from pleatwise.advice.notes.paint import write_trim_note, write_wall_note
+from pleatwise.advice.notes.writing import NoteWriter
 from pleatwise.advice.paints import Paint, choose_trim_paint, choose_wall_paint
 from pleatwise.advice.palette import (
     extend_palette,
@@ -32,6 +30,11 @@ from pleatwise.imaging.style import Treatment
 PALETTE_SIZE = 5
 # A sheer hardly shows in the picture, so it leads only if the direction favors it.
 SHEER_PENALTY = 0.3
+SUMMARIES = (
+    "Walls in {wall}, with {treatment} in {cloth}.",
+    "{treatment} in {cloth}, against walls painted {wall}.",
+    "{wall} on the walls, and {treatment} in {cloth} at the window.",
+)
 
 
 def create_concept(
@@ -43,28 +46,24 @@ def create_concept(
     wall = choose_wall_paint(writer.room, direction, fabric.color)
     trim = choose_trim_paint(direction, wall)
     style = suggest_style(writer, direction)
-    summary = "Walls in {wall}, with {treatment} in {cloth}."
+    notes = NoteWriter(writer, direction, wall, fabric)
     return RoomConcept(
         name=write_title(writer, fabric.color),
         summary=writer.write_line(
-            [summary],
+            SUMMARIES,
             wall=wall.name,
             treatment="a roman shade" if style.treatment is Treatment.ROMAN else "drapery",
             cloth=f"a {fabric.description}" if fabric.is_print else fabric.description,
         ),
         palette=_build_palette(writer, direction, wall, trim, fabric),
-        wall=PaintSuggestion(
-            name=wall.name, hex=wall.color.hex, note=write_wall_note(writer, wall)
-        ),
-        trim=PaintSuggestion(
-            name=trim.name, hex=trim.color.hex, note=write_trim_note(writer, trim, wall)
-        ),
+        wall=PaintSuggestion(name=wall.name, hex=wall.color.hex, note=write_wall_note(notes)),
+        trim=PaintSuggestion(name=trim.name, hex=trim.color.hex, note=write_trim_note(notes, trim)),
         fabric=FabricSuggestion(
             fabric_id=fabric.fabric.id, reason=write_reason(writer, FABRIC_REASONS, match)
         ),
         style=style,
-        furniture_notes=write_furniture_notes(writer, direction, wall, fabric),
-        lighting_notes=write_lighting_notes(writer, direction, wall, fabric),
+        furniture_notes=write_furniture_notes(notes),
+        lighting_notes=write_lighting_notes(notes),
     )
 
 

@@ -11,9 +11,10 @@ from itertools import combinations
 
 import numpy as np
 
-from pleatwise.advice.candidates import Candidate
+from pleatwise.advice.candidates import HIGH_CONTRAST_TAG, Candidate
 from pleatwise.advice.color import Color, measure_hue_distance, measure_name_distance
 from pleatwise.advice.color_names import (
+    NEUTRAL_FAMILIES,
     Tone,
     get_family,
     is_neutral,
@@ -30,9 +31,10 @@ BLEND_DISTANCE = 4.5
 TONAL_HUE_DISTANCE = 24
 TONAL_STEP_RANGE = (10, 34)
 MIN_CONTRAST = 32
-MIN_DISTINCT_DISTANCE = 9
+MIN_DISTINCT_DISTANCE = 11
 GRAY_CHROMA = 6
 MAX_QUIET_CHROMA = 21
+MIN_WARM_CHROMA = 15
 # The warm color that designers set against a gray of each lightness: ochre on charcoal,
 # terracotta on mid gray, rose on pale gray, and brick on white.
 GRAY_LIGHTNESSES = (15, 35, 55, 75, 92)
@@ -79,7 +81,8 @@ def list_ideas(room: RoomProfile) -> list[Idea]:
         *_list_links(room),
         *(_list_tonal_ideas(wall) if wall else ()),
         *(_list_contrast_ideas(room, wall) if wall else ()),
-        *_list_temperature_ideas(room),
+        *_list_cooling_ideas(room),
+        *_list_warming_ideas(room),
         *_list_atmosphere_ideas(room),
         *_list_fallbacks(room),
     ]
@@ -87,17 +90,21 @@ def list_ideas(room: RoomProfile) -> list[Idea]:
 
 def is_echo(color: Color, feature: Feature) -> bool:
     """Return whether a person would call `color` the color of `feature`."""
+    if measure_name_distance(color, feature.color) >= ECHO_DISTANCE:
+        return False
     # Between red and yellow, a small turn of hue already changes a color's name.
     is_warm = Tone.WARM in list_color_tags(color) & list_color_tags(feature.color)
     hue_distance = measure_hue_distance(color.hue, feature.color.hue)
-    return (
-        get_family(feature.color) in name_color(color).families
-        and not (is_warm and hue_distance > WARM_ECHO_HUE_DISTANCE)
-        and measure_name_distance(color, feature.color) < ECHO_DISTANCE
+    return get_family(feature.color) in name_color(color).families and not (
+        is_warm and hue_distance > WARM_ECHO_HUE_DISTANCE
     )
 
 
 def is_same_hue(first: Color, second: Color) -> bool:
+    """Return whether a person would call the two colors lighter and darker tones of one."""
+    families = {get_family(first), get_family(second)}
+    if len(families) > 1 and not families <= {*NEUTRAL_FAMILIES, ColorFamily.BROWN}:
+        return False
     if max(first.chroma, second.chroma) < GRAY_CHROMA + 2:
         return is_neutral(first) == is_neutral(second)
     is_similar_chroma = abs(first.chroma - second.chroma) < 8 + 0.3 * second.chroma
@@ -161,7 +168,7 @@ def _list_tonal_ideas(wall: Feature) -> Iterator[Idea]:
 
     def is_blend(candidate: Candidate) -> bool:
         is_near = measure_name_distance(candidate.color, paint) < BLEND_DISTANCE
-        return is_near and not candidate.is_print
+        return is_near and not candidate.is_print and Tone.VIVID not in candidate.tags
 
     yield Idea(Relation.BLEND, 0.7, paint, is_blend, (wall,))
     yield create_step(Relation.DEEPER, -1)
@@ -196,34 +203,43 @@ def _list_contrast_ideas(room: RoomProfile, wall: Feature) -> Iterator[Idea]:
             yield Idea(Relation.COLOR, weight, ideal, is_colored, (wall,))
 
 
-def _list_temperature_ideas(room: RoomProfile) -> Iterator[Idea]:
+def _list_cooling_ideas(room: RoomProfile) -> Iterator[Idea]:
     def is_cool(candidate: Candidate) -> bool:
         return Tone.COOL in candidate.tags and Tone.NEUTRAL not in candidate.tags
 
-    def is_warm(candidate: Candidate) -> bool:
-        return Tone.WARM in candidate.tags and candidate.color.chroma > 16
-
-    warm_features = [
-        feature for feature in room.colored_features if Tone.WARM in list_color_tags(feature.color)
-    ]
+    features = [it for it in room.colored_features if Tone.WARM in list_color_tags(it.color)]
+    # A bright room can take a color deeper than its wood, and a dim one needs a lighter one.
+    step = 75 * (0.45 - room.brightness)
     # The opposite hue is a blue, and a quarter turn gives a green.
-    for feature, turn in zip(warm_features[:1] + warm_features[-1:], (195, 85), strict=False):
+    for feature, turn in zip(features[:1] + features[-1:], (200, 85), strict=False):
         color = feature.color
-        ideal = Color.from_lch(color.lightness, 8 + 0.35 * color.chroma, color.hue + turn)
-        yield Idea(Relation.COOL, 0.92, ideal, is_cool, (feature,))
+        lightness = min(max(color.lightness + step, 22), 82)
+        ideal = Color.from_lch(lightness, 8 + 0.42 * color.chroma, color.hue + turn)
+        yield Idea(Relation.COOL, 0.88, ideal, is_cool, (feature,))
 
-    cool_features = [feature for feature in room.features if is_cool_or_gray(feature)]
-    for feature in sorted(cool_features, key=lambda feature: -feature.color.chroma)[:2]:
-        color = feature.color
-        lightness, chroma, hue = (
-            float(np.interp(color.lightness, GRAY_LIGHTNESSES, values)) for values in WARM_PARTNERS
-        )
-        if not is_neutral(color):
-            hue = float(np.interp(color.hue, (120, 200, 270, 330), (20, 45, 75, 90)))
-        weight = 0.6 if room.is_warm else 0.88
-        yield Idea(
-            Relation.WARM, weight, Color.from_lch(lightness, chroma, hue), is_warm, (feature,)
-        )
+
+def _list_warming_ideas(room: RoomProfile) -> Iterator[Idea]:
+    """A strong warm color for the coolest feature and, in a cool room, a soft one as well."""
+
+    def is_warm(candidate: Candidate) -> bool:
+        return Tone.WARM in candidate.tags and candidate.color.chroma > MIN_WARM_CHROMA
+
+    features = [feature for feature in room.features if is_cool_or_gray(feature)]
+    if not features:
+        return
+    weight = 0.6 if room.is_warm else 0.85
+    coolest = min(features, key=lambda feature: feature.color.warmth)
+    color = coolest.color
+    lightness, chroma, hue = (
+        float(np.interp(color.lightness, GRAY_LIGHTNESSES, values)) for values in WARM_PARTNERS
+    )
+    if not is_neutral(color):
+        hue = float(np.interp(color.hue, (120, 200, 270, 330), (20, 45, 75, 90)))
+    yield Idea(Relation.WARM, weight, Color.from_lch(lightness, chroma, hue), is_warm, (coolest,))
+    if room.is_cool:
+        largest = max(features, key=lambda feature: feature.share)
+        soft = Color.from_lch(50 + 0.35 * largest.color.lightness, 24, 70)
+        yield Idea(Relation.WARM, 0.75, soft, is_warm, (largest,))
 
 
 def _list_atmosphere_ideas(room: RoomProfile) -> Iterator[Idea]:
@@ -231,8 +247,7 @@ def _list_atmosphere_ideas(room: RoomProfile) -> Iterator[Idea]:
     wall = room.get_feature(Surface.WALL)
 
     def is_bold_print(candidate: Candidate) -> bool:
-        lightnesses = [color.lightness for color in candidate.colors]
-        return max(lightnesses) - min(lightnesses) > 12
+        return HIGH_CONTRAST_TAG in candidate.tags
 
     def is_quiet(candidate: Candidate) -> bool:
         return not candidate.is_print and candidate.color.chroma < MAX_QUIET_CHROMA

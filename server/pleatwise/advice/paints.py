@@ -1,6 +1,6 @@
 """Chooses wall and trim paint. The names are Pleatwise's own, not a manufacturer's."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from pleatwise.advice.color import (
     Color,
@@ -12,13 +12,15 @@ from pleatwise.advice.color_names import Tone, get_family, is_neutral, list_colo
 from pleatwise.advice.direction.direction import Direction
 from pleatwise.advice.direction.matching import is_color_allowed, score_fit
 from pleatwise.advice.errors import TooFewOptionsError
-from pleatwise.advice.ideas import is_cool_or_gray, is_same_hue
+from pleatwise.advice.ideas import is_cool_or_gray
 from pleatwise.advice.room.profile import Feature, RoomProfile, Surface
 from pleatwise.catalog.attributes import ColorFamily
 
-MIN_VISIBLE_CHANGE = 11.0
+MIN_VISIBLE_CHANGE = 10.5
 MIN_FABRIC_DIFFERENCE = 12.0
-DIRECTION_WEIGHT = 1.0
+MIN_FABRIC_LIGHTNESS_STEP = 15
+MAX_DIRECTION_SCORE = 0.4
+STYLE_PAINT_BONUS = 0.6
 MAX_LIGHTNESS_CHANGE = 24
 DARK_WALL_LIGHTNESS = 38
 
@@ -58,18 +60,14 @@ def choose_wall_paint(room: RoomProfile, direction: Direction, fabric_color: Col
     colors = [paint.color for paint in paints]
     wall = room.get_feature(Surface.WALL)
     changes = measure_differences(wall.color, colors) if wall else [100.0] * len(paints)
-    is_dark_requested = any(
-        Tone.DARK in term.tags or term.weights.get(Tone.DARK, 0) >= 1
-        for term in direction.preferred
-    )
     scores = [
-        DIRECTION_WEIGHT * score_fit(direction, list_color_tags(color), color)
-        + _score_with_room(room, color, is_dark_requested)
-        + _score_with_fabric(fabric_color, color)
+        _score_with_direction(direction, paint)
+        + _score_with_room(room, paint.color, _is_dark_requested(direction))
+        + _score_with_fabric(fabric_color, paint.color)
         - 2 * (change < MIN_VISIBLE_CHANGE)
         - (contrast < MIN_FABRIC_DIFFERENCE)
-        for color, change, contrast in zip(
-            colors, changes, measure_differences(fabric_color, colors), strict=True
+        for paint, change, contrast in zip(
+            paints, changes, measure_differences(fabric_color, colors), strict=True
         )
     ]
     return paints[scores.index(max(scores))]
@@ -102,9 +100,28 @@ def find_opposed_feature(room: RoomProfile, color: Color) -> Feature | None:
     features = room.list_features(Surface.FLOOR, Surface.FURNITURE)
     for feature in sorted(features, key=lambda feature: -feature.color.chroma):
         is_warm = Tone.WARM in list_color_tags(feature.color) and not is_neutral(feature.color)
-        if (Tone.COOL in tags and is_warm) or (Tone.WARM in tags and is_cool_or_gray(feature)):
+        is_cool = is_cool_or_gray(feature) and get_family(feature.color) is not ColorFamily.BLACK
+        if (Tone.COOL in tags and is_warm) or (Tone.WARM in tags and is_cool):
             return feature
     return None
+
+
+def _is_dark_requested(direction: Direction) -> bool:
+    return any(
+        Tone.DARK in term.tags or term.weights.get(Tone.DARK, 0) >= 1
+        for term in direction.preferred
+    )
+
+
+def _score_with_direction(direction: Direction, paint: Paint) -> float:
+    """A color that the direction asks for is already in the fabric, so it counts little here."""
+    tags = list_color_tags(paint.color)
+    wishes = replace(direction, preferred=tuple(it for it in direction.preferred if not it.look))
+    return (
+        min(score_fit(wishes, tags, paint.color), MAX_DIRECTION_SCORE)
+        + 2 * score_fit(Direction(direction.wall_colors), tags, paint.color)
+        + STYLE_PAINT_BONUS * (paint.name in direction.look.paints)
+    )
 
 
 def _score_with_room(room: RoomProfile, color: Color, is_dark_requested: bool) -> float:
@@ -131,10 +148,11 @@ def _score_with_room(room: RoomProfile, color: Color, is_dark_requested: bool) -
 
 
 def _score_with_fabric(fabric: Color, paint: Color) -> float:
-    """One of the two is neutral, or their hues are neighbors or opposites."""
+    """They differ in depth. One is neutral, or their hues are the same or far apart."""
+    depth = 0.4 * min(abs(fabric.lightness - paint.lightness) / MIN_FABRIC_LIGHTNESS_STEP, 1)
     if is_neutral(fabric) or is_neutral(paint):
-        return 0.3 if is_neutral(fabric) != is_neutral(paint) else 0.15
+        return depth + (0.3 if is_neutral(fabric) != is_neutral(paint) else 0.15)
     distance = measure_hue_distance(fabric.hue, paint.hue)
-    if is_same_hue(paint, fabric) or distance < 25:
-        return 0.3
-    return 0.2 if distance > 75 and paint.chroma < 17 else -0.4
+    if distance < 20:
+        return depth + 0.2
+    return depth + (0.2 if distance > 75 and paint.chroma < 17 else -0.4)

@@ -18,13 +18,16 @@ MAX_BLUE_HUE = 262
 def extend_palette(
     palette: Sequence[Color], options: Iterable[Color], direction: Direction, max_count: int
 ) -> list[Color]:
-    """Add, in order, each allowed option that differs from the palette, up to `max_count`."""
+    """Add, in order, each allowed option of a new name and color, up to `max_count`."""
     colors = list(palette)
     for option in options:
         if len(colors) >= max_count:
             break
-        is_distinct = min(measure_differences(option, colors), default=100) >= MIN_SWATCH_DIFFERENCE
-        if is_distinct and is_color_allowed(direction, option):
+        if (
+            name_color(option) not in map(name_color, colors)
+            and is_color_allowed(direction, option)
+            and min(measure_differences(option, colors), default=100) >= MIN_SWATCH_DIFFERENCE
+        ):
             colors.append(option)
     return colors
 

@@ -4,27 +4,24 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
 from pleatwise.advice.candidates import Candidate
-from pleatwise.advice.color import measure_differences, measure_hue_distance, measure_name_distance
-from pleatwise.advice.color_names import Tone, get_family
+from pleatwise.advice.color import measure_differences, measure_name_distance
+from pleatwise.advice.color_names import Tone
 from pleatwise.advice.direction.direction import Direction
 from pleatwise.advice.direction.matching import is_fabric_allowed, is_requested, score_fit
 from pleatwise.advice.direction.terms import TermKind
 from pleatwise.advice.ideas import Idea, list_ideas
 from pleatwise.advice.room.profile import RoomProfile
-from pleatwise.catalog.attributes import ColorFamily
+from pleatwise.advice.suitability import list_tag_weights, score_color
+from pleatwise.advice.treatment import choose_treatment
 
 SCORE_PER_DISTANCE = 1 / 18
 MAX_DISTANCE_PENALTY = 1.1
-CLASH_HUE_RANGE = (35, 130)
-CLASH_PENALTY = 0.35
-BUSY_PRINT_PENALTY = 0.3
-DIM_DARK_PENALTY = 0.25
 
 MIN_DIFFERENCE = 10.0
 # Each applies once per earlier pick that has the same attribute.
 REPEATED_RELATION_PENALTY = 0.22
 REPEATED_IDEA_PENALTY = 0.3
-REPEATED_FEATURE_PENALTY = 0.05
+REPEATED_FEATURE_PENALTY = 0.08
 REPEATED_FAMILY_PENALTY = 0.22
 REPEATED_NEUTRAL_PENALTY = 0.07
 REPEATED_CLOTH_PENALTY = 0.06
@@ -45,9 +42,11 @@ def find_matches(
     room: RoomProfile, direction: Direction, candidates: Sequence[Candidate]
 ) -> list[Match]:
     """Return every allowed fabric with every idea that accepts it, from the highest score."""
+    weights = list_tag_weights(room, choose_treatment(room, direction))
     suitabilities = {
         candidate: score_fit(direction, candidate.tags, candidate.color)
-        - _measure_drawbacks(room, candidate)
+        + score_color(room, candidate)
+        + sum(weight for tag, weight in weights if tag in candidate.tags)
         for candidate in candidates
         if is_fabric_allowed(direction, candidate)
     }
@@ -106,22 +105,6 @@ def _find_best(matches: Sequence[Match], measure_penalty: Callable[[Match], floa
 def _score_idea(idea: Idea, candidate: Candidate) -> float:
     distance = measure_name_distance(idea.ideal, candidate.color) if idea.ideal else 0
     return idea.weight - min(distance * SCORE_PER_DISTANCE, MAX_DISTANCE_PENALTY)
-
-
-def _measure_drawbacks(room: RoomProfile, candidate: Candidate) -> float:
-    """A vivid hue clashes with one that is neither its neighbor nor its opposite."""
-    is_clashing = Tone.VIVID in candidate.tags and any(
-        get_family(feature.color) is not ColorFamily.BROWN
-        and CLASH_HUE_RANGE[0]
-        < measure_hue_distance(feature.color.hue, candidate.color.hue)
-        < CLASH_HUE_RANGE[1]
-        for feature in room.colored_features[:2]
-    )
-    return (
-        CLASH_PENALTY * is_clashing
-        + BUSY_PRINT_PENALTY * (room.is_busy and candidate.is_print)
-        + DIM_DARK_PENALTY * (room.is_dim and Tone.DARK in candidate.tags)
-    )
 
 
 def _measure_repetition(match: Match, picks: Sequence[Match], direction: Direction) -> float:

@@ -3,7 +3,7 @@
 from pleatwise.advice.color_names import name_color
 from pleatwise.advice.ideas import Relation
 from pleatwise.advice.ranking import Match
-from pleatwise.advice.wording import Writer, name_feature
+from pleatwise.advice.wording import Writer, describe_feature, name_feature
 
 FABRIC_REASONS = {
     Relation.ECHO: (
@@ -15,6 +15,7 @@ FABRIC_REASONS = {
     Relation.FLOOR: (
         "Carries the color of {feature} up to the window",
         "Ties the window to {feature}",
+        "Shares its tone with {feature}",
     ),
     Relation.LINK: (
         "Its colors link {your} {first} and {second}",
@@ -23,10 +24,12 @@ FABRIC_REASONS = {
     Relation.BLEND: (
         "Melts into {feature} for a seamless look",
         "Stays close to {feature}, so the window feels calm",
+        "Near enough to {feature} to make the room feel larger",
     ),
     Relation.DEEPER: (
         "A few shades deeper than {feature}, tone on tone",
         "Adds depth to {feature} without a new color",
+        "A deeper tone of {feature}, to define the window softly",
     ),
     Relation.LIGHTER: (
         "A few shades lighter than {feature}",
@@ -51,7 +54,7 @@ FABRIC_REASONS = {
     Relation.WARM: (
         "{color} warms up {feature}",
         "Adds warmth next to {feature}",
-        "{color} takes the chill off {feature}",
+        "{color} glows beside {feature}",
         "A warm counterpoint to {feature}",
     ),
     Relation.COLOR: (
@@ -64,12 +67,12 @@ FABRIC_REASONS = {
         "Gives {feature} some pattern to play against",
     ),
     Relation.QUIET: (
-        "Plain cloth rests the eye in a room full of detail",
+        "Plain {color} rests the eye in a room full of detail",
         "Quiet enough for all the detail in {your} room",
     ),
     Relation.DAYLIGHT: (
-        "Lets daylight into a room that looks dim in the photo",
-        "Pale and translucent, for a room short of light",
+        "Lets daylight into {your} room, which looks dim in the photo",
+        "Light in color and weave, for a room short of daylight",
     ),
     Relation.APART: (
         "Stands apart from {feature}",
@@ -90,19 +93,19 @@ FABRIC_REASONS = {
 
 SCHEME_REASONS = {
     Relation.ECHO: ("Built around {feature}", "Grows from {feature}", "Led by {feature}"),
-    Relation.FLOOR: ("Grounded in {feature}", "Drawn up from {feature}"),
+    Relation.FLOOR: ("Grounded in {feature}", "Takes its base from {feature}"),
     Relation.LINK: (
         "One print links {your} {first} and {second}",
         "Joins {your} {first} and {second}",
     ),
-    Relation.BLEND: ("Quiet layers over {feature}", "Calm against {feature}"),
+    Relation.BLEND: ("Quiet layers that begin with {feature}", "Stays calm and close to {feature}"),
     Relation.DEEPER: ("Starts a few shades deeper than {feature}", "More depth for {feature}"),
     Relation.LIGHTER: (
         "Starts a few shades lighter than {feature}",
         "A lighter touch for {feature}",
     ),
     Relation.FRAME: ("Strong contrast for {feature}", "{color} anchors {feature}"),
-    Relation.LIFT: ("{color} lightens {feature}", "Light relief for {feature}"),
+    Relation.LIFT: ("{color} lightens {feature}", "Fresh and pale against {feature}"),
     Relation.COOL: ("Cool contrast for {feature}", "{color} balances {feature}"),
     Relation.WARM: ("{color} warms up {feature}", "Warmth to set against {feature}"),
     Relation.COLOR: ("{color} brings color to {feature}", "Fresh color for {feature}"),
@@ -113,7 +116,7 @@ SCHEME_REASONS = {
     ),
     Relation.DAYLIGHT: ("Pale cloth for a room short of light", "Keeps daylight in a dim room"),
     Relation.APART: ("{color} stands apart from {feature}", "Sets {color} against {feature}"),
-    Relation.NEAR: ("{color} sits easily with {feature}", "Starts close to {feature}"),
+    Relation.NEAR: ("Sits easily with {feature}", "Starts close to {feature}"),
     Relation.DIRECTION: ("Built around a {cloth}",),
 }
 
@@ -124,6 +127,6 @@ def write_reason(writer: Writer, reasons: dict[Relation, tuple[str, ...]], match
         reasons[match.idea.relation],
         color=name_color(match.candidate.color).name,
         cloth=match.candidate.description,
-        feature=writer.describe_feature(features[0]) if features else "",
+        feature=describe_feature(features[0]) if features else "",
         **dict(zip(("first", "second"), map(name_feature, features), strict=False)),
     )

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from pleatwise.advice.candidates import Candidate
 from pleatwise.advice.color import Color, measure_differences
-from pleatwise.advice.color_names import Tone
+from pleatwise.advice.color_names import Tone, name_color
 from pleatwise.advice.direction.direction import Direction
 from pleatwise.advice.errors import TooFewOptionsError
 from pleatwise.advice.ideas import Relation, is_same_hue
@@ -29,8 +29,9 @@ MAX_FABRIC_COUNT = 3
 MAX_LAST_SCORE_GAP = 0.3
 MIN_COMPANION_DIFFERENCE = 12.0
 MIN_COMPANION_SCORE = 0.2
-ROOM_SCORE_WEIGHT = 0.25
-SUITABILITY_WEIGHT = 0.45
+IDEA_WEIGHT = 0.25
+SUITABILITY_WEIGHT = 0.7
+MAX_COMPANION_SUITABILITY = 0.7
 REUSE_PENALTY = 0.6
 # The whole scheme must keep the promise of these relations' reasons.
 TONAL_RELATIONS = (Relation.BLEND, Relation.DEEPER, Relation.LIGHTER, Relation.QUIET)
@@ -94,11 +95,12 @@ def _add_companions(
             option
             for option, difference in zip(options, differences, strict=True)
             if difference >= MIN_COMPANION_DIFFERENCE
+            and name_color(option.color) != name_color(fabrics[-1].color)
         ]
         scores = {
             option: harmony
-            + ROOM_SCORE_WEIGHT * (best_matches[option].score - lead.score)
-            + SUITABILITY_WEIGHT * (best_matches[option].suitability - lead.suitability)
+            + _score_companion(best_matches[option])
+            - _score_companion(lead)
             - REUSE_PENALTY * used.count(option)
             for option in options
             if (harmony := _score_harmony(lead.idea.relation, fabrics, option)) > 0
@@ -108,6 +110,12 @@ def _add_companions(
             break
         fabrics.append(best)
     return fabrics
+
+
+def _score_companion(match: Match) -> float:
+    """A companion must suit the direction, but need not be the color or cloth that it names."""
+    suitability = min(match.suitability, MAX_COMPANION_SUITABILITY)
+    return IDEA_WEIGHT * (match.score - match.suitability) + SUITABILITY_WEIGHT * suitability
 
 
 def _score_harmony(relation: Relation, fabrics: Sequence[Candidate], option: Candidate) -> float:

@@ -5,8 +5,8 @@ from pleatwise.advice.color_names import name_color
 from pleatwise.advice.wording import Writer
 
 _TITLES_BY_COLOR_NAMES = {
-    ("white", "warm white"): "First Light, Whitewash, Fresh Linen, Porcelain, Paper Lantern",
-    ("cream", "butter yellow"): "Buttermilk, Morning Sun, Primrose, Vanilla, Candlelight",
+    ("white", "warm white"): "First Light, Whitewash, Cloud Cover, Porcelain, Paper Lantern",
+    ("cream", "butter yellow"): "Buttermilk, Morning Sun, Shortbread, Vanilla, Candlelight",
     ("light gray", "gray"): "River Stone, Morning Fog, Pewter, Soft Rain, Flagstone",
     ("charcoal", "black"): "Inkwell, After Dark, Graphite, Cast Iron, Nocturne",
     ("greige", "taupe"): "Driftwood, Weathered Oak, Field Stone, Quiet Earth, Birch Bark",

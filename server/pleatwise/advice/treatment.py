@@ -1,116 +1,184 @@
-"""Suggests a treatment, heading and length for the main window."""
+"""Suggests a treatment, heading, mount and length for the main window."""
 
 from pleatwise.advice.direction.direction import Direction
 from pleatwise.advice.direction.terms import TermKind
 from pleatwise.advice.results import StyleSuggestion
-from pleatwise.advice.room.profile import WindowProfile
+from pleatwise.advice.room.profile import RoomProfile, WindowProfile
 from pleatwise.advice.wording import Writer
 from pleatwise.imaging.material import Opacity
-from pleatwise.imaging.style import Heading, Length, Mount, Treatment
+from pleatwise.imaging.style import HEADINGS_BY_TREATMENT, Heading, Length, Mount, Treatment
 
 MIN_OBSTRUCTION = 0.6
 MAX_CLEAR_OBSTRUCTION = 0.25
 LOW_SILL_M = 0.35
-HIGH_SILL_M = 0.92
-MIN_STACK_CLEARANCE_M = 0.15
+COUNTER_SILL_M = 0.88
+MIN_STACK_CLEARANCE_M = 0.1
 WIDE_ASPECT = 1.35
 TALL_ASPECT = 0.75
 MAX_ROMAN_WIDTH_M = 2.2
 
 _HEADING_REASONS = {
-    Heading.PINCH_PLEAT: "Pinch pleats hang in full, tailored folds",
-    Heading.RIPPLE_FOLD: "Ripple folds glide aside in even waves",
-    Heading.GROMMET: "Grommets make deep, simple folds",
-    Heading.ROD_POCKET: "A rod pocket gathers softly",
-    Heading.FLAT: "A flat fold keeps the lines clean",
-    Heading.HOBBLED: "Hobbled folds add soft depth",
-    Heading.RELAXED: "A relaxed fold falls in an easy curve",
+    Heading.PINCH_PLEAT: (
+        "Pinch pleats hang in full, tailored folds",
+        "Pinch pleats keep their shape, open or closed",
+        "Sewn-in pinch pleats give a finished top edge",
+    ),
+    Heading.RIPPLE_FOLD: (
+        "Ripple folds glide aside in even waves",
+        "Ripple folds draw one unbroken line",
+        "Ripple folds stack tightly and leave the glass clear",
+    ),
+    Heading.GROMMET: ("Grommets make deep, simple folds", "Grommets put the rod on show"),
+    Heading.ROD_POCKET: (
+        "A rod pocket gathers softly",
+        "A rod pocket gives a loose, unfussy top",
+        "Gathers on a rod pocket look informal",
+    ),
+    Heading.FLAT: (
+        "A flat fold keeps the lines clean",
+        "A flat fold shows the cloth as one smooth panel",
+        "A flat fold stacks neatly at the top",
+    ),
+    Heading.HOBBLED: ("Hobbled folds add soft depth", "Hobbled folds look full even when lowered"),
+    Heading.RELAXED: (
+        "A relaxed fold falls in an easy curve",
+        "The dip of a relaxed fold softens the frame",
+    ),
 }
+_REQUESTED_LENGTH_REASONS = {
+    Length.SILL: "Ending at the sill, as you asked, leaves the wall below {your} window free",
+    Length.APRON: "Ending just below the sill, as you asked, covers the frame of {your} window",
+    Length.FLOOR: "Reaching the floor, as you asked, makes {your} window look taller",
+}
+_INSIDE_MOUNT_REASON = (
+    "An inside mount ends at the sill and leaves the frame of {your} window in view"
+)
+
+
+def choose_treatment(room: RoomProfile, direction: Direction) -> Treatment:
+    prefers_roman = _list_roman_reasons(room.window, direction) or direction.mount is Mount.INSIDE
+    return direction.treatment or (Treatment.ROMAN if prefers_roman else Treatment.DRAPERY)
 
 
 def suggest_style(writer: Writer, direction: Direction) -> StyleSuggestion:
-    window = writer.room.window
-    roman_reason = _find_roman_reason(window, direction)
-    treatment = direction.treatment or (Treatment.ROMAN if roman_reason else Treatment.DRAPERY)
-    if treatment is Treatment.ROMAN:
-        heading = direction.look.fold or _choose_fold(writer)
-        is_door = window is not None and window.sill_height < LOW_SILL_M
-        length = Length.FLOOR if is_door else Length.SILL
-        templates = roman_reason or ("A roman shade leaves the wall around {your} window free",)
-    else:
-        heading = direction.look.heading or _choose_heading(window)
-        length, templates = _choose_drapery_length(window)
+    treatment = choose_treatment(writer.room, direction)
+    heading = _choose_heading(writer.room, direction, treatment)
+    mount = direction.mount or Mount.OUTSIDE
+    length, length_reasons = _choose_length(writer.room.window, direction, treatment)
 
-    heading_reason = _HEADING_REASONS[heading]
-    if direction.style:
-        heading_reason += f", which suits a {direction.style.adjective} room"
-    sentences = [writer.write_line(templates), writer.write_line([heading_reason])]
-    if any(term.tags == {Opacity.BLACKOUT} for term in direction.preferred):
+    heading_reason = writer.write_line(_HEADING_REASONS[heading])
+    if direction.style and heading in (direction.look.heading, direction.look.fold):
+        suffixes = ("{reason}, which suits a {style} room", "{reason}, for a {style} look")
+        heading_reason = writer.write_line(
+            suffixes, reason=heading_reason, style=direction.style.adjective
+        )
+    sentences = [writer.write_line(length_reasons), heading_reason]
+    if mount is Mount.OUTSIDE and any(it.tags == {Opacity.BLACKOUT} for it in direction.preferred):
         sentences.append("An outside mount stops light at the edges")
     return StyleSuggestion(
         treatment=treatment,
         heading=heading,
-        mount=Mount.OUTSIDE,
+        mount=mount,
         length=length,
         reason=". ".join(sentences) + ".",
     )
 
 
-def _find_roman_reason(window: WindowProfile | None, direction: Direction) -> tuple[str, ...]:
+def _list_roman_reasons(window: WindowProfile | None, direction: Direction) -> tuple[str, ...]:
     """Return the templates that argue for a roman shade; none if drapery is the better choice."""
+    if window and _is_low(window):
+        return ()
     for room_type in direction.list_preferred(TermKind.ROOM):
         if room_type.roman_reason:
             return (f"A roman shade {room_type.roman_reason}",)
-    if window is None or window.width > MAX_ROMAN_WIDTH_M or window.sill_height < LOW_SILL_M:
+    if window is None or window.width > MAX_ROMAN_WIDTH_M:
         return ()
-    if _is_obstructed(window) and window.sill_height > HIGH_SILL_M:
+    if _is_above_furniture(window):
         return (
             "A roman shade stays clear of the furnishings below {your} window",
-            "With furnishings below {your} window, a roman shade has more room than long panels",
+            "Long panels would crowd what stands below {your} window, and a roman shade will not",
+            "The space below {your} window is in use, so a roman shade fits better than panels",
         )
     if window.side_clearance < MIN_STACK_CLEARANCE_M:
-        return ("{your} window is close to a corner, and a roman shade needs no room at the sides",)
+        return ("There is little wall beside {your} window, and a roman shade needs none",)
     return ()
 
 
-def _choose_drapery_length(window: WindowProfile | None) -> tuple[Length, tuple[str, ...]]:
-    if window is None:
-        return Length.FLOOR, (
-            "Floor-length panels suit most rooms; no window was found to measure",
-        )
-    if window.sill_height < LOW_SILL_M:
-        return Length.FLOOR, ("{your} window reaches low, so the panels should meet the floor",)
-    if _is_obstructed(window) and window.sill_height > HIGH_SILL_M:
+def _choose_heading(room: RoomProfile, direction: Direction, treatment: Treatment) -> Heading:
+    """Return the heading named, or else the style's, or else the room's; never an excluded one."""
+    window = room.window
+    if treatment is Treatment.ROMAN:
+        options = [direction.look.fold, Heading.RELAXED if room.is_calm else Heading.FLAT]
+    else:
+        # Ripple folds stack into the least space, which a wide window needs.
+        default = Heading.RIPPLE_FOLD if window and _is_wide(window) else Heading.PINCH_PLEAT
+        # A rod pocket does not slide, so it cannot cover a door or a long run of glass.
+        must_slide = window is not None and (_is_low(window) or window.width > MAX_ROMAN_WIDTH_M)
+        is_usable = not (must_slide and direction.look.heading is Heading.ROD_POCKET)
+        options = [direction.look.heading if is_usable else None, default]
+    headings = HEADINGS_BY_TREATMENT[treatment]
+    excluded = {term.heading for term in direction.excluded}
+    ranked = [it for it in (direction.heading, *options, *headings) if it and it in headings]
+    return next((heading for heading in ranked if heading not in excluded), ranked[0])
+
+
+def _choose_length(
+    window: WindowProfile | None, direction: Direction, treatment: Treatment
+) -> tuple[Length, tuple[str, ...]]:
+    """Return the length, and the templates that explain it."""
+    if direction.mount is Mount.INSIDE:
+        return Length.SILL, (_INSIDE_MOUNT_REASON,)
+    if direction.length:
+        return direction.length, (_REQUESTED_LENGTH_REASONS[direction.length],)
+    if treatment is Treatment.ROMAN:
+        default = ("A roman shade leaves the wall around {your} window free",)
+        length = Length.FLOOR if window and _is_low(window) else Length.SILL
+        return length, _list_roman_reasons(window, direction) or default
+    if window and _is_above_furniture(window):
         return Length.SILL, ("Sill-length panels stop above the furnishings below {your} window",)
+    return Length.FLOOR, _list_floor_length_reasons(window)
+
+
+def _list_floor_length_reasons(window: WindowProfile | None) -> tuple[str, ...]:
+    if window is None:
+        return ("Floor-length panels suit most rooms; no window was found to measure",)
+    if _is_low(window):
+        return (
+            "{your} window reaches low, so the panels should meet the floor",
+            "With glass this close to the floor, only full-length panels cover {your} window",
+        )
     if _is_wide(window):
-        return Length.FLOOR, (
+        return (
             "{your} window is wider than it is tall, and floor-length panels give it height",
             "Floor-length panels add height to {your} wide window",
+            "Long panels at each end balance the width of {your} window",
         )
     if window.is_whole and window.width < TALL_ASPECT * window.height:
-        return Length.FLOOR, (
+        return (
             "Floor-length panels hung past the frame make {your} narrow window look wider",
             "{your} window is tall and narrow, and floor-length panels give it width",
+            "Long panels that rest on the wall, not the glass, widen {your} narrow window",
         )
     if _is_obstructed(window):
-        return Length.FLOOR, (
+        return (
             "Floor-length panels can fall behind the furnishings in front of {your} window",
             "Floor-length panels make a backdrop for the furnishings in front of {your} window",
+            "Panels can reach the floor if the furnishings stand a little off {your} window",
         )
     if window.obstruction is not None and window.obstruction < MAX_CLEAR_OBSTRUCTION:
-        return Length.FLOOR, (
+        return (
             "The wall below {your} window is clear, so panels can reach the floor",
+            "Little stands below {your} window, which leaves room for floor-length panels",
         )
-    return Length.FLOOR, ("Floor-length panels make {your} window look taller",)
+    return (
+        "Floor-length panels make {your} window look taller",
+        "Hung above the frame and down to the floor, panels give {your} window more presence",
+        "Panels that reach the floor draw the eye up to {your} window",
+    )
 
 
-def _choose_heading(window: WindowProfile | None) -> Heading:
-    """Ripple folds stack into the least space, which a wide window needs."""
-    return Heading.RIPPLE_FOLD if window and _is_wide(window) else Heading.PINCH_PLEAT
-
-
-def _choose_fold(writer: Writer) -> Heading:
-    return Heading.RELAXED if writer.room.is_calm else Heading.FLAT
+def _is_low(window: WindowProfile) -> bool:
+    return window.sill_height < LOW_SILL_M
 
 
 def _is_wide(window: WindowProfile) -> bool:
@@ -119,3 +187,7 @@ def _is_wide(window: WindowProfile) -> bool:
 
 def _is_obstructed(window: WindowProfile) -> bool:
     return (window.obstruction or 0) > MIN_OBSTRUCTION
+
+
+def _is_above_furniture(window: WindowProfile) -> bool:
+    return _is_obstructed(window) and window.sill_height > COUNTER_SILL_M

@@ -1,18 +1,12 @@
 """Phrases that refer to a room, for its owner or for a professional."""
 
+import hashlib
 import re
-import zlib
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from pleatwise.advice.room.profile import Feature, RoomProfile, Surface
 
-_FEATURE_PHRASES = {
-    Surface.WALL: "{your} {name} walls",
-    Surface.FLOOR: "{your} {name} floor",
-    Surface.FURNITURE: "the {name} in {your} furnishings",
-    Surface.ACCENT: "the touches of {name} in {your} room",
-}
 _SURFACE_NOUNS = {
     Surface.WALL: "walls",
     Surface.FLOOR: "floor",
@@ -30,27 +24,31 @@ class Writer:
 
     room: RoomProfile
     is_professional: bool = False
-    _used_templates: list[str] = field(default_factory=list)
-
-    @property
-    def possessive(self) -> str:
-        return "the" if self.is_professional else "your"
-
-    def describe_feature(self, feature: Feature) -> str:
-        """For example "your beige walls" or "the navy in your furnishings"."""
-        phrase = _FEATURE_PHRASES[feature.surface]
-        return phrase.format(your=self.possessive, name=feature.color_name)
+    _used_phrases: list[str] = field(default_factory=list)
 
     def write_line(self, templates: Sequence[str], **values: str) -> str:
-        """Fill one of `templates`; "{your}" is always available. The room decides which one."""
-        colors = "".join(feature.color_name for feature in self.room.features)
-        start = zlib.crc32((colors + templates[0]).encode()) % len(templates)
-        template = min([*templates[start:], *templates[:start]], key=self._used_templates.count)
-        self._used_templates.append(template)
-        line = re.sub(
-            r"\b([Aa]) (?=[aeio])", r"\1n ", template.format(your=self.possessive, **values)
-        )
+        """Fill one of `templates`. Both they and `values` may contain "{your}"."""
+        template = self.choose_phrase(templates, key="".join(values.values()))
+        line = template.format(your="{your}", **values)
+        line = line.replace("{your}", "the" if self.is_professional else "your")
+        line = re.sub(r"\b([Aa]) (?=[aeio])", r"\1n ", line)
         return capitalize_first(line).replace("'", "\N{RIGHT SINGLE QUOTATION MARK}")
+
+    def choose_phrase(self, phrases: Sequence[str], key: str = "") -> str:
+        """Return one of the least used `phrases`. The room's colors and `key` decide which."""
+        colors = "".join(feature.color.hex for feature in self.room.features)
+        digest = hashlib.blake2s((colors + key + phrases[0]).encode()).digest()
+        start = digest[0] % len(phrases)
+        phrase = min([*phrases[start:], *phrases[:start]], key=self._used_phrases.count)
+        self._used_phrases.append(phrase)
+        return phrase
+
+
+def describe_feature(feature: Feature) -> str:
+    """For example "{your} beige walls" or "the navy in {your} furnishings"."""
+    if feature.surface is Surface.FURNITURE:
+        return f"the {feature.color_name} in {{your}} furnishings"
+    return f"{{your}} {name_feature(feature)}"
 
 
 def name_feature(feature: Feature) -> str:

@@ -36,7 +36,7 @@ def interpret_direction(context: Context, request: DirectionRequest) -> Interpre
     return InterpretationResponse(
         terms=[
             TermResponse(kind=term.kind, label=term.label, is_excluded=term in direction.excluded)
-            for term in (*direction.preferred, *direction.excluded)
+            for term in (*direction.preferred, *direction.wall_colors, *direction.excluded)
         ],
         hardware_finish=direction.hardware_finish,
         matching_fabric_count=sum(is_fabric_allowed(direction, it) for it in candidates),

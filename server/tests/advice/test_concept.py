@@ -6,6 +6,7 @@ from pleatwise.advice.color import Color, measure_differences
 from pleatwise.advice.concept import create_concept
 from pleatwise.advice.direction.parsing import parse_direction
 from pleatwise.advice.errors import TooFewOptionsError
+from pleatwise.advice.notes.writing import TEMPLATES
 from pleatwise.advice.room.profile import Surface
 from pleatwise.advice.wording import Writer
 from tests.advice.rooms import BEIGE_ROOM, CANDIDATES, DARK_ROOM, EMPTY_ROOM, GRAY_ROOM
@@ -35,6 +36,34 @@ def test_fabric_reason_does_not_rest_on_the_old_walls():
 
 def test_moody_direction_gets_dark_walls():
     assert Color.from_hex(create(BEIGE_ROOM, "dark and moody").wall.hex).lightness < 40
+
+
+def test_color_named_for_the_walls_is_the_paint():
+    assert "Sage" in create(BEIGE_ROOM, "sage walls, white curtains").wall.name
+
+
+def test_paint_is_one_of_the_style():
+    assert create(GRAY_ROOM, "coastal").wall.name in parse_direction("coastal").look.paints
+
+
+def test_different_rooms_share_no_note():
+    concepts = [create(room, "modern") for room in (BEIGE_ROOM, GRAY_ROOM, DARK_ROOM)]
+    notes = [note for it in concepts for note in (*it.furniture_notes, *it.lighting_notes)]
+
+    assert len(set(notes)) == len(notes)
+
+
+def test_every_template_has_only_known_fields():
+    known_fields = {"your", "paint", "walls", "fabric", "cloth", "color", "description"}
+    fields_by_note = {
+        "wall_change": {"feature", "change", "paint_color"},
+        "trim": {"trim_temperature"},
+        "style": {"style", "materials"},
+        "light_level": {"lamp"},
+    }
+    for note, situations in TEMPLATES.items():
+        fields = set(re.findall(r"{(\w+)}", str(list(situations.values()))))
+        assert fields <= known_fields | fields_by_note.get(note, {"feature"}), note
 
 
 def test_notes_name_the_colors_of_the_room():

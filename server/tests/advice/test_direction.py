@@ -1,17 +1,19 @@
 import pytest
 from hypothesis import given, settings, strategies
 
+from pleatwise.advice.candidates import HIGH_CONTRAST_TAG
 from pleatwise.advice.color_names import Tone
 from pleatwise.advice.direction.direction import Direction
 from pleatwise.advice.direction.parsing import parse_direction
 from pleatwise.advice.direction.terms import TERMS
+from pleatwise.advice.paints import WALL_PAINTS
 from pleatwise.catalog.attributes import ColorFamily, Fiber, Motif, Pattern
 from pleatwise.imaging.material import Opacity
 
 
 def list_labels(text):
     direction = parse_direction(text)
-    return [term.label for term in direction.preferred] + [
+    return [term.label for term in direction.preferred + direction.wall_colors] + [
         f"not {term.label}" for term in direction.excluded
     ]
 
@@ -28,9 +30,31 @@ def list_labels(text):
         ("bedroom, dark enough for sleeping", ["Bedroom", "Blackout"]),
         ("dark and moody", ["Dark", "Moody"]),
         ("a dark room", ["Light"]),
+        ("bright yellow", ["Bold", "Yellow"]),
+        ("short curtains with eyelets", ["Sill length", "Drapery", "Grommet"]),
     ],
 )
 def test_terms_are_found(text, expected_labels):
+    assert list_labels(text) == expected_labels
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_labels"),
+    [
+        ("I have a gray couch and want something warm", ["Warm"]),
+        ("walls are beige, need a pop of color", ["Bold"]),
+        ("blue, to go with our brown leather sofa", ["Blue"]),
+        ("my walls are painted dark green", []),
+        ("match my navy sofa", ["Navy"]),
+        ("I hate the gray walls", ["not Gray"]),
+        ("sage walls with white curtains", ["White", "Drapery", "Sage walls"]),
+        ("the bedroom is really dark", ["Bedroom", "Light"]),
+        ("my room feels cold", ["Warm"]),
+        ("make the room feel cooler", ["Cool"]),
+        ("my favorite look is dark", ["Dark"]),
+    ],
+)
+def test_description_of_the_room_is_not_a_request(text, expected_labels):
     assert list_labels(text) == expected_labels
 
 
@@ -53,6 +77,7 @@ def test_terms_are_found(text, expected_labels):
         ("nothing but blue", ["Blue"]),
         ("blue instead of gray", ["Blue", "not Gray"]),
         ("gray is out", ["not Gray"]),
+        ("I'm so over gray", ["not Gray"]),
         ("don't want any more beige", ["not Beige"]),
         ("I don't want the bedroom to feel dark", ["Bedroom", "not Dark"]),
         ("Not too formal, more beachy", ["Coastal", "not Traditional"]),
@@ -108,14 +133,21 @@ def test_every_phrase_reads_as_its_own_term():
 
 
 def test_vocabulary_uses_only_known_tags():
-    known_tags = {*ColorFamily, *Tone, *Fiber, *Pattern, *Motif, *Opacity}
+    known_tags = {*ColorFamily, *Tone, *Fiber, *Pattern, *Motif, *Opacity, HIGH_CONTRAST_TAG}
     assert {tag for term in TERMS.values() for tag in (*term.tags, *term.weights)} <= known_tags
+
+
+def test_styles_name_only_known_paints():
+    names = {name for term in TERMS.values() if term.look for name in term.look.paints}
+    assert names <= {paint.name for paint in WALL_PAINTS}
 
 
 @settings(max_examples=200, derandomize=True, deadline=None)
 @given(
     strategies.lists(
-        strategies.sampled_from(["no", "or", "and", ",", ".", "free", "dark", "blue", "nap", "x"])
+        strategies.sampled_from(
+            ["no", "or", "and", ",", ".", "free", "dark", "blue", "nap", "is", "walls", "x"]
+        )
     )
 )
 def test_no_term_is_both_preferred_and_excluded(words):

@@ -46,6 +46,13 @@ def test_excluded_shade_leaves_the_rest_of_its_family():
     assert "navy" not in {name_color(color).name for color in colors}
 
 
+def test_requested_shade_outlives_the_exclusion_of_its_family():
+    candidates, colors = collect_advice(BEIGE_ROOM, "cream, not white")
+
+    assert name_color(candidates[0].color).name == "cream"
+    assert {"white", "warm white"}.isdisjoint(name_color(color).name for color in colors)
+
+
 def test_not_too_dark_leaves_no_dark_color():
     candidates, colors = collect_advice(DARK_ROOM, "warm, not too dark")
 

@@ -6,7 +6,7 @@ import pytest
 from pleatwise.advice.room.analysis import analyze_room
 from pleatwise.advice.room.profile import Surface
 from pleatwise.imaging.color import decode_srgb, encode_srgb
-from pleatwise.imaging.scene.description import Window
+from pleatwise.imaging.scene.description import SurfaceClass, Window
 from tests.advice.rooms import CUSHION, draw_room
 
 
@@ -35,6 +35,22 @@ def test_small_saturated_object_is_an_accent():
     photo[CUSHION] = (47, 128, 208)
 
     assert analyze_room(photo, scene).get_feature(Surface.ACCENT).color_name == "blue"
+
+
+def test_vivid_warm_object_is_an_accent_beside_a_wood_floor():
+    photo, scene = draw_room(sofa="#8A8884")
+    photo[CUSHION] = (232, 131, 42)
+
+    assert analyze_room(photo, scene).get_feature(Surface.ACCENT).color_name == "orange"
+
+
+def test_wainscot_does_not_give_the_walls_their_color():
+    photo, scene = draw_room(wall="#9DB4C8")
+    is_wainscot = (scene.class_map == SurfaceClass.WALL) & (np.arange(len(photo)) > 170)[:, None]
+    photo[is_wainscot] = 235
+    scene = replace(scene, fixture_map=is_wainscot.astype(np.uint8) * 255)
+
+    assert analyze_room(photo, scene).get_feature(Surface.WALL).color_name == "light blue"
 
 
 @pytest.mark.parametrize("light", [(1.0, 0.88, 0.72), (0.82, 0.9, 1.0)])

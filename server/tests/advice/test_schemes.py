@@ -44,6 +44,13 @@ def test_names_and_reasons_are_not_repeated(room, text):
 
 
 @each_room
+@each_direction
+def test_swatches_of_a_scheme_have_different_names(room, text):
+    for scheme in create(room, text):
+        assert len(set(scheme.swatch_names)) == len(scheme.swatch_names)
+
+
+@each_room
 def test_scheme_has_at_most_one_print(room):
     for scheme in create(room, "prints"):
         assert sum(CANDIDATES_BY_ID[fabric_id].is_print for fabric_id in scheme.fabric_ids) <= 1

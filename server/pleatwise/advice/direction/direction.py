@@ -3,15 +3,23 @@
 from dataclasses import dataclass
 
 from pleatwise.advice.direction.terms import Look, Term, TermKind
-from pleatwise.imaging.style import HardwareFinish, Treatment
+from pleatwise.imaging.style import (
+    HEADINGS_BY_TREATMENT,
+    HardwareFinish,
+    Heading,
+    Length,
+    Mount,
+    Treatment,
+)
 
 
 @dataclass(frozen=True)
 class Direction:
-    """Both lists are in the order of the text."""
+    """Each list is in the order of the text. `wall_colors` apply only to a concept's paint."""
 
     preferred: tuple[Term, ...] = ()
     excluded: tuple[Term, ...] = ()
+    wall_colors: tuple[Term, ...] = ()
 
     def list_preferred(self, kind: TermKind) -> list[Term]:
         return [term for term in self.preferred if term.kind is kind]
@@ -39,4 +47,18 @@ class Direction:
         remaining = set(Treatment) - {term.treatment for term in self.excluded}
         if len(remaining) == 1:
             return remaining.pop()
+        if self.heading:
+            return next(it for it in Treatment if self.heading in HEADINGS_BY_TREATMENT[it])
         return next((term.treatment for term in self.preferred if term.treatment), None)
+
+    @property
+    def heading(self) -> Heading | None:
+        return next((term.heading for term in self.preferred if term.heading), None)
+
+    @property
+    def length(self) -> Length | None:
+        return next((term.length for term in self.preferred if term.length), None)
+
+    @property
+    def mount(self) -> Mount | None:
+        return next((term.mount for term in self.preferred if term.mount), None)

@@ -1,6 +1,5 @@
 """Applies a direction to fabrics and to plain colors."""
 
-import math
 from collections.abc import Set
 
 from pleatwise.advice.candidates import Candidate
@@ -9,10 +8,9 @@ from pleatwise.advice.color_names import list_color_tags, list_possible_families
 from pleatwise.advice.direction.direction import Direction
 from pleatwise.advice.direction.terms import Term, TermKind
 
-MATCH_BONUSES = {TermKind.COLOR: 2.0, TermKind.MATERIAL: 1.5}
-MOOD_BONUS = 0.7
-# Many fabrics reach this limit, so that the room decides among those that suit a style.
-MAX_STYLE_SCORE = 0.35
+# The bonus for the best match of each kind, and for each further one. Of "blue or green", one is
+# enough, but "linen stripes" asks for both.
+MATCH_BONUSES = {TermKind.COLOR: (3, 0), TermKind.MATERIAL: (2, 1), TermKind.MOOD: (1, 1)}
 NEGATED_WEIGHT_FACTOR = -0.6
 # A shade matches fully up to the first distance, and not at all from the second.
 SHADE_DISTANCE_RANGE = (5.0, 11.0)
@@ -23,9 +21,8 @@ LIGHTNESS_RANGES = {None: (0, 101), "light": (58, 101), "dark": (0, 45)}
 
 def is_color_allowed(direction: Direction, color: Color) -> bool:
     tags = list_color_tags(color)
-    return not any(
-        _resembles(term, color) if term.kind is TermKind.COLOR else term.tags & tags
-        for term in direction.excluded
+    return not _is_color_excluded(direction, color) and not any(
+        term.tags & tags for term in direction.excluded if term.kind is not TermKind.COLOR
     )
 
 
@@ -37,10 +34,16 @@ def is_fabric_allowed(direction: Direction, candidate: Candidate) -> bool:
     )
     if required_opacities and candidate.fabric.opacity not in required_opacities:
         return False
-    return is_color_allowed(direction, candidate.color) and not any(
-        (term.tone is None and term.tags & candidate.tags)
-        or (term.kind is TermKind.COLOR and any(_resembles(term, c) for c in candidate.colors))
+    is_exempt = _is_requested_shade(direction, candidate.color)
+    has_excluded_tag = any(
+        term.tags & candidate.tags
         for term in direction.excluded
+        if term.tone is None and not (term.kind is TermKind.COLOR and is_exempt)
+    )
+    return (
+        not has_excluded_tag
+        and is_color_allowed(direction, candidate.color)
+        and not any(_is_color_excluded(direction, color) for color in candidate.colors)
     )
 
 
@@ -48,16 +51,11 @@ def score_fit(direction: Direction, tags: Set[str], color: Color) -> float:
     """Return how well something of `color` with `tags` suits `direction`; 0 is indifferent."""
     score = sum(_sum_weights(term, tags) for term in direction.preferred)
     score += NEGATED_WEIGHT_FACTOR * sum(_sum_weights(term, tags) for term in direction.excluded)
-    # Of several colors or materials, one is enough.
-    best_matches = dict.fromkeys(MATCH_BONUSES, 0.0)
-    for term in direction.preferred:
-        if term.kind is TermKind.MOOD:
-            score += MOOD_BONUS * _measure_match(term, tags, color)
-        elif term.kind in best_matches:
-            best_matches[term.kind] = max(
-                best_matches[term.kind], _measure_match(term, tags, color)
-            )
-    return score + sum(MATCH_BONUSES[kind] * match for kind, match in best_matches.items())
+    for kind, (first_bonus, further_bonus) in MATCH_BONUSES.items():
+        matches = [_measure_match(term, tags, color) for term in direction.list_preferred(kind)]
+        best_match = max(matches, default=0)
+        score += first_bonus * best_match + further_bonus * (sum(matches) - best_match)
+    return score
 
 
 def is_requested(direction: Direction, kind: TermKind, candidate: Candidate) -> bool:
@@ -66,10 +64,24 @@ def is_requested(direction: Direction, kind: TermKind, candidate: Candidate) -> 
     return any(_measure_match(term, candidate.tags, candidate.color) > 0.5 for term in terms)
 
 
+def _is_color_excluded(direction: Direction, color: Color) -> bool:
+    return any(
+        _resembles(term, color) and not (term.hex is None and _is_requested_shade(direction, color))
+        for term in direction.excluded
+        if term.kind is TermKind.COLOR
+    )
+
+
+def _is_requested_shade(direction: Direction, color: Color) -> bool:
+    """A shade that is asked for outlives its family's exclusion, as in "cream, not white"."""
+    shades = [Color.from_hex(term.hex) for term in direction.preferred if term.hex]
+    return any(name_color(shade) == name_color(color) for shade in shades)
+
+
 def _sum_weights(term: Term, tags: Set[str]) -> float:
     weights = [weight for tag, weight in term.weights.items() if tag in tags]
-    limit = MAX_STYLE_SCORE if term.kind is TermKind.STYLE else math.inf
-    return min(sum(max(it, 0) for it in weights), limit) + sum(min(it, 0) for it in weights)
+    gain = sum(weight for weight in weights if weight > 0)
+    return sum(weights) - max(gain - term.max_gain, 0)
 
 
 def _measure_match(term: Term, tags: Set[str], color: Color) -> float:

@@ -2,11 +2,18 @@
 
 from itertools import pairwise, takewhile
 
+from pleatwise.advice.direction.descriptions import resolve_descriptions
 from pleatwise.advice.direction.direction import Direction
 from pleatwise.advice.direction.terms import TERMS, Term, TermKind
-from pleatwise.advice.direction.tokens import Marker, Token, tokenize_text
+from pleatwise.advice.direction.tokens import (
+    DESCRIPTION_MARKERS,
+    Marker,
+    Token,
+    is_room_type,
+    tokenize_text,
+)
 
-_DARK, _BLACKOUT = TERMS["Dark"], TERMS["Blackout"]
+_DARK, _BLACKOUT, _BRIGHT, _BOLD = (TERMS[it] for it in ("Dark", "Blackout", "Bright", "Bold"))
 _TONES_BY_MODIFIER = {"Light": "light", "Dark": "dark"}
 _NOUN_KINDS = (TermKind.COLOR, TermKind.MATERIAL)
 _MAX_PURPOSE_DISTANCE = 4
@@ -14,27 +21,35 @@ _MAX_PURPOSE_DISTANCE = 4
 
 def parse_direction(text: str | None) -> Direction:
     """Return the terms of `text`. A term that is both asked for and negated is excluded."""
-    tokens = _merge_modifiers(tokenize_text(text or ""))
+    tokens = _simplify_markers(resolve_descriptions(_merge_modifiers(tokenize_text(text or ""))))
     negated_indices = _find_negated_indices(tokens)
     terms = [(index, token) for index, token in enumerate(tokens) if isinstance(token, Term)]
     excluded = {term.label: term for index, term in terms if index in negated_indices}
     preferred = {term.label: term for _, term in terms if term.label not in excluded}
-    return Direction(tuple(preferred.values()), tuple(excluded.values()))
+    return Direction(
+        preferred=tuple(term for term in preferred.values() if not term.is_for_walls),
+        excluded=tuple(excluded.values()),
+        wall_colors=tuple(term for term in preferred.values() if term.is_for_walls),
+    )
+
+
+def _simplify_markers(tokens: list[Token]) -> list[Token]:
+    """To a negation, the markers of a description are words like any other."""
+    return [Marker.OTHER_WORD if token in DESCRIPTION_MARKERS else token for token in tokens]
 
 
 def _merge_modifiers(tokens: list[Token]) -> list[Token]:
-    """Make one term of "dark blue", and read "dark for naps" as blackout rather than a color."""
+    """Make one term of "dark blue". "Dark for naps" means blackout, and "bright red" vivid."""
     merged: list[Token] = []
     for index, token in enumerate(tokens):
         previous = merged[-1] if merged else None
         if token is _DARK and _is_followed_by_purpose(tokens[index + 1 :]):
             merged.append(_BLACKOUT)
-        elif (
-            isinstance(previous, Term)
-            and previous.label in _TONES_BY_MODIFIER
-            and isinstance(token, Term)
-            and token.kind is TermKind.COLOR
-        ):
+        elif not isinstance(token, Term) or token.kind is not TermKind.COLOR:
+            merged.append(token)
+        elif previous is _BRIGHT:
+            merged[-1:] = [token] if token.label == "White" else [_BOLD, token]
+        elif isinstance(previous, Term) and previous.label in _TONES_BY_MODIFIER:
             merged[-1] = _add_tone(token, _TONES_BY_MODIFIER[previous.label])
         else:
             merged.append(token)
@@ -42,8 +57,8 @@ def _merge_modifiers(tokens: list[Token]) -> list[Token]:
 
 
 def _is_followed_by_purpose(following: list[Token]) -> bool:
-    tokens = [token for token in following[:_MAX_PURPOSE_DISTANCE] if token != Marker.OTHER_WORD]
-    return tokens[:1] == [_BLACKOUT]
+    tokens = _simplify_markers(following[:_MAX_PURPOSE_DISTANCE])
+    return next((token for token in tokens if token is not Marker.OTHER_WORD), None) is _BLACKOUT
 
 
 def _add_tone(color: Term, tone: str) -> Term:
@@ -64,10 +79,10 @@ def _find_negated_indices(tokens: list[Token]) -> set[int]:
             is_pending = True
         elif token in (Marker.AFFIRMATION, Marker.COMMA, Marker.STOP):
             is_pending = False
-        elif is_pending and isinstance(token, Term) and token.kind is not TermKind.ROOM:
+        elif is_pending and isinstance(token, Term) and not is_room_type(token):
             indices.update(range(index, index + _measure_list(token, tokens[index + 1 :])))
             is_pending = False
-    return {index for index in indices if not _is_room(tokens[index])}
+    return {index for index in indices if not is_room_type(tokens[index])}
 
 
 def _measure_list(first: Term, following: list[Token]) -> int:
@@ -104,7 +119,3 @@ def _is_list_item(first: Term, token: Token) -> bool:
     if isinstance(token, Marker):
         return token in (Marker.COMMA, Marker.AND, Marker.OR)
     return token.kind is first.kind or {token.kind, first.kind} <= set(_NOUN_KINDS)
-
-
-def _is_room(token: Token) -> bool:
-    return isinstance(token, Term) and token.kind is TermKind.ROOM

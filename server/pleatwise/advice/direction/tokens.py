@@ -4,7 +4,7 @@ import re
 from difflib import get_close_matches
 from enum import Enum, auto
 
-from pleatwise.advice.direction.terms import TERMS, Term
+from pleatwise.advice.direction.terms import TERMS, Term, TermKind, read_vocabulary
 from pleatwise.core.text import fold_text
 
 MIN_CORRECTED_LENGTH = 6
@@ -12,6 +12,8 @@ MIN_SPELLING_SIMILARITY = 0.88
 
 
 class Marker(Enum):
+    """vocabulary/marker.toml has the phrases of those that are not punctuation."""
+
     NEGATION = auto()
     TRAILING_NEGATION = auto()
     AFFIRMATION = auto()
@@ -19,26 +21,29 @@ class Marker(Enum):
     OR = auto()
     COMMA = auto()
     STOP = auto()
+    WALL = auto()
+    FURNISHING = auto()
+    SPACE = auto()
+    POSSESSIVE = auto()
+    COPULA = auto()
+    INTENT = auto()
+    MATCH = auto()
+    FILLER = auto()
     OTHER_WORD = auto()
 
 
 Token = Term | Marker
 
-_PHRASES_BY_MARKER = {
-    Marker.NEGATION: "no, not, non, nothing, none, never, neither, without, avoid, less, too, "
-    "dont, doesnt, cant, wont, shouldnt, isnt, hate, dislike, skip, except, exclude, minus, ditch, "
-    "no more, any more, tired of, sick of, instead of, rather than, other than, away from, "
-    "get rid of, anything but, everything but, all but, any color but, any colour but",
-    Marker.TRAILING_NEGATION: "free, is out, are out, is a no, no thanks",
-    Marker.AFFIRMATION: "but, more, just, only, maybe, perhaps, prefer, rather, instead, love, "
-    "i want, i like, we want, we like, nothing but, not only, not just, not sure, no idea, "
-    "dont know, dont mind, dont care, why not, cant go wrong",
-    Marker.AND: "and, plus",
-    Marker.OR: "or, nor",
-    # These contain a term's phrase without meaning it.
-    Marker.OTHER_WORD: "wood floor, wooden floor, wood furniture, wooden furniture, check out, "
-    "light fixture, light switch",
-}
+DESCRIPTION_MARKERS = (
+    Marker.WALL,
+    Marker.FURNISHING,
+    Marker.SPACE,
+    Marker.POSSESSIVE,
+    Marker.COPULA,
+    Marker.INTENT,
+    Marker.MATCH,
+)
+
 _MARKERS_BY_SYMBOL = {",": Marker.COMMA, "/": Marker.OR, "&": Marker.AND, "+": Marker.AND}
 _SEPARATOR = re.compile(r"([,/&+.;:!?()\n\N{EM DASH}]|\s[-\N{EN DASH}]\s)")
 
@@ -51,9 +56,9 @@ def _split_words(text: str) -> tuple[str, ...]:
 
 _TOKENS_BY_PHRASE: dict[tuple[str, ...], Token] = {
     **{
-        _split_words(phrase): marker
-        for marker, phrases in _PHRASES_BY_MARKER.items()
-        for phrase in phrases.split(",")
+        _split_words(phrase): Marker[name]
+        for name, phrases in read_vocabulary("marker").items()
+        for phrase in phrases
     },
     **{_split_words(phrase): term for term in TERMS.values() for phrase in term.phrases},
 }
@@ -68,7 +73,11 @@ def tokenize_text(text: str) -> list[Token]:
             tokens.append(_MARKERS_BY_SYMBOL.get(part, Marker.STOP))
         else:
             tokens += _match_phrases(tuple(map(_correct_spelling, _split_words(part))))
-    return tokens
+    return [token for token in tokens if token is not Marker.FILLER]
+
+
+def is_room_type(token: Token | None) -> bool:
+    return isinstance(token, Term) and token.kind is TermKind.ROOM
 
 
 def _match_phrases(words: tuple[str, ...]) -> list[Token]:

@@ -1,5 +1,8 @@
 """Finds the colors of a room's walls, floor, furniture and accents."""
 
+from collections.abc import Iterator
+from itertools import islice
+
 import numpy as np
 from scipy.spatial.distance import cdist
 
@@ -8,29 +11,36 @@ from pleatwise.advice.color_names import get_family, is_neutral
 from pleatwise.advice.room.profile import Feature, Surface
 from pleatwise.catalog.attributes import ColorFamily
 from pleatwise.imaging.arrays import FloatArray
-from pleatwise.imaging.paint.interior import Interior, Selection, erode_selection, sample_evenly
+from pleatwise.imaging.paint.interior import Interior, erode_selection, sample_evenly
 from pleatwise.imaging.scene.description import SurfaceClass
 
 SAMPLE_COUNT = 360
 CLUSTER_RADIUS = 7.0
 # Shading changes a surface's lightness far more than its hue.
-LIGHTNESS_WEIGHTS = {Surface.WALL: 0.25, Surface.FLOOR: 0.3, Surface.FURNITURE: 0.45}
+LIGHTNESS_WEIGHTS = {
+    Surface.WALL: 0.25,
+    Surface.FLOOR: 0.3,
+    Surface.FURNITURE: 0.45,
+    Surface.ACCENT: 0.3,
+}
 # People name a surface by its lit part.
-LIT_PERCENTILES = (45, 90)
-MIN_SURFACE_SHARE = 0.025
-MIN_DOMINANCE = {Surface.WALL: 0.3, Surface.FLOOR: 0.35, Surface.FURNITURE: 0.13}
+LIT_QUANTILES = (0.45, 0.9)
+MIN_SURFACE_SHARE = 0.04
+MIN_DOMINANCE = {Surface.WALL: 0.3, Surface.FLOOR: 0.4, Surface.FURNITURE: 0.13}
 MAX_FURNITURE_COUNT = 3
 
 MAX_ACCENT_COUNT = 2
+MAX_ACCENT_CLUSTER_COUNT = 6
 MIN_ACCENT_SHARE = 0.002
 # Lighter areas are mostly reflections of the sky or of a lamp.
 ACCENT_LIGHTNESS_RANGE = (18, 78)
-WINDOW_GLARE_PX = 6
-ACCENT_HUE_RADIUS = 20
+WINDOW_GLARE_PX = 4
 MIN_ACCENT_HUE_DISTANCE = 35
-# The chroma from which a hue counts as an accent. Wood and lamplight reach a high one.
+MIN_ACCENT_CHROMA_RATIO = 1.5
+# The chroma from which a hue counts as an accent. Lamplight gives a wall a high one.
 ACCENT_HUES = (0, 22, 38, 85, 105, 130, 230, 270, 360)
-ACCENT_CHROMAS = (18, 32, 60, 58, 26, 11, 11, 17, 18)
+FURNITURE_ACCENT_CHROMAS = (18, 26, 36, 40, 24, 11, 11, 17, 18)
+WALL_ACCENT_CHROMAS = (18, 32, 60, 58, 26, 11, 11, 17, 18)
 
 
 def find_features(interior: Interior, lab: FloatArray) -> tuple[Feature, ...]:
@@ -38,7 +48,8 @@ def find_features(interior: Interior, lab: FloatArray) -> tuple[Feature, ...]:
     pixel_count = max(int(np.count_nonzero(interior.classes != SurfaceClass.WINDOW)), 1)
 
     def find_main_colors(surface: Surface, source: SurfaceClass, count: int) -> list[Feature]:
-        pixels = lab[interior.select(source, margin_px=2)]
+        is_fixture = (interior.fixtures > 0.5) & (surface is Surface.WALL)
+        pixels = lab[interior.select(source, margin_px=2) & ~is_fixture]
         return _find_main_colors(surface, pixels, len(pixels) / pixel_count, count)
 
     features = [
@@ -46,74 +57,94 @@ def find_features(interior: Interior, lab: FloatArray) -> tuple[Feature, ...]:
         *find_main_colors(Surface.FLOOR, SurfaceClass.FLOOR, 1),
         *find_main_colors(Surface.FURNITURE, SurfaceClass.FOREGROUND, MAX_FURNITURE_COUNT),
     ]
-    # Pictures count as wall.
-    decor = interior.select(SurfaceClass.FOREGROUND, SurfaceClass.WALL, margin_px=2)
-    decor &= erode_selection(interior.classes != SurfaceClass.WINDOW, WINDOW_GLARE_PX)
-    return (*features, *_find_accents(lab, decor, pixel_count, features))
+    pixels = _select_saturated_pixels(interior, lab)
+    return (*features, *_find_accents(pixels, len(pixels) / pixel_count, features))
 
 
 def _find_main_colors(
-    surface: Surface, pixels: FloatArray, surface_share: float, max_count: int
+    surface: Surface, pixels: FloatArray, share: float, max_count: int
 ) -> list[Feature]:
-    """Take the densest cluster of `pixels`, remove it, and repeat. Each name occurs once."""
-    if surface_share < MIN_SURFACE_SHARE:
+    """`share` is the fraction of the interior that `pixels` cover. Each name occurs once."""
+    if share < MIN_SURFACE_SHARE:
         return []
+    clusters = _iterate_clusters(surface, pixels, share, MIN_DOMINANCE[surface] * share)
+    features: dict[str, Feature] = {}
+    for feature in islice(clusters, max_count):
+        if not _is_glare(feature):
+            features.setdefault(feature.color_name, feature)
+    return list(features.values())
+
+
+def _select_saturated_pixels(interior: Interior, lab: FloatArray) -> FloatArray:
+    """Return the pixels of the furniture and of what hangs on the walls that could be accents."""
+    chroma = np.hypot(lab[..., 1], lab[..., 2])
+    low, high = ACCENT_LIGHTNESS_RANGE
+    is_accent = (
+        interior.select(SurfaceClass.FOREGROUND, SurfaceClass.WALL)
+        & erode_selection(interior.classes != SurfaceClass.WINDOW, WINDOW_GLARE_PX)
+        & (chroma > min(FURNITURE_ACCENT_CHROMAS))
+        & (lab[..., 0] > low)
+        & (lab[..., 0] < high)
+    )
+    hues = np.degrees(np.arctan2(lab[..., 2][is_accent], lab[..., 1][is_accent])) % 360
+    is_accent[is_accent] = chroma[is_accent] > np.where(
+        interior.classes[is_accent] == SurfaceClass.FOREGROUND,
+        np.interp(hues, ACCENT_HUES, FURNITURE_ACCENT_CHROMAS),
+        np.interp(hues, ACCENT_HUES, WALL_ACCENT_CHROMAS),
+    )
+    # Erosion drops the color fringes along edges.
+    return np.asarray(lab[erode_selection(is_accent, 1)])
+
+
+def _find_accents(pixels: FloatArray, share: float, main_features: list[Feature]) -> list[Feature]:
+    clusters = _iterate_clusters(Surface.ACCENT, pixels, share, MIN_ACCENT_SHARE)
+    accents: list[Feature] = []
+    for cluster in sorted(
+        islice(clusters, MAX_ACCENT_CLUSTER_COUNT), key=lambda cluster: -cluster.prominence
+    ):
+        others = [feature.color for feature in (*main_features, *accents)]
+        if not is_neutral(cluster.color) and all(_stands_out(cluster.color, it) for it in others):
+            accents.append(cluster)
+    return accents[:MAX_ACCENT_COUNT]
+
+
+def _iterate_clusters(
+    surface: Surface, pixels: FloatArray, share: float, min_share: float
+) -> Iterator[Feature]:
+    """Yield the densest cluster of `pixels`, remove it, and repeat down to `min_share`."""
+    if share < min_share:
+        return
     samples = sample_evenly(pixels, SAMPLE_COUNT)
     points = samples * (LIGHTNESS_WEIGHTS[surface], 1, 1)
     # A colored surface loses chroma in shadow, which stretches its cluster.
     radii = CLUSTER_RADIUS + 0.15 * np.hypot(samples[:, 1], samples[:, 2])
     is_neighbor = cdist(points, points) < radii[:, None]
-    features: dict[str, Feature] = {}
-    for _ in range(max_count):
+    while True:
         members = is_neighbor[is_neighbor.sum(axis=1).argmax()].copy()
-        if members.mean() < MIN_DOMINANCE[surface]:
-            break
-        share = surface_share * float(members.mean())
-        feature = Feature(surface, _average_lit_part(samples[members]), share)
-        if surface is Surface.WALL or not _is_skylight(feature.color):
-            features.setdefault(feature.color_name, feature)
+        cluster_share = share * float(members.mean())
+        if cluster_share < min_share:
+            return
+        yield Feature(surface, _average_lit_part(samples[members]), cluster_share)
         is_neighbor[:, members] = False
-    return list(features.values())
 
 
-def _find_accents(
-    lab: FloatArray, decor: Selection, pixel_count: int, main_features: list[Feature]
-) -> list[Feature]:
-    """Return the small, saturated areas whose hue no main feature has."""
-    chroma = np.hypot(lab[..., 1], lab[..., 2])
-    hue = np.degrees(np.arctan2(lab[..., 2], lab[..., 1])) % 360
-    is_saturated = chroma > np.interp(hue, ACCENT_HUES, ACCENT_CHROMAS)
-    is_midtone = (lab[..., 0] > ACCENT_LIGHTNESS_RANGE[0]) & (
-        lab[..., 0] < ACCENT_LIGHTNESS_RANGE[1]
-    )
-    # Erosion drops the color fringes along edges.
-    is_accent = erode_selection(decor & is_saturated & is_midtone, 1)
-    pixels, hues = lab[is_accent], hue[is_accent]
-    centers = np.arange(0, 360, 10)
-    is_near = np.abs((hues - centers[:, None] + 180) % 360 - 180) < ACCENT_HUE_RADIUS
-
-    accents: list[Feature] = []
-    for members in sorted(is_near, key=lambda members: -np.count_nonzero(members)):
-        share = np.count_nonzero(members) / pixel_count
-        if share < MIN_ACCENT_SHARE or len(accents) == MAX_ACCENT_COUNT:
-            break
-        color = _average_lit_part(pixels[members])
-        if all(_differs_in_hue(color, feature.color) for feature in (*main_features, *accents)):
-            accents.append(Feature(Surface.ACCENT, color, float(share)))
-    return accents
+def _stands_out(accent: Color, other: Color) -> bool:
+    is_other_hue = measure_hue_distance(accent.hue, other.hue) > MIN_ACCENT_HUE_DISTANCE
+    is_more_vivid = accent.chroma > MIN_ACCENT_CHROMA_RATIO * other.chroma
+    is_other_family = get_family(accent) is not get_family(other)
+    return is_neutral(other) or (is_other_family and (is_other_hue or is_more_vivid))
 
 
-def _differs_in_hue(accent: Color, other: Color) -> bool:
-    is_apart = measure_hue_distance(accent.hue, other.hue) > MIN_ACCENT_HUE_DISTANCE
-    return is_neutral(other) or (is_apart and get_family(accent) is not get_family(other))
-
-
-def _is_skylight(color: Color) -> bool:
-    """A white or glossy surface beside a window reflects the sky."""
-    is_pale = color.lightness > ACCENT_LIGHTNESS_RANGE[1]
-    return is_pale and get_family(color) is ColorFamily.BLUE
+def _is_glare(feature: Feature) -> bool:
+    """Glossy furniture reflects the sky, and daylight bleaches a floor of any color."""
+    family = get_family(feature.color)
+    if feature.surface is Surface.FLOOR and family is ColorFamily.WHITE:
+        return True
+    is_pale = feature.color.lightness > ACCENT_LIGHTNESS_RANGE[1]
+    return feature.surface is not Surface.WALL and is_pale and family is ColorFamily.BLUE
 
 
 def _average_lit_part(pixels: FloatArray) -> Color:
-    low, high = np.percentile(pixels[:, 0], LIT_PERCENTILES, method="nearest")
-    return Color.from_lab(np.median(pixels[(pixels[:, 0] >= low) & (pixels[:, 0] <= high)], axis=0))
+    start, end = (int(quantile * len(pixels)) for quantile in LIT_QUANTILES)
+    lit_part = pixels[pixels[:, 0].argsort()[start : end + 1]]
+    return Color.from_lab(np.median(lit_part, axis=0))

@@ -1,5 +1,6 @@
 """What the advice knows about a room."""
 
+import math
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cached_property
@@ -34,7 +35,13 @@ class Feature:
 
     @property
     def color_name(self) -> str:
-        return name_color(self.color).surface_name
+        name = name_color(self.color)
+        return name.name if self.surface is Surface.ACCENT else name.surface_name
+
+    @property
+    def prominence(self) -> float:
+        """How strongly the color draws the eye."""
+        return self.color.chroma * math.sqrt(self.share)
 
 
 @dataclass(frozen=True)
@@ -78,7 +85,7 @@ class RoomProfile:
     def colored_features(self) -> list[Feature]:
         """The features that are not neutral, from the most noticeable."""
         features = [feature for feature in self.features if not is_neutral(feature.color)]
-        return sorted(features, key=lambda feature: -feature.color.chroma * feature.share**0.5)
+        return sorted(features, key=lambda feature: -feature.prominence)
 
     @property
     def is_dim(self) -> bool:
@@ -87,6 +94,10 @@ class RoomProfile:
     @property
     def is_bright(self) -> bool:
         return self.brightness > BRIGHT_BRIGHTNESS
+
+    @property
+    def light_level(self) -> str:
+        return "dim" if self.is_dim else "bright" if self.is_bright else "moderate"
 
     @property
     def is_warm(self) -> bool:

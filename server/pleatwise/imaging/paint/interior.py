@@ -8,13 +8,14 @@ from numpy.typing import NDArray
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
 from pleatwise.imaging.color import compute_luminance, decode_srgb
-from pleatwise.imaging.render.camera_response import measure_camera_response
+from pleatwise.imaging.render.camera_response import WHITE_PERCENTILE, estimate_tint
 from pleatwise.imaging.scene.description import Scene, SurfaceClass
 from pleatwise.imaging.scene.resizing import resize_image, scale_size
 
 Selection = NDArray[np.bool_]
 
-LIGHT_SAMPLE_COUNT = 6000
+LIGHT_ROW_COUNT = 64
+MIN_LIGHT_SAMPLE_COUNT = 30
 MAX_CAST = 1.3
 WHITE_ALBEDO = 0.82
 EXPOSURE_RANGE = (0.42, 1.0)
@@ -24,11 +25,13 @@ EXPOSURE_RANGE = (0.42, 1.0)
 class Interior:
     """`colors` is linear RGB. `classes` has its size, and is WINDOW inside every window's outline.
 
+    `fixtures` is the probability that a wall pixel is trim, a door or a picture.
     `light` is the linear RGB value that a perfectly white surface would have in the photo.
     """
 
     colors: FloatArray
     classes: NDArray[np.uint8]
+    fixtures: FloatArray
     light: FloatArray
 
     def select(self, *surfaces: SurfaceClass, margin_px: int = 0) -> Selection:
@@ -48,7 +51,8 @@ def measure_interior(photo: RgbImage, scene: Scene, long_side: int) -> Interior:
         cv2.fillPoly(classes, [corners], (int(SurfaceClass.WINDOW),))
     classes[cv2.resize(scene.foreground, size) > 127] = SurfaceClass.FOREGROUND
     colors = decode_srgb(image)
-    return Interior(colors, classes, _estimate_light(image, colors, classes))
+    fixtures = cv2.resize(scene.fixture_map, size).astype(np.float32) / 255
+    return Interior(colors, classes, fixtures, _estimate_light(colors, classes))
 
 
 def erode_selection(selection: Selection, radius_px: int) -> Selection:
@@ -65,15 +69,19 @@ def sample_evenly(values: FloatArray, max_count: int) -> FloatArray:
     return values[np.linspace(0, len(values) - 1, min(max_count, len(values))).astype(np.intp)]
 
 
-def _estimate_light(image: RgbImage, colors: FloatArray, classes: NDArray[np.uint8]) -> FloatArray:
+def _estimate_light(colors: FloatArray, classes: NDArray[np.uint8]) -> FloatArray:
     """Take the weaker of the casts with and without the walls, so that beige paint stays beige."""
+    stride = max(len(colors) // LIGHT_ROW_COUNT, 1)
+    colors, classes = colors[::stride, ::stride], classes[::stride, ::stride]
     is_inside = classes != SurfaceClass.WINDOW
-    responses = [
-        measure_camera_response(image, sample_evenly(colors[selection], LIGHT_SAMPLE_COUNT))
-        for selection in (is_inside, is_inside & (classes != SurfaceClass.WALL))
-    ]
-    tint = min((response.tint for response in responses), key=np.ptp)
+    inside, furnishings = colors[is_inside], colors[is_inside & (classes != SurfaceClass.WALL)]
+    if len(inside) < MIN_LIGHT_SAMPLE_COUNT:
+        return np.ones(3, np.float32)
+    has_furnishings = len(furnishings) >= MIN_LIGHT_SAMPLE_COUNT
+    other_tint = estimate_tint(furnishings) if has_furnishings else np.ones(3)
+    tint = min(estimate_tint(inside), other_tint, key=np.ptp)
     # A stronger cast is more likely the color of the surfaces than that of the light.
     tint = tint ** (np.log(MAX_CAST) / max(np.ptp(np.log(tint)), np.log(MAX_CAST)))
-    exposure = np.clip(responses[0].white_level / WHITE_ALBEDO, *EXPOSURE_RANGE)
+    white_level = np.percentile(compute_luminance(inside), WHITE_PERCENTILE)
+    exposure = np.clip(white_level / WHITE_ALBEDO, *EXPOSURE_RANGE)
     return np.asarray(tint / compute_luminance(tint) * exposure, np.float32)

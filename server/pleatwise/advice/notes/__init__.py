@@ -1,0 +1,1 @@
+"""The written parts of a room concept. A note states only what the room's profile shows."""
