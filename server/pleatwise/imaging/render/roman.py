@@ -27,7 +27,8 @@ OPEN_RATIO_RANGE = (0.28, 0.38)
 HALF_OPEN_RATIO_RANGE = (0.52, 0.66)
 HEADRAIL_HEIGHT = 0.04
 BOTTOM_HEM_HEIGHT = 0.045
-FACE_WAVE_DEPTHS = {Heading.FLAT: 0.0038, Heading.HOBBLED: 0.003, Heading.RELAXED: 0.0065}
+FACE_WAVE_DEPTHS = {Heading.FLAT: 0.005, Heading.HOBBLED: 0.003, Heading.RELAXED: 0.0065}
+BILLOW_DEPTH = 0.0055
 RELAXED_SAG_RATIO = 0.115
 MAX_SINGLE_CURVE_WIDTH = 1.35
 ROW_STEP = 0.004
@@ -69,9 +70,7 @@ def _build_face(span: Span, tailoring: Tailoring) -> Cloth:
     seam_weight = 0.5 * compute_bell(edge_distance, SIDE_HEM_WIDTH, PUCKER_WIDTH)
     if heading is Heading.FLAT:
         rib_distance = _measure_rib_distance(profile)
-        positions[2] -= 0.005 * np.exp(-rib_distance / 0.045) + 0.0018 * compute_bell(
-            rib_distance, 0, 0.005
-        )
+        positions += _compute_billow(profile, across, rib_distance, tailoring.rng)
         layer_counts += 1.5 * compute_bell(rib_distance, 0, 0.007)
         seam_weight = seam_weight + 0.6 * compute_bell(rib_distance, 0, 0.02)
     if heading is Heading.RELAXED:
@@ -129,6 +128,17 @@ def _measure_rib_distance(profile: Profile) -> FloatArray:
     distance = np.abs((profile.drops / RING_ROW_SPACING + 0.5) % 1 - 0.5) * RING_ROW_SPACING
     has_ribs = (profile.down < profile.stack_start) & (profile.drops > RING_ROW_SPACING / 2)
     return np.where(has_ribs, distance, np.float32(RING_ROW_SPACING / 2))
+
+
+def _compute_billow(
+    profile: Profile, across: FloatArray, rib_distance: FloatArray, rng: np.random.Generator
+) -> FloatArray:
+    """Return the displacement of a flat face, which swells unevenly between its ribs."""
+    slack = 1 + 0.45 * create_noise(rng, profile.down / RING_ROW_SPACING, across / 0.3)
+    swell = BILLOW_DEPTH * slack * np.sin(np.pi * rib_distance / RING_ROW_SPACING)
+    swell *= smooth_step(0, 0.1, profile.stack_start - profile.down)
+    groove = 0.004 * np.exp(-rib_distance / 0.03) + 0.0022 * compute_bell(rib_distance, 0, 0.005)
+    return stack_components(0, 0, swell * smooth_step(0, 0.15, profile.drops) - groove)
 
 
 def _compute_sag(profile: Profile, curve_phases: FloatArray, sag: float) -> FloatArray:
