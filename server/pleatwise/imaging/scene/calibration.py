@@ -6,7 +6,8 @@ import cv2
 import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
-from pleatwise.imaging.scene.camera import DEFAULT_FOCAL_LENGTH, Camera, normalize_vectors
+from pleatwise.imaging.scene.camera import DEFAULT_FOCAL_LENGTH, Camera
+from pleatwise.imaging.scene.vectors import normalize_rows
 
 MIN_SEGMENT_LENGTH = 0.025
 MAX_SEGMENT_COUNT = 300
@@ -65,7 +66,7 @@ def detect_segments(image: RgbImage) -> Segments:
     offsets = ends[:, 1] - ends[:, 0]
     lengths = np.linalg.norm(offsets, axis=1)
     rows = np.argsort(-lengths)[: min(MAX_SEGMENT_COUNT, int((lengths > MIN_SEGMENT_LENGTH).sum()))]
-    return Segments(ends[rows].mean(axis=1), normalize_vectors(offsets[rows]), lengths[rows])
+    return Segments(ends[rows].mean(axis=1), normalize_rows(offsets[rows]), lengths[rows])
 
 
 def estimate_camera(segments: Segments) -> Camera:
@@ -74,7 +75,7 @@ def estimate_camera(segments: Segments) -> Camera:
 
     def create_camera(focal_length: float, center_y: float) -> Camera:
         intrinsics = Camera(focal_length, center_y).intrinsics
-        x, y, z = normalize_vectors(np.linalg.solve(intrinsics, vertical_point)).tolist()
+        x, y, z = normalize_rows(np.linalg.solve(intrinsics, vertical_point)).tolist()
         return Camera(focal_length, center_y, (x, y, z))
 
     def score_camera(camera: Camera) -> float:

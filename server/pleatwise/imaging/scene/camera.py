@@ -10,6 +10,7 @@ import numpy as np
 from numpy.typing import ArrayLike
 
 from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.scene.vectors import normalize_rows
 
 DEFAULT_FOCAL_LENGTH = 0.68
 
@@ -39,16 +40,12 @@ class Camera:
     def get_level_axes(self) -> FloatArray:
         """Return the rows right, up and forward of the frame that is level with the floor."""
         x, y, z = self.up or (0.0, -1.0, 0.0)
-        return normalize_vectors(np.array([[-y, x, 0], [x, y, z], [-x * z, -y * z, x * x + y * y]]))
+        return normalize_rows(np.array([[-y, x, 0], [x, y, z], [-x * z, -y * z, x * x + y * y]]))
 
     def get_wall_directions(self, angles: FloatArray) -> FloatArray:
         """Return each wall's horizontal axis; 0 faces the camera, positive recedes to the right."""
         right, _, forward = self.get_level_axes()
         return np.asarray(np.cos(angles)[..., None] * right + np.sin(angles)[..., None] * forward)
-
-
-def normalize_vectors(vectors: FloatArray) -> FloatArray:
-    return np.asarray(vectors / np.linalg.norm(vectors, axis=-1, keepdims=True))
 
 
 def to_homogeneous(points: ArrayLike) -> FloatArray:
@@ -67,4 +64,4 @@ def create_plane_matrix(pixel_matrix: FloatArray, across: FloatArray, up: FloatA
 
     The plane's origin is its point nearest to the camera.
     """
-    return pixel_matrix @ np.column_stack([across, up, normalize_vectors(np.cross(up, across))])
+    return pixel_matrix @ np.column_stack([across, up, normalize_rows(np.cross(up, across))])

@@ -4,6 +4,7 @@ import cv2
 import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
+from pleatwise.imaging.scene.vectors import compute_row_dot_products
 
 COLOR_WINDOW = (7, 7)
 MIN_COLOR_DISTANCE = 22.0
@@ -25,8 +26,8 @@ def create_matte(photo: RgbImage, image: RgbImage, inside: Mask) -> Mask:
     cells = (rows * image.shape[0] // size[1], columns * image.shape[1] // size[0])
     inner_color, outer_color = (_average_color(image, side, cells) for side in (inside, 1 - inside))
     axis = inner_color - outer_color
-    squared_distance = np.einsum("ij,ij->i", axis, axis)
-    position = np.einsum("ij,ij->i", photo[rows, columns] - outer_color, axis) / (
+    squared_distance = compute_row_dot_products(axis, axis)
+    position = compute_row_dot_products(photo[rows, columns] - outer_color, axis) / (
         squared_distance + 1
     )
     coarse = matte[rows, columns] / np.float32(255)

@@ -7,11 +7,11 @@ import numpy as np
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.scene.camera import (
     create_plane_matrix,
-    normalize_vectors,
     to_homogeneous,
     transform_points,
 )
 from pleatwise.imaging.scene.description import Scene, Window
+from pleatwise.imaging.scene.vectors import normalize_rows
 from pleatwise.imaging.scene.wall import WindowBounds
 
 GRAVITY_WEIGHT = 4.0
@@ -73,7 +73,7 @@ def _fit_plane(scene: Scene, window: Window) -> WindowPlane:
     """
     pixel_matrix = scene.camera.get_pixel_matrix(scene.size)
     corners = to_homogeneous(np.array(window.corners) * scene.size)
-    rays = normalize_vectors(corners @ np.linalg.inv(pixel_matrix).T)
+    rays = normalize_rows(corners @ np.linalg.inv(pixel_matrix).T)
     top, right, bottom, left = np.cross(rays, np.roll(rays, -1, axis=0))
     up_constraints, across_constraints = [left, right], [top, bottom]
     if scene.camera.up is not None:
