@@ -15,6 +15,10 @@ from redis import Redis, RedisError
 from sqlalchemy import NullPool, create_engine, make_url
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
+from pleatwise.bootstrap import create_context
+from pleatwise.catalog.administration import load_seed_catalog
+from pleatwise.core.broker import create_celery
+from pleatwise.core.context import Context
 from pleatwise.core.settings import ENVIRONMENT_CONFIG, SERVER_DIRECTORY, Settings
 
 DEVELOPMENT_DATABASE = "pleatwise_dev"
@@ -80,6 +84,14 @@ def create_temporary_environment(**overrides: Any) -> Iterator[Settings]:
         finally:
             _drop_database(database_name)
             delete_redis_keys(settings)
+
+
+def create_seeded_context(settings: Settings) -> Context:
+    """Return the release's adapters, with the bundled catalog loaded."""
+    context = create_context(settings, create_celery(settings))
+    with context.database.begin() as session:
+        load_seed_catalog(session, context.storage)
+    return context
 
 
 def migrate_database(database_url: str, revision: str) -> None:

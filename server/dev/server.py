@@ -10,12 +10,11 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev import sample_data
 from dev.control_routes import create_control_router
+from dev.environment import create_seeded_context
 from dev.fake_store import create_fake_stores
 from dev.generator_switch import GeneratorSwitch
 from dev.inbox import Inbox
 from pleatwise.api import create_api
-from pleatwise.bootstrap import create_context
-from pleatwise.catalog.administration import load_seed_catalog
 from pleatwise.core.broker import create_celery
 from pleatwise.core.settings import Settings
 from pleatwise.jobs import Jobs, register_jobs
@@ -27,10 +26,7 @@ def run_server(
     settings: Settings, listener: socket.socket, inbox: Inbox, generator_mode: str
 ) -> None:
     """Print one JSON line when ready, and serve until SIGINT or SIGTERM."""
-    celery = create_celery(settings)
-    context = create_context(settings, celery)
-    with context.database.begin() as session:
-        load_seed_catalog(session, context.storage)
+    context = create_seeded_context(settings)
     sample_data.create_test_logins(context)
 
     stores = create_fake_stores()
@@ -38,6 +34,7 @@ def run_server(
     Thread(target=switch.get_generator, daemon=True).start()
     jobs = Jobs(context, stores, switch.get_generator)
     jobs.settle_overdue_work()
+    celery = create_celery(settings)
     register_jobs(celery, jobs)
     _start_worker_and_scheduler(celery)
 

@@ -2,12 +2,9 @@
 
 import pytest
 
-from dev.environment import ServiceMissingError, create_temporary_environment
+from dev.environment import ServiceMissingError, create_seeded_context, create_temporary_environment
 from dev.inbox import Inbox
 from pleatwise.api import define_api
-from pleatwise.bootstrap import create_context
-from pleatwise.catalog.administration import load_seed_catalog
-from pleatwise.core.broker import create_celery
 
 pytest.register_assert_rewrite("tests.support")
 
@@ -25,10 +22,7 @@ def inbox():
 def shared_context(inbox):
     try:
         with create_temporary_environment(smtp_port=inbox.port) as settings:
-            context = create_context(settings, create_celery(settings))
-            with context.database.begin() as session:
-                load_seed_catalog(session, context.storage)
-            yield context
+            yield create_seeded_context(settings)
     except ServiceMissingError as error:
         pytest.exit(str(error), returncode=1)
 

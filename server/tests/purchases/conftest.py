@@ -1,18 +1,16 @@
 import pytest
 
-from pleatwise.purchases.app_store import AppStoreVerifier
+from dev.mock_app_store import MockAppStore
 from pleatwise.purchases.google_play import GooglePlayClient
 from pleatwise.purchases.models import Store
 from pleatwise.purchases.stores import Stores
-from tests.support.app_store import BUNDLE_ID, MockAppStore
 from tests.support.google_play import PACKAGE_NAME, MockGooglePlay
 
 
 @pytest.fixture
 def app_store(server):
     mock = MockAppStore()
-    verifier = AppStoreVerifier(BUNDLE_ID, mock.root.certificate)
-    server.app.state.stores = Stores({Store.APP_STORE: verifier}, app_store=verifier)
+    server.app.state.stores = mock.create_stores()
     return mock
 
 

@@ -1,25 +1,25 @@
 import pytest
 
+from dev.mock_app_store import MockAppStore
 from pleatwise.purchases.models import Payment
 from tests.support.account import read_error, read_json
-from tests.support.app_store import MockAppStore, redeem_transaction
 from tests.support.server import run_concurrently
 
 
 @pytest.fixture
 def buyer(account, app_store):
     """An account with 5 granted and 10 bought units."""
-    redeem_transaction(account, app_store.sign_transaction(account))
+    account.redeem_transaction(app_store.sign_transaction(account.id))
     return account
 
 
 def sign_refund(app_store, account, **fields):
-    transaction = app_store.sign_transaction(account, revocationDate=1_610_000_000_000, **fields)
+    transaction = app_store.sign_transaction(account.id, revocationDate=1_610_000_000_000, **fields)
     return app_store.sign_notification("REFUND", transaction)
 
 
 def sign_reversal(app_store, account):
-    transaction = app_store.sign_transaction(account)
+    transaction = app_store.sign_transaction(account.id)
     return app_store.sign_notification("REFUND_REVERSED", transaction, days_later=2)
 
 
@@ -88,14 +88,14 @@ def test_reversal_that_overtakes_its_refund_cancels_it(server, buyer, app_store)
 def test_receipt_after_its_refund_credits_nothing(server, account, app_store):
     send_notification(server, sign_refund(app_store, account))
 
-    redeem_transaction(account, app_store.sign_transaction(account))
+    account.redeem_transaction(app_store.sign_transaction(account.id))
 
     assert get_state(account) == ("refunded", 5)
 
 
 def test_reversal_credits_a_receipt_that_came_after_its_refund(server, account, app_store):
     send_notification(server, sign_refund(app_store, account))
-    redeem_transaction(account, app_store.sign_transaction(account))
+    account.redeem_transaction(app_store.sign_transaction(account.id))
 
     send_notification(server, sign_reversal(app_store, account))
 
@@ -103,10 +103,10 @@ def test_reversal_credits_a_receipt_that_came_after_its_refund(server, account, 
 
 
 def test_refund_that_races_its_receipt_leaves_no_units(server, account, app_store):
-    refund, receipt = sign_refund(app_store, account), app_store.sign_transaction(account)
+    refund, receipt = sign_refund(app_store, account), app_store.sign_transaction(account.id)
 
     run_concurrently(
-        [lambda: send_notification(server, refund), lambda: redeem_transaction(account, receipt)]
+        [lambda: send_notification(server, refund), lambda: account.redeem_transaction(receipt)]
     )
 
     assert get_state(account) == ("refunded", 5)
@@ -130,12 +130,12 @@ def test_other_notification_types_are_acknowledged(server, buyer, app_store):
 
 
 def test_forged_notification_is_refused(server, buyer, app_store):
-    notification = MockAppStore().sign_notification("REFUND", app_store.sign_transaction(buyer))
+    notification = MockAppStore().sign_notification("REFUND", app_store.sign_transaction(buyer.id))
 
     assert read_error(send_notification(server, notification)) == (422, "invalid_receipt")
 
 
 def test_forged_nested_transaction_is_refused(server, buyer, app_store):
-    notification = app_store.sign_notification("REFUND", MockAppStore().sign_transaction(buyer))
+    notification = app_store.sign_notification("REFUND", MockAppStore().sign_transaction(buyer.id))
 
     assert read_error(send_notification(server, notification)) == (422, "invalid_receipt")

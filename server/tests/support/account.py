@@ -89,3 +89,6 @@ class Account(TestClient):
 
     def redeem_receipt(self, receipt):
         return self.post("/purchases/verify", json=receipt)
+
+    def redeem_transaction(self, token, product_id="credits_10"):
+        return self.redeem_receipt({"store": "app_store", "productId": product_id, "token": token})

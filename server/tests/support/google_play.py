@@ -14,8 +14,8 @@ from uuid import uuid4
 from cryptography.hazmat.primitives.asymmetric import rsa
 from jose import jwt
 
+from dev.mock_app_store import encode_private_key
 from pleatwise.purchases.google_auth import ServiceAccount
-from tests.support.app_store import encode_private_key
 
 PACKAGE_NAME = "com.example.pleatwise"
 BASE_PATH = f"/androidpublisher/v3/applications/{PACKAGE_NAME}"

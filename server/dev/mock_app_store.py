@@ -4,12 +4,17 @@ import json
 from base64 import b64encode
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from typing import Any
 from uuid import uuid4
 
 from cryptography import x509
 from cryptography.hazmat.primitives import hashes, serialization
-from cryptography.hazmat.primitives.asymmetric import ec
+from cryptography.hazmat.primitives.asymmetric import ec, rsa
 from jose import jws
+
+from pleatwise.purchases.app_store import AppStoreVerifier
+from pleatwise.purchases.models import Store
+from pleatwise.purchases.stores import Stores
 
 BUNDLE_ID = "com.example.pleatwise"
 LEAF_OID = "1.2.840.113635.100.6.11.1"
@@ -26,20 +31,32 @@ class Signer:
     certificate: x509.Certificate
 
 
-def encode_private_key(key):
+def encode_private_key(key: ec.EllipticCurvePrivateKey | rsa.RSAPrivateKey) -> str:
     return key.private_bytes(
         serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
     ).decode()
 
 
-def convert_to_milliseconds(moment):
+def convert_to_milliseconds(moment: datetime) -> int:
     return int(moment.timestamp() * 1000)
 
 
-def issue_certificate(name, issuer, is_authority, marker_oid=None):
+def issue_certificate(
+    name: str, issuer: Signer | None, is_authority: bool, marker_oid: str | None = None
+) -> Signer:
     key = ec.generate_private_key(ec.SECP384R1() if is_authority else ec.SECP256R1())
     subject = x509.Name([x509.NameAttribute(x509.NameOID.COMMON_NAME, name)])
-    key_usage = x509.KeyUsage(not is_authority, *[False] * 4, *[is_authority] * 2, False, False)
+    key_usage = x509.KeyUsage(
+        digital_signature=not is_authority,
+        content_commitment=False,
+        key_encipherment=False,
+        data_encipherment=False,
+        key_agreement=False,
+        key_cert_sign=is_authority,
+        crl_sign=is_authority,
+        encipher_only=False,
+        decipher_only=False,
+    )
     builder = (
         x509.CertificateBuilder()
         .subject_name(subject)
@@ -58,24 +75,34 @@ def issue_certificate(name, issuer, is_authority, marker_oid=None):
 
 
 class MockAppStore:
-    def __init__(self, root=None, intermediate_oid=INTERMEDIATE_OID, leaf_oid=LEAF_OID):
+    def __init__(
+        self,
+        root: Signer | None = None,
+        intermediate_oid: str | None = INTERMEDIATE_OID,
+        leaf_oid: str | None = LEAF_OID,
+    ) -> None:
         self.root = root or issue_certificate("Root", None, is_authority=True)
         self.intermediate = issue_certificate("Intermediate", self.root, True, intermediate_oid)
         self.leaf = issue_certificate("Leaf", self.intermediate, False, leaf_oid)
 
-    def encode_chain(self):
+    def create_stores(self) -> Stores:
+        """Return the release's verifier, trusting this chain's root."""
+        verifier = AppStoreVerifier(BUNDLE_ID, self.root.certificate)
+        return Stores({Store.APP_STORE: verifier}, app_store=verifier)
+
+    def encode_chain(self) -> list[str]:
         return [
             b64encode(signer.certificate.public_bytes(serialization.Encoding.DER)).decode()
             for signer in (self.leaf, self.intermediate, self.root)
         ]
 
-    def sign_payload(self, payload, chain=None):
+    def sign_payload(self, payload: dict[str, Any], chain: list[str] | None = None) -> str:
         payload = {"signedDate": convert_to_milliseconds(SIGNED_DATE)} | payload
         headers = {"x5c": chain or self.encode_chain()}
         key = encode_private_key(self.leaf.key)
         return jws.sign(json.dumps(payload).encode(), key, headers, "ES256")
 
-    def sign_transaction(self, account, chain=None, **fields):
+    def sign_transaction(self, user_id: str, chain: list[str] | None = None, **fields: Any) -> str:
         transaction = {
             "transactionId": "2000000000000001",
             "bundleId": BUNDLE_ID,
@@ -83,13 +110,15 @@ class MockAppStore:
             "type": "Consumable",
             "environment": "Production",
             "quantity": 1,
-            "appAccountToken": account.id,
+            "appAccountToken": user_id,
             "price": 1990,
             "currency": "USD",
         }
         return self.sign_payload(transaction | fields, chain)
 
-    def sign_notification(self, notification_type, signed_transaction, days_later=1):
+    def sign_notification(
+        self, notification_type: str, signed_transaction: str, days_later: int = 1
+    ) -> str:
         return self.sign_payload(
             {
                 "notificationType": notification_type,
@@ -98,7 +127,3 @@ class MockAppStore:
                 "data": {"bundleId": BUNDLE_ID, "signedTransactionInfo": signed_transaction},
             }
         )
-
-
-def redeem_transaction(account, token, product_id="credits_10"):
-    return account.redeem_receipt({"store": "app_store", "productId": product_id, "token": token})
