@@ -15,7 +15,7 @@ from pleatwise.accounts.passwords import hash_password
 from pleatwise.accounts.schemas import SessionResponse
 from pleatwise.accounts.sessions import start_session
 from pleatwise.catalog.models import Fabric
-from pleatwise.core.broker import Priority, Task
+from pleatwise.core.broker import Task
 from pleatwise.core.context import Context
 from pleatwise.generations.schemas import PreviewCreate
 from pleatwise.generations.service import create_generation
@@ -35,9 +35,7 @@ TEST_LOGINS = (
 
 
 class _DiscardingTaskQueue:
-    def enqueue_task(
-        self, task: Task, *arguments: str, priority: Priority = Priority.NORMAL
-    ) -> None:
+    def enqueue_task(self, task: Task, *arguments: str, priority: int = 0) -> None:
         pass
 
 

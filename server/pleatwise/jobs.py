@@ -7,6 +7,7 @@ from uuid import UUID
 
 from aiosmtplib import SMTPException
 from celery import Celery
+from sqlalchemy.exc import OperationalError
 
 from pleatwise.accounts import tasks as accounts
 from pleatwise.accounts.models import CodePurpose
@@ -70,12 +71,13 @@ class Jobs:
 
 
 def register_jobs(celery: Celery, jobs: Jobs) -> None:
+    """Every task is safe to repeat, so it is retried if the relay or the database is down."""
     for task in Task:
         register = celery.task(
             name=task.value,
             shared=False,
             typing=False,
-            autoretry_for=(SMTPException,),
+            autoretry_for=(SMTPException, OperationalError),
             retry_backoff=5,
             max_retries=3,
         )

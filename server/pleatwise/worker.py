@@ -1,17 +1,18 @@
 """The release entry point of workers and the scheduler: `celery --app pleatwise.worker`."""
 
+from typing import Any
+
 from celery import signals
 
 from pleatwise.bootstrap import create_context, load_local_generator
-from pleatwise.core.broker import Queue, create_celery
-from pleatwise.core.logs import configure_logging
+from pleatwise.core.broker import REQUEST_ID_HEADER, Queue, create_celery
+from pleatwise.core.logs import configure_logging, request_id
 from pleatwise.core.settings import Settings
 from pleatwise.jobs import Jobs, register_jobs
 from pleatwise.purchases.stores import create_stores
 
 # The first start on a machine compiles the renderer's kernels.
 PROCESS_START_TIMEOUT_SECONDS = 300
-
 
 settings = Settings()
 app = create_celery(settings)
@@ -24,6 +25,11 @@ register_jobs(
 @signals.setup_logging.connect
 def set_up_logging(**_: object) -> None:
     configure_logging()
+
+
+@signals.task_prerun.connect
+def adopt_request_id(task: Any, **_: object) -> None:
+    request_id.set(task.request.get(REQUEST_ID_HEADER))
 
 
 @signals.worker_process_init.connect

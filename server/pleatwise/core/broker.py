@@ -1,15 +1,18 @@
 """Publishes background tasks through Celery."""
 
-from enum import IntEnum, StrEnum
+from enum import StrEnum
 from typing import Protocol
 
 from celery import Celery
 from kombu.exceptions import OperationalError
 
 from pleatwise.core.errors import ServiceUnavailableError
+from pleatwise.core.logs import request_id
 from pleatwise.core.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 2
+LOWEST_PRIORITY = 9
+REQUEST_ID_HEADER = "request_id"
 
 
 class Queue(StrEnum):
@@ -30,31 +33,29 @@ class Task(StrEnum):
     IMPORT_GOOGLE_PLAY_REFUNDS = "import_google_play_refunds"
 
 
-class Priority(IntEnum):
-    """Of kombu's Redis priority steps, a worker takes the lowest number first."""
-
-    HIGH = 0
-    NORMAL = 3
-    LOW = 6
-
-
 class TaskQueue(Protocol):
-    def enqueue_task(
-        self, task: Task, *arguments: str, priority: Priority = Priority.NORMAL
-    ) -> None:
-        """Publish `task`, or raise `ServiceUnavailableError` within a few seconds."""
+    def enqueue_task(self, task: Task, *arguments: str, priority: int = 0) -> None:
+        """Publish `task`, or raise `ServiceUnavailableError` within a few seconds.
+
+        Workers take the lowest `priority` first. A caller passes the number of such tasks that the
+        account already has, so that accounts take turns and a burst delays no one else.
+        """
 
 
 class CeleryTaskQueue:
     def __init__(self, celery: Celery) -> None:
         self._celery = celery
 
-    def enqueue_task(
-        self, task: Task, *arguments: str, priority: Priority = Priority.NORMAL
-    ) -> None:
+    def enqueue_task(self, task: Task, *arguments: str, priority: int = 0) -> None:
         try:
-            # `argsrepr` keeps the arguments, which can be e-mail addresses, out of the logs.
-            self._celery.send_task(task.value, arguments, priority=priority.value, argsrepr="()")
+            self._celery.send_task(
+                task.value,
+                arguments,
+                priority=min(priority, LOWEST_PRIORITY),
+                headers={REQUEST_ID_HEADER: request_id.get()},
+                # This keeps the arguments, which can be e-mail addresses, out of the logs.
+                argsrepr="()",
+            )
         except OperationalError as error:
             raise ServiceUnavailableError("The broker is unavailable") from error
 
@@ -67,6 +68,7 @@ def create_celery(settings: Settings) -> Celery:
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "max_retries": 0,
+            "priority_steps": list(range(LOWEST_PRIORITY + 1)),
         },
         broker_connection_max_retries=None,
         task_publish_retry_policy={"max_retries": 1},

@@ -1,7 +1,7 @@
 """A generation's state transitions. Each is a conditional update, so it happens at most once."""
 
 from collections.abc import Collection, Mapping
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, func, select, update
@@ -138,6 +138,14 @@ def refund_overdue_generations(context: Context, user_id: UUID | None = None) ->
         fail_generation(context, owner_id, generation_id, FailureReason.TIMEOUT)
 
 
+def compute_overdue_cutoff(context: Context) -> datetime:
+    """Return the latest overdue creation time by this process's clock, which saves a query."""
+    return datetime.now(UTC) - _get_timeout(context)
+
+
 def _is_overdue(context: Context) -> ColumnElement[bool]:
-    timeout = timedelta(seconds=context.settings.generation_timeout_seconds)
-    return and_(IS_UNFINISHED, Generation.created_at <= func.now() - timeout)
+    return and_(IS_UNFINISHED, Generation.created_at <= func.now() - _get_timeout(context))
+
+
+def _get_timeout(context: Context) -> timedelta:
+    return timedelta(seconds=context.settings.generation_timeout_seconds)

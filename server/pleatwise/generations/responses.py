@@ -2,14 +2,21 @@
 
 from collections.abc import Mapping, Sequence
 
-from sqlalchemy.orm import Session
+from sqlalchemy import select
+from sqlalchemy.orm import Session, defer, joinedload
 
 from pleatwise.advice.results import COLOR_SCHEMES, RoomConcept
 from pleatwise.catalog.models import Fabric
 from pleatwise.catalog.service import fetch_fabrics
 from pleatwise.generations.models import Generation, GenerationKind
 from pleatwise.generations.schemas import GenerationRecord, GenerationResponse
+from pleatwise.projects.models import Project
 from pleatwise.projects.service import list_treated_windows
+
+# Parsing a row's brush strokes can take longer than all the rest of a page.
+SELECT_FOR_RESPONSE = select(Generation).options(
+    defer(Generation.edits), joinedload(Generation.project).defer(Project.edits)
+)
 
 
 def build_responses(
@@ -23,7 +30,7 @@ def build_responses(
 def _build_response(generation: Generation, fabrics: Mapping[str, Fabric]) -> GenerationResponse:
     record = GenerationRecord.model_validate(generation)
     upload = generation.project.upload
-    windows = list_treated_windows(generation.project, generation.edits)
+    windows = list_treated_windows(generation.project, generation.window_edits)
     texts = {record.kind: record.output_text}
     schemes_json, concept_json = texts.get(GenerationKind.SCHEME), texts.get(GenerationKind.CONCEPT)
     return GenerationResponse(

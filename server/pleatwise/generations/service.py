@@ -1,4 +1,5 @@
 import logging
+from collections.abc import Iterable
 from contextlib import suppress
 from hashlib import sha256
 from uuid import UUID
@@ -8,15 +9,21 @@ from sqlalchemy.orm import Session
 
 from pleatwise.accounts.locking import lock_active_user
 from pleatwise.catalog.service import check_fabrics_selectable
-from pleatwise.core.broker import Priority, Task
+from pleatwise.core.broker import Task
 from pleatwise.core.context import Context
 from pleatwise.core.errors import ServiceUnavailableError
 from pleatwise.core.pagination import SortKey, fetch_page
 from pleatwise.core.text import fold_text
 from pleatwise.generations import lifecycle
 from pleatwise.generations.errors import GenerationNotFoundError, IdempotencyKeyReusedError
-from pleatwise.generations.models import IS_IN_HISTORY, IS_UNFINISHED, FailureReason, Generation
-from pleatwise.generations.responses import build_responses
+from pleatwise.generations.models import (
+    IS_IN_HISTORY,
+    IS_UNFINISHED,
+    FailureReason,
+    Generation,
+    GenerationStatus,
+)
+from pleatwise.generations.responses import SELECT_FOR_RESPONSE, build_responses
 from pleatwise.generations.retention import delete_upload_if_unused
 from pleatwise.generations.schemas import (
     GenerationCreate,
@@ -34,66 +41,47 @@ logger = logging.getLogger(__name__)
 UNITS_PER_VARIANT = 1
 UNITS_PER_ADVICE = 1
 
+_NEWEST_FIRST = SortKey((Generation.created_at, Generation.id))
+
 
 def create_generation(
     context: Context, user_id: UUID, request: GenerationCreate, idempotency_key: str | None
 ) -> GenerationResponse:
     """Reserve the cost and queue the work. A repeated `idempotency_key` returns the first."""
-    request_digest = sha256(request.model_dump_json().encode()).hexdigest()
     with context.database.begin() as session:
         user = lock_active_user(session, user_id)
-        earlier_generation = _find_replayed(session, user_id, idempotency_key, request_digest)
-        if earlier_generation is not None:
-            return build_responses(session, [earlier_generation])[0]
-        project = fetch_owned_project(session, user_id, request.project_id)
-        columns = request.model_dump() | {"direction": request.direction or None}
-        cost = UNITS_PER_ADVICE
-        if isinstance(request, PreviewCreate):
-            check_fabrics_selectable(session, request.fabric_ids)
-            columns["hardware_finish"] = request.build_style().hardware_finish
-            cost = request.variants * UNITS_PER_VARIANT
-        priority = _choose_priority(session, user_id)
-        generation = Generation(
-            **columns,
-            user_id=user_id,
-            idempotency_key=idempotency_key,
-            request_digest=request_digest,
-            edits=project.edits,
-            cost=cost,
-        )
-        lifecycle.reserve_units(session, user, generation)
+        unfinished_count = _count_unfinished(session, user_id)
+        generation = _find_replayed(session, user_id, request, idempotency_key)
+        if generation is None:
+            generation = _build_generation(session, user_id, request, idempotency_key)
+            lifecycle.reserve_units(session, user, generation)
         response = build_responses(session, [generation])[0]
+    # A replay publishes again, since the first request may have ended right after its commit.
+    if response.status is not GenerationStatus.QUEUED:
+        return response
     try:
-        context.tasks.enqueue_task(Task.RUN_GENERATION, str(generation.id), priority=priority)
+        context.tasks.enqueue_task(Task.RUN_GENERATION, str(response.id), priority=unfinished_count)
     except ServiceUnavailableError:
         logger.exception("A generation was not queued")
-        reason = FailureReason.SERVICE_UNAVAILABLE
-        lifecycle.fail_generation(context, user_id, generation.id, reason)
-        return get_generation(context, user_id, generation.id)
+        lifecycle.fail_generation(context, user_id, response.id, FailureReason.SERVICE_UNAVAILABLE)
+        return get_generation(context, user_id, response.id)
     return response
 
 
 def get_generation(context: Context, user_id: UUID, generation_id: UUID) -> GenerationResponse:
-    lifecycle.refund_overdue_generations(context, user_id)
-    with context.database() as session:
-        return build_responses(session, [_fetch_owned(session, user_id, generation_id)])[0]
+    def fetch_response() -> GenerationResponse:
+        with context.database() as session:
+            return build_responses(session, [_fetch_owned(session, user_id, generation_id)])[0]
+
+    response = fetch_response()
+    return fetch_response() if _settle_overdue(context, user_id, [response]) else response
 
 
 def list_generations(context: Context, user_id: UUID, query: GenerationQuery) -> GenerationPage:
-    lifecycle.refund_overdue_generations(context, user_id)
-    statement = select(Generation).where(Generation.user_id == user_id, IS_IN_HISTORY)
-    if query.project_id is not None:
-        statement = statement.where(Generation.project_id == query.project_id)
-    with context.database() as session:
-        if words := fold_text(query.search).split():
-            # With a subquery instead, PostgreSQL scans the whole history when few projects match.
-            project_ids = find_project_ids(session, user_id, words)
-            statement = statement.where(Generation.project_id.in_(project_ids))
-        page = fetch_page(
-            session, statement, SortKey((Generation.created_at, Generation.id)), query
-        )
-        items = build_responses(session, page.items)
-    return GenerationPage(items=items, next_cursor=page.next_cursor)
+    page = _fetch_history_page(context, user_id, query)
+    if _settle_overdue(context, user_id, page.items):
+        return _fetch_history_page(context, user_id, query)
+    return page
 
 
 def delete_generation(context: Context, user_id: UUID, generation_id: UUID) -> None:
@@ -111,26 +99,73 @@ def delete_generation(context: Context, user_id: UUID, generation_id: UUID) -> N
 
 
 def _fetch_owned(session: Session, user_id: UUID, generation_id: UUID) -> Generation:
-    generation = session.scalar(select(Generation).filter_by(id=generation_id, user_id=user_id))
+    generation = session.scalar(SELECT_FOR_RESPONSE.filter_by(id=generation_id, user_id=user_id))
     if generation is None:
         raise GenerationNotFoundError
     return generation
 
 
+def _fetch_history_page(context: Context, user_id: UUID, query: GenerationQuery) -> GenerationPage:
+    statement = SELECT_FOR_RESPONSE.where(Generation.user_id == user_id, IS_IN_HISTORY)
+    if query.project_id is not None:
+        statement = statement.where(Generation.project_id == query.project_id)
+    with context.database() as session:
+        if words := fold_text(query.search).split():
+            # With a subquery instead, PostgreSQL scans the whole history when few projects match.
+            project_ids = find_project_ids(session, user_id, words)
+            statement = statement.where(Generation.project_id.in_(project_ids))
+        page = fetch_page(session, statement, _NEWEST_FIRST, query)
+        items = build_responses(session, page.items)
+    return GenerationPage(items=items, next_cursor=page.next_cursor)
+
+
+def _settle_overdue(context: Context, user_id: UUID, items: Iterable[GenerationResponse]) -> bool:
+    """If one of `items` is overdue, refund the user's overdue generations and return True."""
+    cutoff = lifecycle.compute_overdue_cutoff(context)
+    has_overdue = any(item.finished_at is None and item.created_at <= cutoff for item in items)
+    if has_overdue:
+        lifecycle.refund_overdue_generations(context, user_id)
+    return has_overdue
+
+
+def _count_unfinished(session: Session, user_id: UUID) -> int:
+    statement = select(func.count()).where(Generation.user_id == user_id, IS_UNFINISHED)
+    return session.scalars(statement).one()
+
+
 def _find_replayed(
-    session: Session, user_id: UUID, idempotency_key: str | None, request_digest: str
+    session: Session, user_id: UUID, request: GenerationCreate, idempotency_key: str | None
 ) -> Generation | None:
     if idempotency_key is None:
         return None
     generation = session.scalar(
-        select(Generation).filter_by(user_id=user_id, idempotency_key=idempotency_key)
+        SELECT_FOR_RESPONSE.filter_by(user_id=user_id, idempotency_key=idempotency_key)
     )
-    if generation is not None and generation.request_digest != request_digest:
+    if generation is not None and generation.request_digest != _compute_digest(request):
         raise IdempotencyKeyReusedError
     return generation
 
 
-def _choose_priority(session: Session, user_id: UUID) -> Priority:
-    """Put a user's further generations behind everyone's first, so that a burst delays no one."""
-    statement = select(func.count()).where(Generation.user_id == user_id, IS_UNFINISHED)
-    return Priority.LOW if session.scalar(statement) else Priority.HIGH
+def _build_generation(
+    session: Session, user_id: UUID, request: GenerationCreate, idempotency_key: str | None
+) -> Generation:
+    project = fetch_owned_project(session, user_id, request.project_id)
+    columns = request.model_dump(exclude={"project_id"}) | {"direction": request.direction or None}
+    cost = UNITS_PER_ADVICE
+    if isinstance(request, PreviewCreate):
+        check_fabrics_selectable(session, request.fabric_ids)
+        columns["hardware_finish"] = request.build_style().hardware_finish
+        cost = request.variants * UNITS_PER_VARIANT
+    return Generation(
+        **columns,
+        user_id=user_id,
+        project=project,
+        idempotency_key=idempotency_key,
+        request_digest=_compute_digest(request),
+        edits=project.edits,
+        cost=cost,
+    )
+
+
+def _compute_digest(request: GenerationCreate) -> str:
+    return sha256(request.model_dump_json().encode()).hexdigest()

@@ -14,6 +14,7 @@ from pleatwise.accounts.sessions import authenticate_token
 from pleatwise.core.context import Context
 from pleatwise.core.http import AppContext
 from pleatwise.core.schemas import Schema
+from pleatwise.live_updates.limits import TooManyStreamsError, count_stream
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 
@@ -32,17 +33,18 @@ async def stream_events(websocket: WebSocket, context: AppContext) -> None:
     try:
         token = await _receive_token(websocket)
         login = await run_in_threadpool(authenticate_token, context, token)
-        async with (
-            context.events.subscribe_to_events(login.user.id) as events,
-            anyio.create_task_group() as task_group,
-        ):
-            await websocket.send_json({"type": "ready"})
-            task_group.start_soon(_forward_events, websocket, context, token, events)
-            await _wait_for_disconnect(websocket)
-            task_group.cancel_scope.cancel()
+        with count_stream(login.user.id):
+            async with (
+                context.events.subscribe_to_events(login.user.id) as events,
+                anyio.create_task_group() as task_group,
+            ):
+                await websocket.send_json({"type": "ready"})
+                task_group.start_soon(_forward_events, websocket, context, token, events)
+                await _wait_for_disconnect(websocket)
+                task_group.cancel_scope.cancel()
     except* (UnauthenticatedError, ValidationError, TimeoutError):
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
-    except* (RedisError, SQLAlchemyError):
+    except* (RedisError, SQLAlchemyError, TooManyStreamsError):
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
     except* WebSocketDisconnect:
         pass

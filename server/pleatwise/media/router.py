@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response, UploadFile
 
-from pleatwise.accounts.dependencies import CurrentUserId
+from pleatwise.accounts.dependencies import CurrentUserId, limit_concurrency
 from pleatwise.core.error_responses import describe_content, describe_errors
 from pleatwise.core.errors import RateLimitedError, RequestTooLargeError, ValidationFailedError
 from pleatwise.core.http import JPEG_MEDIA_TYPE, AppContext
@@ -10,6 +10,8 @@ from pleatwise.media.models import Upload
 from pleatwise.media.schemas import MediaKey, UploadResponse
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
+# Decoding the largest allowed photo takes several hundred megabytes.
+MAX_CONCURRENT_UPLOAD_COUNT = 2
 MEDIA_HEADERS = {"Cache-Control": "private, max-age=2592000, immutable", "Vary": "Authorization"}
 
 router = APIRouter(tags=["media"])
@@ -19,6 +21,7 @@ router = APIRouter(tags=["media"])
     "/uploads",
     status_code=201,
     response_model=UploadResponse,
+    dependencies=[limit_concurrency(MAX_CONCURRENT_UPLOAD_COUNT)],
     max_body_size=MAX_BYTE_COUNT + MULTIPART_OVERHEAD_BYTES,
     form_limits={"max_files": 1, "max_fields": 8},
     responses=describe_errors(

@@ -1,24 +1,22 @@
 from datetime import timedelta
-from threading import Semaphore
 from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
+from sqlalchemy.orm import Session
 
 from pleatwise.accounts.locking import lock_active_user
 from pleatwise.core.context import Context
 from pleatwise.core.errors import DomainError
 from pleatwise.core.rate_limits import RateLimit
+from pleatwise.core.settings import Settings
 from pleatwise.imaging import photo
 from pleatwise.imaging.arrays import RgbImage
 from pleatwise.media import errors, files
 from pleatwise.media.models import MediaFile, Upload
 
 UPLOADS_PER_ACCOUNT = RateLimit("uploads_per_account", 60, timedelta(hours=1))
-# Decoding the largest allowed photo takes several hundred megabytes.
-MAX_CONCURRENT_DECODE_COUNT = 2
 
-_decoder_slots = Semaphore(MAX_CONCURRENT_DECODE_COUNT)
 _API_ERRORS: dict[type[photo.PhotoError], type[DomainError]] = {
     photo.UnsupportedFormatError: errors.PhotoFormatUnsupportedError,
     photo.TooLargeError: errors.PhotoTooLargeError,
@@ -30,7 +28,8 @@ _API_ERRORS: dict[type[photo.PhotoError], type[DomainError]] = {
 def create_upload(context: Context, user_id: UUID, file: BinaryIO) -> Upload:
     """Store the photo in `file` upright, in sRGB, downscaled and without metadata."""
     UPLOADS_PER_ACCOUNT.record_hit(context, str(user_id))
-    _check_photo_limit(context, user_id)
+    with context.database() as session:
+        _check_photo_limit(session, context.settings, user_id)
     image = _decode_upload(file)
     upload = Upload(
         user_id=user_id,
@@ -46,6 +45,8 @@ def create_upload(context: Context, user_id: UUID, file: BinaryIO) -> Upload:
     files.write_files(context, user_id, contents)
     with context.database.begin() as session:
         lock_active_user(session, user_id)
+        # Another process may have stored a photo since the first check.
+        _check_photo_limit(session, context.settings, user_id)
         session.add(upload)
         session.flush()
         files.attach_files(session, contents.keys(), upload_id=upload.id)
@@ -67,15 +68,13 @@ def read_image(context: Context, user_id: UUID, key: str) -> bytes:
 
 def _decode_upload(file: BinaryIO) -> RgbImage:
     try:
-        with _decoder_slots:
-            return photo.decode_photo(file.read())
+        return photo.decode_photo(file.read())
     except photo.PhotoError as error:
         raise _API_ERRORS[type(error)](str(error)) from error
 
 
-def _check_photo_limit(context: Context, user_id: UUID) -> None:
-    max_count = context.settings.max_photos_per_account
-    with context.database() as session:
-        photo_count = session.scalars(select(func.count()).where(Upload.user_id == user_id)).one()
+def _check_photo_limit(session: Session, settings: Settings, user_id: UUID) -> None:
+    max_count = settings.max_photos_per_account
+    photo_count = session.scalars(select(func.count()).where(Upload.user_id == user_id)).one()
     if photo_count >= max_count:
         raise errors.PhotoLimitReachedError(f"The account already stores {max_count} photos")

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from pleatwise.accounts.dependencies import CurrentUserId
+from pleatwise.accounts.dependencies import CurrentUserId, limit_concurrency
 from pleatwise.core.error_responses import describe_errors
 from pleatwise.core.errors import RateLimitedError
 from pleatwise.core.http import AppContext
@@ -22,6 +22,7 @@ from pleatwise.projects.schemas import (
 
 # Well above the largest valid edits, so that too many strokes get a 422 that names the limit.
 MAX_EDITS_BODY_SIZE = 2 * 1024 * 1024
+MAX_CONCURRENT_PLACEMENT_COUNT = 4
 
 router = APIRouter(prefix="/projects", tags=["projects"])
 
@@ -52,6 +53,7 @@ def update_project(
 
 @router.post(
     "/{project_id}/placement",
+    dependencies=[limit_concurrency(MAX_CONCURRENT_PLACEMENT_COUNT)],
     max_body_size=MAX_EDITS_BODY_SIZE,
     responses=describe_errors(ProjectNotFoundError, AnalysisMissingError, RateLimitedError),
 )

@@ -1,7 +1,7 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from pleatwise.accounts.locking import lock_active_user
@@ -13,7 +13,7 @@ from pleatwise.media.models import Upload
 from pleatwise.projects.analysis import fail_pending_analyses, reopen_failed_analysis
 from pleatwise.projects.edits import SceneEdits
 from pleatwise.projects.errors import ProjectNotFoundError, UploadNotFoundError
-from pleatwise.projects.models import Project
+from pleatwise.projects.models import AnalysisStatus, Project
 from pleatwise.projects.schemas import ProjectCreate, ProjectResponse, ProjectUpdate, WindowResponse
 
 LOW_CONFIDENCE = 0.85
@@ -31,10 +31,11 @@ def create_project(context: Context, user_id: UUID, request: ProjectCreate) -> P
         existing_project = session.scalar(select(Project).filter_by(upload_id=upload.id))
         if existing_project is not None:
             return _build_response(existing_project)
+        pending_count = _count_pending_analyses(session, user_id)
         project = Project(user_id=user_id, upload=upload)
         _set_name(project, request.name)
         session.add(project)
-    _enqueue_analysis(context, project.id)
+    _enqueue_analysis(context, project.id, priority=pending_count)
     return get_project(context, user_id, project.id)
 
 
@@ -70,17 +71,29 @@ def fetch_owned_project(session: Session, user_id: UUID, project_id: UUID) -> Pr
     return project
 
 
-def _enqueue_analysis(context: Context, project_id: UUID) -> None:
-    try:
-        context.tasks.enqueue_task(Task.ANALYZE_PROJECT, str(project_id))
-    except ServiceUnavailableError:
-        fail_pending_analyses(context, Project.id == project_id)
-
-
 def find_project_ids(session: Session, user_id: UUID, folded_words: Sequence[str]) -> list[UUID]:
     """Return the user's projects whose name contains all `folded_words`."""
     conditions = [Project.search_text.contains(word, autoescape=True) for word in folded_words]
     return list(session.scalars(select(Project.id).where(Project.user_id == user_id, *conditions)))
+
+
+def list_treated_windows(project: Project, window_edits: object) -> list[WindowResponse]:
+    """Return the enabled `window_edits`, a stored `SceneEdits.windows`, or the detected windows."""
+    edited_windows = SceneEdits.model_validate({"windows": window_edits}).build_windows()
+    windows = project.detected_windows if edited_windows is None else edited_windows
+    return [WindowResponse.model_validate(window) for window in windows]
+
+
+def _count_pending_analyses(session: Session, user_id: UUID) -> int:
+    is_pending = Project.analysis_status == AnalysisStatus.PENDING
+    return session.scalars(select(func.count()).where(Project.user_id == user_id, is_pending)).one()
+
+
+def _enqueue_analysis(context: Context, project_id: UUID, priority: int = 0) -> None:
+    try:
+        context.tasks.enqueue_task(Task.ANALYZE_PROJECT, str(project_id), priority=priority)
+    except ServiceUnavailableError:
+        fail_pending_analyses(context, Project.id == project_id)
 
 
 def _set_name(project: Project, name: str | None) -> None:
@@ -88,16 +101,8 @@ def _set_name(project: Project, name: str | None) -> None:
     project.search_text = fold_text(name or "")
 
 
-def list_treated_windows(project: Project, edits: Mapping[str, object]) -> list[WindowResponse]:
-    """Return the enabled windows of `edits`, a stored `SceneEdits`, or else the detected ones."""
-    # Validating the strokes too would slow down a page of generations.
-    edited_windows = SceneEdits.model_validate({"windows": edits.get("windows")}).build_windows()
-    windows = project.detected_windows if edited_windows is None else edited_windows
-    return [WindowResponse.model_validate(window) for window in windows]
-
-
 def _build_response(project: Project) -> ProjectResponse:
-    windows = list_treated_windows(project, project.edits)
+    windows = list_treated_windows(project, project.edits.get("windows"))
     return ProjectResponse(
         id=project.id,
         name=project.name,
@@ -107,7 +112,7 @@ def _build_response(project: Project) -> ProjectResponse:
         photo_height=project.upload.height,
         analysis_status=project.analysis_status,
         windows=windows,
-        detected_windows=list_treated_windows(project, edits={}),
+        detected_windows=list_treated_windows(project, window_edits=None),
         is_confidence_low=bool(windows) and windows[0].confidence < LOW_CONFIDENCE,
         edits=SceneEdits.model_validate(project.edits),
         has_edits=bool(project.edits),

@@ -5,10 +5,11 @@ from collections.abc import Collection, Iterator
 from decimal import Decimal
 from enum import IntEnum
 from http import HTTPStatus
+from typing import TypeVar
 from urllib.parse import quote
 
 import httpx
-from pydantic import AwareDatetime, PositiveInt
+from pydantic import AwareDatetime, PositiveInt, ValidationError
 
 from pleatwise.core.schemas import Schema
 from pleatwise.purchases.errors import InvalidReceiptError, StoreUnavailableError
@@ -21,6 +22,8 @@ API_URL = "https://androidpublisher.googleapis.com"
 TIMEOUT_SECONDS = 10
 TEST_PURCHASE_TYPE = 0
 CONSUMED_STATE = 1
+
+Body = TypeVar("Body", bound=Schema)
 
 _TOKEN_PATTERN = re.compile(r"[\w-][\w.=:-]{0,1999}")
 _NOT_FOUND_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE)
@@ -81,7 +84,7 @@ class GooglePlayClient:
         response = self._send_request("GET", _get_purchase_path(receipt), _NOT_FOUND_STATUSES)
         if response.status_code in _NOT_FOUND_STATUSES:
             raise InvalidReceiptError("Google Play does not know the purchase token")
-        purchase = _ProductPurchase.model_validate_json(response.content)
+        purchase = _parse_body(response, _ProductPurchase)
         if purchase.purchase_state is _PurchaseState.CANCELED:
             raise InvalidReceiptError("The purchase is canceled")
         is_test = purchase.purchase_type == TEST_PURCHASE_TYPE
@@ -106,7 +109,7 @@ class GooglePlayClient:
         query = {"includeQuantityBasedPartialRefund": "true"}
         while True:
             response = self._send_request("GET", "/purchases/voidedpurchases", query=query)
-            page = _VoidedPurchasePage.model_validate_json(response.content)
+            page = _parse_body(response, _VoidedPurchasePage)
             for voided in page.voided_purchases:
                 yield RefundEvent(
                     store=Store.GOOGLE_PLAY,
@@ -123,7 +126,7 @@ class GooglePlayClient:
         response = self._send_request("GET", f"/orders/{quote(order_id)}", _NOT_FOUND_STATUSES)
         if response.status_code in _NOT_FOUND_STATUSES:
             return None
-        total = _Order.model_validate_json(response.content).total
+        total = _parse_body(response, _Order).total
         if total is None:
             return None
         return Price(total.units + Decimal(total.nanos).scaleb(-9), total.currency_code)
@@ -138,11 +141,18 @@ class GooglePlayClient:
         # The errors of httpx quote the URL and with it the purchase token, so none is chained.
         try:
             response = self._client.request(method, path, params=query)
-        except httpx.HTTPError as error:
+        except (httpx.HTTPError, ValidationError) as error:
             raise StoreUnavailableError(f"Google Play failed: {type(error).__name__}") from None
         if not response.is_success and response.status_code not in expected_statuses:
             raise StoreUnavailableError(f"Google Play answered with {response.status_code}")
         return response
+
+
+def _parse_body(response: httpx.Response, body_type: type[Body]) -> Body:
+    try:
+        return body_type.model_validate_json(response.content)
+    except ValidationError as error:
+        raise StoreUnavailableError("Google Play answered with an unexpected body") from error
 
 
 def _get_purchase_path(receipt: Receipt) -> str:

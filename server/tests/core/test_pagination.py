@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import update
 
+from dev.query_log import record_queries
 from pleatwise.generations.models import Generation
 from pleatwise.purchases.models import Payment
 from pleatwise.quota.models import LedgerEntry, QuotaEvent
@@ -46,6 +47,22 @@ def test_45_activity_rows_with_one_timestamp_give_unique_pages(server, path, mod
     server.execute(update(model).values(at=SHARED_TIME))
 
     assert_pages_of_20_20_and_5(account.list_pages(path))
+
+
+@pytest.mark.parametrize(
+    "path", ["/generations", "/quota-events", "/ledger-entries", "/payments", "/fabrics"]
+)
+def test_query_count_does_not_grow_with_the_page(server, account, path):
+    buy_packs(account, 3)
+    for fabric_id in ("oat-linen", "chalk-voile", "sage-stripe"):
+        account.queue_preview(projectId=account.create_project()["id"], fabricIds=[fabric_id])
+
+    def count_queries(limit):
+        with record_queries(server.context.database) as statements:
+            assert len(read_json(account.get(path, params={"limit": limit}))["items"]) == limit
+        return len(statements)
+
+    assert count_queries(limit=1) == count_queries(limit=3)
 
 
 def test_full_last_page_has_no_cursor(account):

@@ -82,6 +82,13 @@ def test_reading_an_overdue_generation_settles_it(server, account):
     assert get_outcome(account, generation_id) == ("refunded", "timeout", 5)
 
 
+def test_listing_an_overdue_generation_settles_it(server, account):
+    account.queue_preview()
+    server.age_rows(Generation.created_at, seconds=120)
+
+    assert [item["status"] for item in account.list_items("/generations")] == ["refunded"]
+
+
 def test_overdue_generation_is_not_rendered(server, account):
     account.queue_preview()
     server.age_rows(Generation.created_at, seconds=120)

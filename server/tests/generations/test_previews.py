@@ -1,6 +1,6 @@
 import pytest
 
-from pleatwise.core.broker import Priority, Task
+from pleatwise.core.broker import Task
 from pleatwise.imaging.style import HEADINGS_BY_TREATMENT
 from tests.support.account import read_error, read_json
 from tests.support.files import open_image
@@ -90,6 +90,17 @@ def test_retry_succeeds_after_the_first_request_spent_the_balance(server):
     generation_id = account.queue_preview(idempotency_key="key")
 
     assert account.queue_preview(idempotency_key="key") == generation_id
+
+
+def test_retry_runs_a_generation_that_was_committed_but_never_published(server, account):
+    generation_id = account.queue_preview(idempotency_key="key")
+    server.tasks.queued.clear()
+
+    account.queue_preview(idempotency_key="key")
+    server.run_tasks()
+
+    assert account.get_generation(generation_id)["status"] == "succeeded"
+    assert account.get_balance() == 4
 
 
 def test_idempotency_key_with_another_body_is_refused(account):
@@ -200,10 +211,9 @@ def test_task_is_published_after_its_row_is_committed(server, account):
     assert account.get_generation(generation_id)["status"] == "succeeded"
 
 
-def test_burst_queues_behind_the_first_request_of_another_account(server, account):
-    for requester in (account, account, server.create_account(balance=1)):
+def test_accounts_take_turns_in_the_queue(server, account):
+    other_account = server.create_account(balance=2)
+    for requester in (account, account, account, other_account, other_account):
         requester.queue_preview()
 
-    priorities = [item.priority for item in server.tasks.queued if item.task is Task.RUN_GENERATION]
-
-    assert priorities == [Priority.HIGH, Priority.LOW, Priority.HIGH]
+    assert server.tasks.list_priorities(Task.RUN_GENERATION) == [0, 1, 2, 0, 1]

@@ -1,11 +1,14 @@
 import pytest
 from PIL import ExifTags, Image
+from sqlalchemy import insert
 
 from dev.sample_data import draw_room_photo
+from pleatwise.imaging import photo
 from pleatwise.media.models import MediaFile, Upload
 from pleatwise.media.service import UPLOADS_PER_ACCOUNT
 from tests.support.account import read_error, read_json
 from tests.support.files import encode_image, open_image
+from tests.support.interception import intercept_method
 
 MEGABYTE = 1024 * 1024
 
@@ -78,6 +81,19 @@ def test_photo_count_per_account_is_limited(server, account):
 
     assert read_error(account.upload_photo()) == (409, "photo_limit_reached")
     assert server.list_user_files() == stored_files
+
+
+def test_photo_limit_holds_against_an_upload_through_another_process(server, account):
+    server.change_settings(max_photos_per_account=1)
+    row = {"user_id": account.id, "thumbnail_key": "", "width": 512, "height": 512}
+
+    def insert_upload():
+        server.execute(insert(Upload).values(photo_key="other.jpg", **row))
+
+    with intercept_method(photo, "decode_photo", before=insert_upload):
+        response = account.upload_photo()
+
+    assert read_error(response) == (409, "photo_limit_reached")
 
 
 @pytest.mark.parametrize(

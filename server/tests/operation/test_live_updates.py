@@ -1,7 +1,9 @@
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 
 import pytest
 from fastapi import WebSocketDisconnect
+
+from pleatwise.live_updates.limits import MAX_STREAMS_PER_ACCOUNT
 
 
 @contextmanager
@@ -51,6 +53,27 @@ def test_ended_session_receives_no_event(server, account):
         server.run_tasks()
 
         assert receive_close_code(socket) == 1008
+
+
+def test_streams_per_account_are_limited(server, account):
+    with ExitStack() as stack:
+        for _ in range(MAX_STREAMS_PER_ACCOUNT):
+            stack.enter_context(open_event_stream(server, account))
+        socket = stack.enter_context(server.client.websocket_connect("/events"))
+        socket.send_json({"token": account.token})
+
+        assert receive_close_code(socket) == 1013
+
+
+def test_closed_stream_does_not_count_toward_the_limit(server, account):
+    for _ in range(MAX_STREAMS_PER_ACCOUNT):
+        with open_event_stream(server, account):
+            pass
+
+    with open_event_stream(server, account) as socket:
+        project_id = account.project["id"]
+
+        assert socket.receive_json() == {"type": "project", "id": project_id}
 
 
 @pytest.mark.parametrize("service", ["redis", "database"])

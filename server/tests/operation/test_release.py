@@ -1,5 +1,8 @@
 """The release entry points, configured through the environment."""
 
+import json
+import re
+
 import pytest
 from pydantic import ValidationError
 
@@ -27,12 +30,14 @@ def load_settings(environment, monkeypatch):
     return load_with_changes
 
 
-def start_celery(environment, *arguments):
-    return start_python("-m", "celery", "--app", "pleatwise.worker", *arguments, **environment)
+def start_celery(environment, *arguments, stderr=None):
+    command = ("-m", "celery", "--app", "pleatwise.worker", *arguments)
+    return start_python(*command, stderr=stderr, **environment)
 
 
-def start_worker(environment, queue):
-    return start_celery(environment, "worker", "--queues", queue, "--concurrency", "1")
+def start_worker(environment, queue, stderr=None):
+    arguments = ("worker", "--queues", queue, "--concurrency", "1")
+    return start_celery(environment, *arguments, stderr=stderr)
 
 
 def use_real_broker(server):
@@ -78,6 +83,22 @@ def test_background_worker_sends_mail(server, environment):
         [mail] = wait_until(lambda: server.inbox.list_mails(EMAIL))
 
     assert mail.code
+
+
+def test_worker_logs_the_id_of_the_request_that_queued_its_task(
+    server, account, environment, tmp_path
+):
+    use_real_broker(server)
+    photo_key = account.upload_photo().json()["photoKey"]
+    for path in server.list_user_files():
+        path.unlink()
+    response = account.post("/projects", json={"photoKey": photo_key})
+
+    log_path = tmp_path / "worker.log"
+    with log_path.open("w") as log, start_worker(environment, "render", stderr=log):
+        match = wait_until(lambda: re.search(".*Analysis failed.*\n", log_path.read_text()))
+
+    assert json.loads(match[0])["request_id"] == response.headers["X-Request-Id"]
 
 
 def test_render_worker_runs_the_real_generator(server, account, environment):

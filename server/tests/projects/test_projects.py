@@ -3,6 +3,7 @@ from unittest.mock import patch
 import pytest
 
 from dev.fake_generator import WINDOW_CORNERS, FakeMode
+from pleatwise.core.broker import Task
 from pleatwise.projects.models import Project
 from tests.support.account import read_error, read_json
 from tests.support.interception import intercept_method
@@ -33,6 +34,13 @@ def test_photo_without_a_window_is_known_before_any_charge(server, account):
     server.generator.mode = FakeMode.NO_WINDOW
 
     assert (account.project["analysisStatus"], account.project["windows"]) == ("succeeded", [])
+
+
+def test_accounts_take_turns_in_the_analysis_queue(server, account):
+    for requester in (account, account, server.create_account()):
+        requester.create_project()
+
+    assert server.tasks.list_priorities(Task.ANALYZE_PROJECT) == [0, 1, 0]
 
 
 def test_repeated_photo_key_returns_the_same_project(account):

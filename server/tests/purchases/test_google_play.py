@@ -79,6 +79,17 @@ def test_outage_asks_for_a_retry_that_then_succeeds(account, google_play, operat
     assert account.get_balance() == 15
 
 
+def test_unreadable_purchase_does_not_hold_up_the_others(server, account, google_play):
+    unreadable, readable = google_play.sell_pack(account), google_play.sell_pack(account)
+    for receipt in (unreadable, readable):
+        account.redeem_receipt(receipt)
+    google_play.purchases[unreadable["token"]]["purchaseState"] = "unknown"
+
+    server.jobs.complete_google_play_purchases()
+
+    assert is_consumed(google_play, readable)
+
+
 def test_redeemed_token_is_refused_for_another_account(server, account, google_play):
     receipt = google_play.sell_pack(account)
     account.redeem_receipt(receipt)

@@ -23,12 +23,13 @@ def run_python(*arguments, **environment):
 
 
 @contextmanager
-def start_python(*arguments, **environment):
+def start_python(*arguments, stderr=None, **environment):
     with subprocess.Popen(
         [sys.executable, *arguments],
         cwd=SERVER_DIRECTORY,
         env=os.environ | environment,
         stdout=subprocess.PIPE,
+        stderr=stderr,
         text=True,
     ) as process:
         try:

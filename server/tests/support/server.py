@@ -18,7 +18,7 @@ from dev.sample_data import create_account
 from pleatwise.bootstrap import create_context
 from pleatwise.catalog.models import Fabric
 from pleatwise.catalog.seed import load_seed_fabrics
-from pleatwise.core.broker import Priority, Task, create_celery
+from pleatwise.core.broker import Task, create_celery
 from pleatwise.core.database import create_database
 from pleatwise.core.errors import ServiceUnavailableError
 from pleatwise.jobs import Jobs
@@ -33,7 +33,7 @@ SEED_FABRIC_IDS = [fabric.id for fabric in load_seed_fabrics()]
 class QueuedTask:
     task: Task
     arguments: tuple[str, ...]
-    priority: Priority
+    priority: int
 
 
 class ManualTaskQueue:
@@ -41,10 +41,13 @@ class ManualTaskQueue:
         self.queued = deque()
         self.is_available = True
 
-    def enqueue_task(self, task, *arguments, priority=Priority.NORMAL):
+    def enqueue_task(self, task, *arguments, priority=0):
         if not self.is_available:
             raise ServiceUnavailableError
         self.queued.append(QueuedTask(task, arguments, priority))
+
+    def list_priorities(self, task):
+        return [queued.priority for queued in self.queued if queued.task is task]
 
 
 class ServerUnderTest:
