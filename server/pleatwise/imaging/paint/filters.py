@@ -2,6 +2,7 @@
 
 import cv2
 import numpy as np
+from numpy.typing import NDArray
 
 from pleatwise.imaging.arrays import FloatArray
 
@@ -24,18 +25,5 @@ def spread_values(values: FloatArray, weights: FloatArray, level_count: int) -> 
     return np.asarray(cv2.resize(means, (width, height)), np.float32)
 
 
-def smooth_within_edges(values: FloatArray, barriers: FloatArray, radius_px: float) -> FloatArray:
-    """Blur `values` by `radius_px`, where crossing a pixel costs 1 + `barriers` pixels.
-
-    This is the recursive domain transform of Gastal and Oliveira, with three iterations.
-    """
-    result = values.astype(np.float32)
-    for radius in (radius_px, radius_px / 2, radius_px / 4):
-        feedback = np.exp(-(1 + barriers) / radius, dtype=np.float32)[..., None]
-        for _ in range(2):
-            result = np.ascontiguousarray(result.swapaxes(0, 1))
-            feedback = np.ascontiguousarray(feedback.swapaxes(0, 1))
-            for rows, weights in ((result, feedback), (result[::-1], feedback[::-1])):
-                for index in range(1, len(rows)):
-                    rows[index] += weights[index] * (rows[index - 1] - rows[index])
-    return result
+def blur_values(values: FloatArray | NDArray[np.bool_], radius_px: float) -> FloatArray:
+    return np.asarray(cv2.GaussianBlur(values.astype(np.float32), (0, 0), radius_px), np.float32)

@@ -58,6 +58,28 @@ def test_white_door_and_baseboard_are_kept(area):
     assert measure_change(photo, repaint_walls(photo, scene, PAINT), area) <= 2
 
 
+def test_trim_of_the_wall_color_is_kept_where_the_scene_marks_it():
+    photo, scene = draw_room(wall="#E2E2E2")
+    baseboard = np.s_[378:400, 240:]
+    photo[baseboard] = 218
+    fixture_map = np.zeros_like(scene.class_map)
+    fixture_map[baseboard] = 255
+
+    repainted = repaint_walls(photo, replace(scene, fixture_map=fixture_map), PAINT)
+
+    assert measure_change(photo, repainted, baseboard) <= 2
+
+
+def test_bare_wall_that_the_scene_takes_for_furniture_is_painted():
+    photo, scene = draw_room()
+    patch = np.s_[160:220, 500:560]
+    scene.foreground[patch] = 255
+
+    assert repaint_walls(photo, scene, PAINT)[patch].mean(axis=(0, 1)) == pytest.approx(
+        PAINT, abs=8
+    )
+
+
 def test_paint_follows_the_true_ceiling_line_despite_a_ragged_mask():
     photo, scene = draw_room(wall="#E2E2E2")
     rows, columns = np.ogrid[:80, : photo.shape[1]]

@@ -1,0 +1,104 @@
+"""Finds the edges at which a coat of paint can end."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.color import compute_luminance, encode_srgb
+from pleatwise.imaging.paint.filters import blur_values
+from pleatwise.imaging.paint.interior import Selection
+
+NOISE_FLOOR = 0.015
+HUE_WEIGHT = 1.6
+HUE_BLUR_PX = 1.3
+FINE_BLUR_PX = 0.8
+COARSE_BLUR_PX = 2.5
+MIN_EDGE_SLOPE = 0.018
+TEXTURE_MULTIPLE = 3.5
+SLOPE_UNIT = 0.001
+MIN_OUTLINE_STRENGTH = 0.35
+TEXTURE_WINDOW_PX = 9
+TEXTURE_LEVELS_PER_UNIT = 60
+MIN_LINE_LENGTH_PX = 24
+# The bands that JPEG leaves in a smooth gradient are straight too, but fainter than this.
+MIN_LINE_SLOPE = 0.007
+LINE_SAMPLE_COUNT = 16
+
+
+@dataclass(frozen=True, eq=False)
+class Edges:
+    """`strength` is 1 at the faintest sharp edge that counts, and near 0 in a soft shadow.
+
+    `texture` is the strength between the edges.
+    `outlines` and straight `lines` are one pixel wide.
+    """
+
+    strength: FloatArray
+    texture: FloatArray
+    outlines: Selection
+    lines: Selection
+
+
+def compute_log_colors(colors: FloatArray) -> FloatArray:
+    """Return log luminance, log red/green and log blue/green. A shadow moves only the first."""
+    red, green, blue = np.moveaxis(np.log(colors + NOISE_FLOOR), -1, 0)
+    luminance = np.log(compute_luminance(colors) + NOISE_FLOOR)
+    return np.stack([luminance, red - green, blue - green], axis=-1)
+
+
+def find_edges(colors: FloatArray, log_colors: FloatArray, wall: Selection) -> Edges:
+    """An edge is steeper than the texture of `wall`, or is a straight line, however faint."""
+    # JPEG stores hue in coarse blocks, whose borders are no edges.
+    log_colors = np.dstack(
+        [log_colors[..., 0], HUE_WEIGHT * blur_values(log_colors[..., 1:], HUE_BLUR_PX)]
+    )
+    across, down = _compute_gradient(log_colors, FINE_BLUR_PX)
+    slopes = _measure_slopes(across, down)
+    threshold = max(MIN_EDGE_SLOPE, TEXTURE_MULTIPLE * float(np.percentile(slopes[wall], 35)))
+    # Blurring flattens a sharp edge, and leaves the slope of a soft one as it is.
+    soft_slopes = _measure_slopes(*_compute_gradient(log_colors, COARSE_BLUR_PX))
+    strength = 1.6 * (slopes - soft_slopes).clip(min=0) / threshold
+    ridges = cv2.Canny(
+        (across / SLOPE_UNIT).astype(np.int16),
+        (down / SLOPE_UNIT).astype(np.int16),
+        threshold / SLOPE_UNIT * 0.6,
+        threshold / SLOPE_UNIT * 1.3,
+        L2gradient=True,
+    )
+    outlines = (ridges > 0) & (strength > MIN_OUTLINE_STRENGTH)
+    return Edges(
+        strength, _measure_texture(strength), outlines, _draw_straight_lines(colors, slopes)
+    )
+
+
+def _compute_gradient(log_colors: FloatArray, blur_px: float) -> list[FloatArray]:
+    smooth = blur_values(log_colors, blur_px)
+    return [
+        np.asarray(cv2.Sobel(smooth, cv2.CV_32F, *order, scale=1 / 8), np.float32)
+        for order in ((1, 0), (0, 1))
+    ]
+
+
+def _measure_slopes(across: FloatArray, down: FloatArray) -> FloatArray:
+    return np.asarray(np.sqrt(np.einsum("ijk->ij", across**2 + down**2)))
+
+
+def _measure_texture(strength: FloatArray) -> FloatArray:
+    """The median leaves out single edges. OpenCV's wide one takes only 8-bit images."""
+    levels = cv2.convertScaleAbs(strength, alpha=TEXTURE_LEVELS_PER_UNIT)
+    return np.asarray(cv2.medianBlur(levels, TEXTURE_WINDOW_PX) / TEXTURE_LEVELS_PER_UNIT)
+
+
+def _draw_straight_lines(colors: FloatArray, slopes: FloatArray) -> Selection:
+    gray = cv2.createCLAHE(2.0, (4, 4)).apply(encode_srgb(compute_luminance(colors)))
+    segments = cv2.createLineSegmentDetector(cv2.LSD_REFINE_NONE).detect(gray)[0]
+    ends = np.reshape([] if segments is None else segments, (-1, 2, 2))
+    ends = ends[np.linalg.norm(ends[:, 1] - ends[:, 0], axis=1) > MIN_LINE_LENGTH_PX]
+    points = np.linspace(ends[:, 0], ends[:, 1], LINE_SAMPLE_COUNT).round().astype(np.intp)
+    columns, rows = np.moveaxis(points.clip(0, np.array(gray.shape[::-1]) - 1), -1, 0)
+    ends = ends[slopes[rows, columns].mean(axis=0) > MIN_LINE_SLOPE]
+    canvas = np.zeros(gray.shape, np.uint8)
+    cv2.polylines(canvas, list(np.rint(ends).astype(np.int32)), False, (1,))
+    return canvas > 0

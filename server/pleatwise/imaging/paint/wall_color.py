@@ -1,0 +1,76 @@
+"""Learns the present color of the walls, which varies over a photo with the light."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.paint.filters import spread_values
+from pleatwise.imaging.paint.interior import Selection, sample_evenly
+from pleatwise.imaging.paint.regions import find_regions
+
+SAMPLE_COUNT = 400
+MIN_SEED_RADIUS_PX = 7
+WIDE_RADIUS_PX = 18
+LARGE_REGION_SHARE = 0.015
+# Tolerances in log units. Trim is lighter than the wall, and shadows are darker.
+HUE_TOLERANCE = 0.11
+HUE_TOLERANCE_PER_SATURATION = 0.22
+LIGHTER_TOLERANCE = 0.2
+DARKER_TOLERANCE = 0.85
+SEED_LUMINANCE_RANGE = (-1.3, 1.0)
+
+
+@dataclass(frozen=True, eq=False)
+class WallColor:
+    """`seeds` are surely painted. `offsets` is each pixel's log color less that of nearby seeds."""
+
+    seeds: Selection
+    offsets: FloatArray
+    hue_tolerance: float
+
+    def measure_mismatch(self) -> FloatArray:
+        """Return each pixel's difference from the wall; below 1, it could be the same paint."""
+        lightening = self.offsets[..., 0]
+        luminance = np.maximum(lightening / LIGHTER_TOLERANCE, -lightening / DARKER_TOLERANCE)
+        # Light that reaches a shadow has bounced off the room, and has taken its color.
+        tolerances = self.hue_tolerance * (1 + np.clip(-lightening, 0, 1))
+        hue = np.hypot(self.offsets[..., 1], self.offsets[..., 2]) / tolerances
+        return np.asarray(np.hypot(luminance, hue))
+
+
+def learn_wall_color(log_colors: FloatArray, smooth_wall: Selection) -> WallColor | None:
+    """Seed from the broad regions of `smooth_wall` that have its most common color, if any."""
+    regions = find_regions(smooth_wall)
+    is_broad = regions.radii >= MIN_SEED_RADIUS_PX
+    broad = regions.select(is_broad)
+    if not broad.any():
+        return None
+    main_color = _find_main_color(sample_evenly(log_colors[broad], SAMPLE_COUNT))
+    tolerance = HUE_TOLERANCE + HUE_TOLERANCE_PER_SATURATION * float(np.hypot(*main_color[1:]))
+
+    def fit_seeds(seeds: Selection) -> WallColor:
+        local_colors = spread_values(log_colors, seeds.astype(np.float32), level_count=3)
+        return WallColor(seeds, log_colors - local_colors, tolerance)
+
+    offsets = np.stack([regions.average(log_colors[..., i]) for i in range(3)], 1) - main_color
+    # Daylight on one wall and a lamp on another give the same paint two hues.
+    tolerances = tolerance * np.where(regions.areas > LARGE_REGION_SHARE * broad.size, 2.2, 1.2)
+    is_alike = (
+        (np.hypot(offsets[:, 1], offsets[:, 2]) < tolerances)
+        & (offsets[:, 0] > SEED_LUMINANCE_RANGE[0])
+        & (offsets[:, 0] < SEED_LUMINANCE_RANGE[1])
+    )
+    # A narrow region may be a baseboard or a door's panel, so it must match the wide ones near it.
+    is_wide = regions.radii >= min(WIDE_RADIUS_PX, regions.radii[is_alike].max(initial=0) / 2)
+    wide = regions.select(is_broad & is_alike & is_wide)
+    if not wide.any():
+        return None
+    is_matching = regions.average(fit_seeds(wide).measure_mismatch()) < 1
+    return fit_seeds(wide | regions.select(is_broad & is_matching))
+
+
+def _find_main_color(samples: FloatArray) -> FloatArray:
+    hue_distances = np.linalg.norm(samples[:, None, 1:] - samples[:, 1:], axis=2)
+    is_neighbor = hue_distances < HUE_TOLERANCE * 1.5
+    return np.asarray(np.median(samples[is_neighbor[is_neighbor.sum(axis=1).argmax()]], axis=0))
