@@ -118,7 +118,7 @@ def is_cool_or_gray(feature: Feature) -> bool:
     color = feature.color
     if get_family(color) is ColorFamily.WHITE:
         return feature.surface is Surface.WALL and color.warmth < 2
-    is_gray = get_family(color) in (ColorFamily.GRAY, ColorFamily.BLACK) and color.warmth < 3
+    is_gray = get_family(color) is ColorFamily.GRAY and color.warmth < 3
     return feature.surface is not Surface.ACCENT and (
         is_gray or Tone.COOL in list_color_tags(color)
     )

@@ -100,8 +100,7 @@ def find_opposed_feature(room: RoomProfile, color: Color) -> Feature | None:
     features = room.list_features(Surface.FLOOR, Surface.FURNITURE)
     for feature in sorted(features, key=lambda feature: -feature.color.chroma):
         is_warm = Tone.WARM in list_color_tags(feature.color) and not is_neutral(feature.color)
-        is_cool = is_cool_or_gray(feature) and get_family(feature.color) is not ColorFamily.BLACK
-        if (Tone.COOL in tags and is_warm) or (Tone.WARM in tags and is_cool):
+        if (Tone.COOL in tags and is_warm) or (Tone.WARM in tags and is_cool_or_gray(feature)):
             return feature
     return None
 
@@ -116,9 +115,11 @@ def _is_dark_requested(direction: Direction) -> bool:
 def _score_with_direction(direction: Direction, paint: Paint) -> float:
     """A color that the direction asks for is already in the fabric, so it counts little here."""
     tags = list_color_tags(paint.color)
-    wishes = replace(direction, preferred=tuple(it for it in direction.preferred if not it.look))
+    without_styles = replace(
+        direction, preferred=tuple(it for it in direction.preferred if not it.look)
+    )
     return (
-        min(score_fit(wishes, tags, paint.color), MAX_DIRECTION_SCORE)
+        min(score_fit(without_styles, tags, paint.color), MAX_DIRECTION_SCORE)
         + 2 * score_fit(Direction(direction.wall_colors), tags, paint.color)
         + STYLE_PAINT_BONUS * (paint.name in direction.look.paints)
     )

@@ -63,12 +63,12 @@ def pick_varied_matches(
     matches: Sequence[Match],
     direction: Direction,
     max_count: int,
-    is_other_pattern_enough: bool = True,
+    is_other_cloth_enough: bool = True,
 ) -> list[Match]:
     """Pick greedily from sorted `matches`.
 
-    Any two picks are `MIN_DIFFERENCE` apart in color or, if `is_other_pattern_enough`, differ in
-    both motif and ground, as a navy velvet and a navy stripe on cream do.
+    Any two picks are `MIN_DIFFERENCE` apart in color or, if `is_other_cloth_enough`, are
+    clearly different cloths.
     """
     picks: list[Match] = []
     remaining = list(matches)
@@ -81,15 +81,25 @@ def pick_varied_matches(
             candidate
             for candidate, difference in zip(candidates, differences, strict=True)
             if difference >= MIN_DIFFERENCE
-            or (is_other_pattern_enough and _has_other_pattern(candidate, pick.candidate))
+            or (is_other_cloth_enough and _is_other_cloth(candidate, pick.candidate, direction))
         }
         remaining = [match for match in remaining if match.candidate in distinct]
     return picks
 
 
-def _has_other_pattern(first: Candidate, second: Candidate) -> bool:
+def _is_other_cloth(first: Candidate, second: Candidate, direction: Direction) -> bool:
+    """A navy velvet differs from a navy stripe on cream. Once navy is asked for, it also differs
+    from a navy cotton that lets light through.
+    """
+    one, other = first.fabric, second.fabric
     has_other_ground = abs(first.ground.lightness - second.ground.lightness) > 2 * MIN_DIFFERENCE
-    return has_other_ground and first.fabric.motif != second.fabric.motif
+    if has_other_ground and one.motif != other.motif:
+        return True
+    return (
+        one.fiber is not other.fiber
+        and (one.opacity, one.pattern) != (other.opacity, other.pattern)
+        and is_requested(direction, TermKind.COLOR, first)
+    )
 
 
 def _find_best(matches: Sequence[Match], measure_penalty: Callable[[Match], float]) -> Match:

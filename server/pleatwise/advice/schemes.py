@@ -75,7 +75,7 @@ def create_schemes(
 
 
 def _pick_leads(matches: Sequence[Match], direction: Direction) -> list[Match]:
-    leads = pick_varied_matches(matches, direction, MAX_SCHEME_COUNT, is_other_pattern_enough=False)
+    leads = pick_varied_matches(matches, direction, MAX_SCHEME_COUNT, is_other_cloth_enough=False)
     if len(leads) < MIN_SCHEME_COUNT:
         return pick_varied_matches(matches, direction, MIN_SCHEME_COUNT)
     is_last_weak = (

@@ -2,7 +2,7 @@
 
 from pleatwise.advice.candidates import Candidate
 from pleatwise.advice.color import measure_hue_distance
-from pleatwise.advice.color_names import Tone, get_family, is_neutral
+from pleatwise.advice.color_names import NEUTRAL_FAMILIES, Tone, get_family
 from pleatwise.advice.room.profile import RoomProfile
 from pleatwise.catalog.attributes import ColorFamily, Fiber, Pattern
 from pleatwise.imaging.material import Opacity
@@ -57,7 +57,6 @@ def score_color(room: RoomProfile, candidate: Candidate) -> float:
         < CLASH_HUE_RANGE[1]
         for feature in room.colored_features[:2]
     )
-    has_rival_ground = not is_neutral(candidate.ground) and get_family(
-        candidate.ground
-    ) is not get_family(color)
-    return -CLASH_PENALTY * (is_clashing + has_rival_ground)
+    ground_family = get_family(candidate.ground)
+    has_other_ground = ground_family not in (*NEUTRAL_FAMILIES, get_family(color))
+    return -CLASH_PENALTY * (is_clashing + has_other_ground)

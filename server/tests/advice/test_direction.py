@@ -48,6 +48,8 @@ def test_terms_are_found(text, expected_labels):
         ("match my navy sofa", ["Navy"]),
         ("I hate the gray walls", ["not Gray"]),
         ("sage walls with white curtains", ["White", "Drapery", "Sage walls"]),
+        ("paint the walls navy", ["Navy walls"]),
+        ("beige is too dull", ["not Beige"]),
         ("the bedroom is really dark", ["Bedroom", "Light"]),
         ("my room feels cold", ["Warm"]),
         ("make the room feel cooler", ["Cool"]),
@@ -82,6 +84,7 @@ def test_description_of_the_room_is_not_a_request(text, expected_labels):
         ("I don't want the bedroom to feel dark", ["Bedroom", "not Dark"]),
         ("Not too formal, more beachy", ["Coastal", "not Traditional"]),
         ("not sure, maybe green", ["Green"]),
+        ("can't decide between sage and rust", ["Sage", "Rust"]),
         ("blue, no blue", ["not Blue"]),
     ],
 )

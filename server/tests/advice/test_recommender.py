@@ -78,6 +78,7 @@ def test_role_changes_only_the_wording():
     ("text", "attribute", "expected_value"),
     [
         ("green", "color_family", "green"),
+        ("white", "color_family", "white"),
         ("velvet", "fiber", "velvet"),
         ("stripes", "motif", "stripe"),
         ("sheer", "opacity", "sheer"),
