@@ -130,7 +130,7 @@ def _create_echo(feature: Feature) -> Idea:
     if is_neutral(feature.color):
         weight = 0.62
     else:
-        weight = 0.85 if get_family(feature.color) is ColorFamily.BROWN else 1.3
+        weight = 0.9 if ColorFamily.BROWN in name_color(feature.color).families else 1.3
     return Idea(relation, weight, feature.color, lambda it: is_echo(it.color, feature), (feature,))
 
 

@@ -20,7 +20,7 @@ MIN_VISIBLE_CHANGE = 10.5
 MIN_FABRIC_DIFFERENCE = 12.0
 MIN_FABRIC_LIGHTNESS_STEP = 15
 MAX_DIRECTION_SCORE = 0.4
-STYLE_PAINT_BONUS = 0.6
+STYLE_PAINT_BONUS = 1.1
 MAX_LIGHTNESS_CHANGE = 24
 DARK_WALL_LIGHTNESS = 38
 
@@ -44,7 +44,7 @@ WALL_PAINTS = _parse_paints(
     Plaster Pink #DFC0B3, Faded Rose #C9A09A, Soft Clay #C69A80, Terracotta #B47358,
     Oxblood #743A3A, Cocoa #7A6252, Pale Sage #C5CDB8, Sage #A5B097, Lichen #B3B391,
     Olive Leaf #858A66, Eucalyptus #8FA598, Deep Forest #415648, Sea Glass #BFD3CB,
-    Duck Egg #A8C1BF, Deep Lagoon #3F666B, Morning Mist #C6D3DA, Soft Sky #A9BFD1,
+    Duck Egg #AEC1BD, Deep Lagoon #3F666B, Morning Mist #C6D3DA, Soft Sky #A9BFD1,
     Harbor Haze #8FA3B1, Faded Denim #70879E, Ink #36445A, Pale Heather #CBC2D0,
     Dusk #A094A4, Damson #5E4657
     """
@@ -128,7 +128,7 @@ def _score_with_direction(direction: Direction, paint: Paint) -> float:
 def _score_with_room(room: RoomProfile, color: Color, is_dark_requested: bool) -> float:
     wall = room.get_feature(Surface.WALL)
     present_lightness = wall.color.lightness if wall else 70
-    ideal_lightness = min(present_lightness + 18, 82) if room.is_dim else present_lightness / 2 + 32
+    ideal_lightness = present_lightness / 2 + (45 if room.is_dim else 34)
     if is_dark_requested:
         ideal_lightness = DARK_WALL_LIGHTNESS
     excess_change = max(abs(color.lightness - present_lightness) - MAX_LIGHTNESS_CHANGE, 0)

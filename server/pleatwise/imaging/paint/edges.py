@@ -18,10 +18,13 @@ COARSE_BLUR_PX = 2.5
 MIN_EDGE_SLOPE = 0.018
 TEXTURE_MULTIPLE = 3.5
 SLOPE_UNIT = 0.001
-MIN_OUTLINE_STRENGTH = 0.35
+MAX_STRENGTHS_BY_SHARPNESS = ((0.65, 0.78, 0.95), (0.2, 0.6, 5))
+MIN_OUTLINE_STRENGTH = 0.4
 TEXTURE_WINDOW_PX = 9
 TEXTURE_LEVELS_PER_UNIT = 60
 MIN_LINE_LENGTH_PX = 24
+MIN_SOFT_LINE_LENGTH_PX = 70
+MIN_LINE_SHARPNESS = 0.75
 # The bands that JPEG leaves in a smooth gradient are straight too, but fainter than this.
 MIN_LINE_SLOPE = 0.007
 LINE_SAMPLE_COUNT = 16
@@ -57,9 +60,6 @@ def find_edges(colors: FloatArray, log_colors: FloatArray, wall: Selection) -> E
     across, down = _compute_gradient(log_colors, FINE_BLUR_PX)
     slopes = _measure_slopes(across, down)
     threshold = max(MIN_EDGE_SLOPE, TEXTURE_MULTIPLE * float(np.percentile(slopes[wall], 35)))
-    # Blurring flattens a sharp edge, and leaves the slope of a soft one as it is.
-    soft_slopes = _measure_slopes(*_compute_gradient(log_colors, COARSE_BLUR_PX))
-    strength = 1.6 * (slopes - soft_slopes).clip(min=0) / threshold
     ridges = cv2.Canny(
         (across / SLOPE_UNIT).astype(np.int16),
         (down / SLOPE_UNIT).astype(np.int16),
@@ -67,10 +67,15 @@ def find_edges(colors: FloatArray, log_colors: FloatArray, wall: Selection) -> E
         threshold / SLOPE_UNIT * 1.3,
         L2gradient=True,
     )
+    # Blurring flattens a sharp edge, and leaves the slope of a soft one as it is.
+    coarse_slopes = _measure_slopes(*_compute_gradient(log_colors, COARSE_BLUR_PX))
+    detail = 1.6 * (slopes - coarse_slopes).clip(min=0) / threshold
+    sharpness = slopes / (coarse_slopes + SLOPE_UNIT)
+    sharpness /= np.median(sharpness[ridges > 0]) if ridges.any() else 1
+    strength = np.minimum(detail, np.interp(sharpness, *MAX_STRENGTHS_BY_SHARPNESS))
     outlines = (ridges > 0) & (strength > MIN_OUTLINE_STRENGTH)
-    return Edges(
-        strength, _measure_texture(strength), outlines, _draw_straight_lines(colors, slopes)
-    )
+    lines = _draw_straight_lines(colors, slopes, sharpness)
+    return Edges(strength, _measure_texture(detail), outlines, lines)
 
 
 def _compute_gradient(log_colors: FloatArray, blur_px: float) -> list[FloatArray]:
@@ -91,14 +96,18 @@ def _measure_texture(strength: FloatArray) -> FloatArray:
     return np.asarray(cv2.medianBlur(levels, TEXTURE_WINDOW_PX) / TEXTURE_LEVELS_PER_UNIT)
 
 
-def _draw_straight_lines(colors: FloatArray, slopes: FloatArray) -> Selection:
+def _draw_straight_lines(
+    colors: FloatArray, slopes: FloatArray, sharpness: FloatArray
+) -> Selection:
     gray = cv2.createCLAHE(2.0, (4, 4)).apply(encode_srgb(compute_luminance(colors)))
     segments = cv2.createLineSegmentDetector(cv2.LSD_REFINE_NONE).detect(gray)[0]
     ends = np.reshape([] if segments is None else segments, (-1, 2, 2))
-    ends = ends[np.linalg.norm(ends[:, 1] - ends[:, 0], axis=1) > MIN_LINE_LENGTH_PX]
     points = np.linspace(ends[:, 0], ends[:, 1], LINE_SAMPLE_COUNT).round().astype(np.intp)
     columns, rows = np.moveaxis(points.clip(0, np.array(gray.shape[::-1]) - 1), -1, 0)
-    ends = ends[slopes[rows, columns].mean(axis=0) > MIN_LINE_SLOPE]
+    is_sharp = sharpness[rows, columns].mean(axis=0) > MIN_LINE_SHARPNESS
+    min_lengths = np.where(is_sharp, MIN_LINE_LENGTH_PX, MIN_SOFT_LINE_LENGTH_PX)
+    is_long = np.linalg.norm(ends[:, 1] - ends[:, 0], axis=1) > min_lengths
+    ends = ends[is_long & (slopes[rows, columns].mean(axis=0) > MIN_LINE_SLOPE)]
     canvas = np.zeros(gray.shape, np.uint8)
     cv2.polylines(canvas, list(np.rint(ends).astype(np.int32)), False, (1,))
     return canvas > 0

@@ -18,25 +18,33 @@ HUE_TOLERANCE = 0.11
 HUE_TOLERANCE_PER_SATURATION = 0.22
 LIGHTER_TOLERANCE = 0.2
 DARKER_TOLERANCE = 0.85
+LATITUDE_PER_SATURATION = 1.5
+SHADOW_SATURATION = 0.25
 SEED_LUMINANCE_RANGE = (-1.3, 1.0)
 
 
 @dataclass(frozen=True, eq=False)
 class WallColor:
-    """`seeds` are surely painted. `offsets` is each pixel's log color less that of nearby seeds."""
+    """`seeds` are surely painted. `offsets` is each pixel's log color less that of nearby seeds.
+    `hue` is the main color's log red/green and log blue/green.
+    """
 
     seeds: Selection
     offsets: FloatArray
-    hue_tolerance: float
+    hue: FloatArray
 
     def measure_mismatch(self) -> FloatArray:
         """Return each pixel's difference from the wall; below 1, it could be the same paint."""
         lightening = self.offsets[..., 0]
+        darkening = np.clip(-lightening, 0, 1.5)
+        # A strong hue identifies the paint, however much light falls on it.
+        latitude = 1 + LATITUDE_PER_SATURATION * min(float(np.hypot(*self.hue)), 1)
         luminance = np.maximum(lightening / LIGHTER_TOLERANCE, -lightening / DARKER_TOLERANCE)
-        # Light that reaches a shadow has bounced off the room, and has taken its color.
-        tolerances = self.hue_tolerance * (1 + np.clip(-lightening, 0, 1))
-        hue = np.hypot(self.offsets[..., 1], self.offsets[..., 2]) / tolerances
-        return np.asarray(np.hypot(luminance, hue))
+        # Light that reaches a shadow has bounced off the room, mostly off the wall itself.
+        hue_offsets = self.offsets[..., 1:] - SHADOW_SATURATION * darkening[..., None] * self.hue
+        tolerances = _compute_hue_tolerance(self.hue) * (1 + darkening.clip(max=1))
+        hue = np.hypot(hue_offsets[..., 0], hue_offsets[..., 1]) / tolerances
+        return np.asarray(np.hypot(luminance / latitude, hue))
 
 
 def learn_wall_color(log_colors: FloatArray, smooth_wall: Selection) -> WallColor | None:
@@ -47,11 +55,11 @@ def learn_wall_color(log_colors: FloatArray, smooth_wall: Selection) -> WallColo
     if not broad.any():
         return None
     main_color = _find_main_color(sample_evenly(log_colors[broad], SAMPLE_COUNT))
-    tolerance = HUE_TOLERANCE + HUE_TOLERANCE_PER_SATURATION * float(np.hypot(*main_color[1:]))
+    tolerance = _compute_hue_tolerance(main_color[1:])
 
     def fit_seeds(seeds: Selection) -> WallColor:
         local_colors = spread_values(log_colors, seeds.astype(np.float32), level_count=3)
-        return WallColor(seeds, log_colors - local_colors, tolerance)
+        return WallColor(seeds, log_colors - local_colors, main_color[1:])
 
     offsets = np.stack([regions.average(log_colors[..., i]) for i in range(3)], 1) - main_color
     # Daylight on one wall and a lamp on another give the same paint two hues.
@@ -74,3 +82,7 @@ def _find_main_color(samples: FloatArray) -> FloatArray:
     hue_distances = np.linalg.norm(samples[:, None, 1:] - samples[:, 1:], axis=2)
     is_neighbor = hue_distances < HUE_TOLERANCE * 1.5
     return np.asarray(np.median(samples[is_neighbor[is_neighbor.sum(axis=1).argmax()]], axis=0))
+
+
+def _compute_hue_tolerance(hue: FloatArray) -> float:
+    return HUE_TOLERANCE + HUE_TOLERANCE_PER_SATURATION * float(np.hypot(*hue))
