@@ -1,15 +1,17 @@
 """The stored form of a `Scene`: a compressed NumPy archive."""
 
+from collections.abc import Mapping
 from io import BytesIO
 from typing import Any
 
 import numpy as np
 
+from pleatwise.imaging.arrays import Mask
 from pleatwise.imaging.scene.camera import Camera
 from pleatwise.imaging.scene.description import RoomShell, Scene, Window, create_quad
 
 FORMAT_VERSION = 2
-"""Version 1 has no `fixture_map`."""
+"""Version 1 has no `fixture_map`, and its masks are not run-length encoded."""
 
 
 def encode_scene(scene: Scene) -> bytes:
@@ -19,8 +21,8 @@ def encode_scene(scene: Scene) -> bytes:
         "corners": [window.corners for window in scene.windows],
         "confidences": [window.confidence for window in scene.windows],
         "camera": [camera.focal_length, camera.center_y, *(camera.up or ())],
-        "foreground": scene.foreground,
-        "curtain": scene.curtain,
+        **_encode_mask("foreground", scene.foreground),
+        **_encode_mask("curtain", scene.curtain),
         "class_map": scene.class_map,
         "fixture_map": scene.fixture_map,
     }
@@ -50,9 +52,27 @@ def decode_scene(content: bytes) -> Scene:
         return Scene(
             windows=windows,
             camera=Camera(focal_length, center_y, tuple(up) or None),
-            foreground=arrays["foreground"],
-            curtain=arrays["curtain"],
+            foreground=_decode_mask("foreground", arrays),
+            curtain=_decode_mask("curtain", arrays),
             class_map=class_map,
             fixture_map=arrays.get("fixture_map", np.zeros_like(class_map)),
             shell=shell,
         )
+
+
+def _encode_mask(name: str, mask: Mask) -> dict[str, Any]:
+    """Expanding runs is several times faster than decompressing a whole mask."""
+    values = mask.ravel()
+    starts = np.flatnonzero(np.diff(values, prepend=~values[:1]))
+    return {
+        f"{name}_values": values[starts],
+        f"{name}_lengths": np.diff(starts, append=values.size).astype(np.uint32),
+        f"{name}_shape": mask.shape,
+    }
+
+
+def _decode_mask(name: str, arrays: Mapping[str, Any]) -> Mask:
+    if name in arrays:
+        return np.asarray(arrays[name], np.uint8)
+    values = np.repeat(arrays[f"{name}_values"], arrays[f"{name}_lengths"])
+    return values.reshape(arrays[f"{name}_shape"])
