@@ -17,6 +17,8 @@ import { createQueryClient, persistOptions } from './network/queryClient';
 export function App({ apiUrl, services }) {
   const [queryClient] = useState(createQueryClient);
   const markRestoredDataStale = () => queryClient.invalidateQueries({ refetchType: 'none' });
+  // A cached response may have caused the error, and would cause it again on every launch.
+  const clearCachedData = () => queryClient.clear();
 
   return (
     <ServicesContext value={services}>
@@ -29,7 +31,7 @@ export function App({ apiUrl, services }) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <StatusBar style="light" />
-              <ErrorBoundary onError={services.crashReporter.recordError}>
+              <ErrorBoundary onError={services.crashReporter.recordError} onReset={clearCachedData}>
                 <RootNavigator apiUrl={apiUrl} />
               </ErrorBoundary>
               <ToastHost />

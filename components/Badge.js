@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'neutral', style }) {
       <AppText
         variant="captionStrong"
         color={color}
-        numberOfLines={1}
+        numberOfLines={tone === 'overlay' ? 2 : 1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {label}
@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
   badge: {
     paddingHorizontal: spacing.sm + spacing.xxs,
     paddingVertical: spacing.xs,
-    borderRadius: radii.round
+    borderRadius: radii.control
   }
 });

@@ -1,10 +1,11 @@
+import { StatusBar } from 'expo-status-bar';
 import { Component } from 'react';
 
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { i18n } from '../locales';
 
-/** Reports a render error and offers to mount `children` again, which returns to Home. */
+/** Reports a render error, and offers to call `onReset` and mount `children` again, at Home. */
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 
@@ -16,19 +17,22 @@ export class ErrorBoundary extends Component {
     this.props.onError(error);
   }
 
+  reset = () => {
+    this.props.onReset();
+    this.setState({ hasError: false });
+  };
+
   render() {
     if (!this.state.hasError) return this.props.children;
 
     return (
       <Screen>
+        <StatusBar style="dark" />
         <EmptyState
           icon="alert-triangle"
           title={i18n.t('crash.title')}
           message={i18n.t('crash.message')}
-          action={{
-            label: i18n.t('crash.action'),
-            onPress: () => this.setState({ hasError: false })
-          }}
+          action={{ label: i18n.t('crash.action'), onPress: this.reset }}
         />
       </Screen>
     );

@@ -5,14 +5,25 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Picture } from './Picture';
+import { SAMPLE_PREVIEW } from '../constants/sampleRooms';
 import { aspectRatios, spacing } from '../constants/theme';
+import { getCropPosition } from '../libs/framing';
+import { getOutputImage } from '../libs/generation';
 
-export function HeroCard({ image, onNewProject }) {
+function HeroPicture({ generation }) {
+  if (!generation) return <Picture image={SAMPLE_PREVIEW} style={styles.picture} />;
+  const image = getOutputImage(generation, generation.outputs[0]);
+  const position = getCropPosition(image, generation.windowCorners, aspectRatios.hero);
+  return <Picture image={image} contentPosition={position} style={styles.picture} />;
+}
+
+/** Shows the first output of `generation`, or a sample without one. */
+export function HeroCard({ generation, onNewProject }) {
   const { t } = useTranslation();
 
   return (
     <Card isPadded={false}>
-      <Picture image={image} style={styles.picture} />
+      <HeroPicture generation={generation} />
       <View style={styles.content}>
         <AppText variant="display" role="heading">
           {t('home.heading')}

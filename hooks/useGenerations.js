@@ -29,11 +29,12 @@ function useInvalidationOnFinish(activeCount) {
   }, [activeCount, queryClient]);
 }
 
-function findListedGeneration(queryClient, generationId) {
-  return queryClient
+/** Returns the generations of all cached lists, each once. */
+export function listCachedGenerations(queryClient) {
+  const generations = queryClient
     .getQueriesData({ queryKey: GENERATION_LISTS_KEY })
-    .flatMap(([, data]) => (data ? flattenPages(data) : []))
-    .find((generation) => generation.id === generationId);
+    .flatMap(([, data]) => (data ? flattenPages(data) : []));
+  return [...new Map(generations.map((generation) => [generation.id, generation])).values()];
 }
 
 /** The user's generations, newest first; polled while one of them is unfinished. */
@@ -49,13 +50,35 @@ export function useGenerations(search = '') {
   return query;
 }
 
+/**
+ * The finished `previews` of the project of `generation`, with `generation` first. Until `query`
+ * has loaded, and offline, they come from the cached lists.
+ */
+export function useProjectPreviews(generation) {
+  const queryClient = useQueryClient();
+  const { projectId } = generation;
+  const query = usePagedQuery({
+    queryKey: [...GENERATION_LISTS_KEY, { projectId }],
+    fetchPage: (cursor) => fetchGenerations({ projectId, cursor }),
+    meta: { isTransient: true }
+  });
+  const otherPreviews = (query.data ?? listCachedGenerations(queryClient)).filter(
+    (other) =>
+      other.projectId === projectId &&
+      other.id !== generation.id &&
+      other.kind === 'preview' &&
+      other.status === 'succeeded'
+  );
+  return { query, previews: [generation, ...otherPreviews] };
+}
+
 /** One generation, polled until it finishes. It opens offline if a cached list holds it. */
 export function useGeneration(generationId) {
   const queryClient = useQueryClient();
   const query = useQuery({
     queryKey: getGenerationKey(generationId),
     queryFn: () => fetchGeneration(generationId),
-    initialData: () => findListedGeneration(queryClient, generationId),
+    initialData: () => listCachedGenerations(queryClient).find(({ id }) => id === generationId),
     initialDataUpdatedAt: 0,
     refetchInterval: ({ state: { data } }) =>
       data && isGenerationActive(data) ? DETAIL_POLL_INTERVAL_MS : false

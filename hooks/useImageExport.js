@@ -5,6 +5,8 @@ import { useImageSource } from './useImageSource';
 import { useServices } from './useServices';
 import { showToast } from '../libs/toast';
 
+const createFileName = () => `Pleatwise-${Date.now()}.jpg`;
+
 /** A mutation that saves the stored image `mediaKey` to the device's photo library. */
 export function useImageSaving(mediaKey) {
   const { t } = useTranslation();
@@ -23,7 +25,7 @@ export function useImageSaving(mediaKey) {
 
   return useMutation({
     mutationFn: async () => {
-      const fileUri = await photoFiles.downloadImage(source, `Pleatwise-${Date.now()}.jpg`);
+      const fileUri = await photoFiles.downloadImage(source, createFileName());
       await mediaLibrary.saveImage(fileUri);
     },
     onSuccess: () => {
@@ -39,9 +41,12 @@ export function useImageSaving(mediaKey) {
 
 /** A mutation that opens the system's share sheet with a picture of the view at `viewRef`. */
 export function useViewSharing(viewRef) {
-  const { imageProcessor, shareSheet } = useServices();
+  const { imageProcessor, photoFiles, shareSheet } = useServices();
 
   return useMutation({
-    mutationFn: async () => shareSheet.shareImage(await imageProcessor.captureView(viewRef))
+    mutationFn: async () => {
+      const captureUri = await imageProcessor.captureView(viewRef);
+      await shareSheet.shareImage(await photoFiles.storeCapture(captureUri, createFileName()));
+    }
   });
 }

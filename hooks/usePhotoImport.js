@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDraftActions } from './useDraftActions';
 import { useServices } from './useServices';
 import { MAX_UPLOAD_SIDE_PX } from '../constants/limits';
-import { AppError } from '../libs/errors';
+import { wrapError } from '../libs/errors';
 import { PHOTO_HEADER_LENGTH, validatePhoto } from '../libs/photoValidation';
 
 async function importPhoto(getPhoto, { imageProcessor, photoFiles }) {
@@ -19,7 +19,7 @@ async function importPhoto(getPhoto, { imageProcessor, photoFiles }) {
     return { fileName: await photoFiles.storeDraftPhoto(uri), width, height };
   } catch (error) {
     // The native libraries throw for a damaged file and for a cloud-only photo while offline.
-    throw error instanceof AppError ? error : new AppError('photo_unreadable', { cause: error });
+    throw wrapError(error, 'photo_unreadable');
   }
 }
 

@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMe } from './useMe';
 import { RECEIPTS_KEY, useReceiptRedemption } from './useReceipts';
 import { useServices } from './useServices';
-import { AppError } from '../libs/errors';
+import { wrapError } from '../libs/errors';
 import { combinePacks } from '../libs/purchases';
 import { fetchCreditPacks } from '../network/purchases';
 
@@ -14,7 +14,7 @@ async function awaitBilling(promise, errorCode) {
   try {
     return await promise;
   } catch (error) {
-    throw error instanceof AppError ? error : new AppError(errorCode, { cause: error });
+    throw wrapError(error, errorCode);
   }
 }
 

@@ -10,33 +10,36 @@ import { persistOptions } from '../network/queryClient';
 
 export const useSessionStore = create(() => ({ token: null }));
 
-function createSessionActions(queryClient, { imageProcessor, photoFiles, tokenStore }) {
-  async function deleteDraft(nextOwnerId) {
+function createSessionActions(queryClient, { imageCache, photoFiles, tokenStore }) {
+  function deleteDraft(nextOwnerId) {
     useDraftStore.setState({ ...EMPTY_DRAFT, ownerId: nextOwnerId });
     photoFiles.deleteAll();
-    await imageProcessor.clearCache();
   }
 
   /** Takes the `{ token, user }` of a sign-in. A draft is kept only if it is this user's. */
   async function startSession({ token, user }) {
-    if (useDraftStore.getState().ownerId !== user.id) await deleteDraft(user.id);
+    if (useDraftStore.getState().ownerId !== user.id) deleteDraft(user.id);
     await tokenStore.writeToken(token);
     queryClient.clear();
     queryClient.setQueryData(ME_KEY, user);
     useSessionStore.setState({ token });
   }
 
-  /** Returns to Sign in and keeps the draft. */
+  /** Returns to Sign in, deletes every cached page and image, and keeps the draft. */
   async function expireSession() {
     useSessionStore.setState({ token: null });
     queryClient.clear();
-    await Promise.all([tokenStore.deleteToken(), persistOptions.persister.removeClient()]);
+    await Promise.all([
+      tokenStore.deleteToken(),
+      persistOptions.persister.removeClient(),
+      imageCache.clear()
+    ]);
   }
 
-  /** Returns to Sign in and deletes every cached page, image and the draft. */
+  /** Like `expireSession`, and also deletes the draft. */
   async function endSession() {
     await expireSession();
-    await deleteDraft(null);
+    deleteDraft(null);
   }
 
   return { startSession, expireSession, endSession };

@@ -1,3 +1,4 @@
+import { getGenerationPhoto } from './generation';
 import { formatDirection, parseDirection, resolveHardwareFinish } from './style';
 import { DEFAULT_STYLE_BY_TREATMENT } from '../constants/treatments';
 
@@ -31,10 +32,6 @@ export function buildGenerationRequest(draft) {
     direction: formatDirection(draft.direction),
     variants: getVariantCount(draft)
   };
-}
-
-export function getGenerationPhoto({ photoKey, photoWidth, photoHeight }) {
-  return { mediaKey: photoKey, width: photoWidth, height: photoHeight };
 }
 
 /** Returns a draft with the photo and choices of a generation, without its inactive fabrics. */

@@ -12,6 +12,11 @@ export class AppError extends Error {
   }
 }
 
+/** Returns `error` if it is an `AppError`, and otherwise one with `code` that it caused. */
+export function wrapError(error, code) {
+  return error instanceof AppError ? error : new AppError(code, { cause: error });
+}
+
 /** Returns the user's message for anything that has a `code`, and a general one otherwise. */
 export function getErrorMessage(error) {
   return i18n.t([`errors.${error?.code}`, 'errors.unknown']);

@@ -1,5 +1,7 @@
 import { i18n } from '../locales';
 
+const DETAIL_SEPARATOR = ' · ';
+
 export const GENERATION_STAGES = ['queued', 'analyzing', 'rendering', 'saving'];
 
 export function isGenerationActive({ status }) {
@@ -7,7 +9,11 @@ export function isGenerationActive({ status }) {
 }
 
 export function joinDetails(...details) {
-  return details.filter(Boolean).join(' · ');
+  return details.filter(Boolean).join(DETAIL_SEPARATOR);
+}
+
+export function splitDetails(text) {
+  return text.split(DETAIL_SEPARATOR);
 }
 
 /** For example "Pinch pleat · Floor length · Open". */
@@ -44,13 +50,18 @@ export function describeGeneration({ concept, fabrics, heading, kind, projectNam
   return { title, details };
 }
 
-/** Returns the outputs of a preview, each with its `fabric` and a `label` that tells it apart. */
-export function listVariants({ outputs, fabrics }) {
-  const hasRepeatedFabric = outputs.length > fabrics.length;
+export function getGenerationPhoto({ photoKey, photoWidth, photoHeight }) {
+  return { mediaKey: photoKey, width: photoWidth, height: photoHeight };
+}
 
-  return outputs.map((output) => {
-    const fabric = fabrics.find(({ id }) => id === output.fabricId);
-    const openingLabel = hasRepeatedFabric && i18n.t(`openingState.${output.openingState}.label`);
-    return { ...output, fabric, label: joinDetails(fabric.name, openingLabel) };
-  });
+/** Returns the `Picture` image of one of the outputs of `generation`. */
+export function getOutputImage(generation, { imageKey, thumbnailKey }) {
+  const placeholder = { mediaKey: thumbnailKey };
+  return { ...getGenerationPhoto(generation), mediaKey: imageKey, placeholder };
+}
+
+/** Returns the keys of the stored images that `generation` shows. */
+export function listMediaKeys({ photoKey, thumbnailKey, outputs }) {
+  const outputKeys = outputs.flatMap((output) => [output.imageKey, output.thumbnailKey]);
+  return [...new Set([photoKey, thumbnailKey, ...outputKeys])];
 }

@@ -10,3 +10,9 @@ export function clampOffset(offset, length, viewportLength) {
   const limit = Math.max(0, (length - viewportLength) / 2);
   return Math.min(limit, Math.max(-limit, offset));
 }
+
+export function splitIntoRows(items, columnCount) {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
+  );
+}

@@ -19,8 +19,8 @@ export async function fetchGeneration(generationId) {
 }
 
 /** @returns {Promise<{ items: Generation[], nextCursor: string | null }>} */
-export function fetchGenerations({ search, cursor }) {
-  return fetchPage('/generations', { search: search || null, cursor });
+export function fetchGenerations({ search, projectId, cursor }) {
+  return fetchPage('/generations', { search: search || null, projectId, cursor });
 }
 
 /** Succeeds if the generation is already deleted. */

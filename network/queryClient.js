@@ -6,7 +6,7 @@ const STALE_TIME_MS = 30_000;
 // Short, since a mutation may hold a password. At 0 an unobserved pending one is polled nonstop.
 const MUTATION_GC_TIME_MS = 500;
 // Android cannot read an AsyncStorage value of more than 2 MB, and the cache is one value.
-const MAX_PERSISTED_PAGE_COUNT = 5;
+const MAX_KEPT_PAGE_COUNT = 5;
 const MAX_PERSISTED_QUERY_COUNT = 100;
 
 export function createQueryClient() {
@@ -20,26 +20,25 @@ export function createQueryClient() {
   });
 }
 
-function truncatePages(query) {
-  const { pages, pageParams } = query.state.data;
-  if (!pages) return query;
-  const data = {
-    pages: pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
-    pageParams: pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT)
+/** Returns the `data` of a paged query without its later pages, or undefined if it has none. */
+export function truncatePages(data) {
+  if (!(data?.pages?.length > MAX_KEPT_PAGE_COUNT)) return undefined;
+  return {
+    pages: data.pages.slice(0, MAX_KEPT_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_KEPT_PAGE_COUNT)
   };
-  return { ...query, state: { ...query.state, data } };
 }
 
-function clearError(query) {
-  return { ...query, state: { ...query.state, status: 'success', error: null } };
+function prepareQuery({ state, ...query }) {
+  const data = truncatePages(state.data) ?? state.data;
+  return { ...query, state: { ...state, data, status: 'success', error: null } };
 }
 
 function serializeCache({ clientState, ...envelope }) {
   const queries = [...clientState.queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .slice(0, MAX_PERSISTED_QUERY_COUNT)
-    .map(truncatePages)
-    .map(clearError);
+    .map(prepareQuery);
   return JSON.stringify({ ...envelope, clientState: { mutations: [], queries } });
 }
 

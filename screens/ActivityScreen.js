@@ -21,6 +21,7 @@ export function ActivityScreen() {
   const [tab, setTab] = useState('quota');
   const query = useActivityLists()[tab];
   const { Row, icon } = TABS[tab];
+  const description = t(`activity.tabs.${tab}.description`);
   const tabOptions = Object.keys(TABS).map((value) => ({
     value,
     label: t(`activity.tabs.${value}.label`)
@@ -39,8 +40,8 @@ export function ActivityScreen() {
       <PagedList
         key={tab}
         query={query}
-        emptyState={<EmptyState icon={icon} message={t('activity.empty')} />}
-        caption={t(`activity.tabs.${tab}.description`)}
+        emptyState={<EmptyState icon={icon} title={t('activity.empty')} message={description} />}
+        caption={description}
         renderItem={({ item }) => <Row record={item} />}
       />
     </Screen>

@@ -25,6 +25,7 @@ import { useDraftProject } from '../hooks/useDraftProject';
 import { useDraftStore } from '../hooks/useDraftStore';
 import { useFabrics } from '../hooks/useFabrics';
 import { useFabricSelection } from '../hooks/useFabricSelection';
+import { splitIntoRows } from '../libs/geometry';
 import { openStep } from '../navigation/projectSteps';
 import { ROUTES } from '../navigation/routes';
 
@@ -89,10 +90,25 @@ export function FabricScreen({ navigation }) {
     if (fabrics.hasNextPage && !fabrics.isFetching && !fabrics.isError) fabrics.fetchNextPage();
   }
 
+  const renderRow = ({ item: row }) => (
+    <View style={styles.row}>
+      {row.map((fabric) => (
+        <FabricTile
+          key={fabric.id}
+          fabric={fabric}
+          width={tileWidth}
+          position={getPosition(fabric)}
+          onToggle={toggleFabric}
+          onShowDetails={setDetailFabric}
+        />
+      ))}
+    </View>
+  );
+
   const footer = (
     <SelectionBar
       fabrics={selectedFabrics}
-      onShowDetails={setDetailFabric}
+      onRemove={toggleFabric}
       onContinue={() => openStep(navigation, ROUTES.style)}
     />
   );
@@ -100,17 +116,10 @@ export function FabricScreen({ navigation }) {
   return (
     <Screen footer={footer}>
       <FlatList
-        data={fabrics.data}
-        numColumns={COLUMN_COUNT}
-        renderItem={({ item }) => (
-          <FabricTile
-            fabric={item}
-            width={tileWidth}
-            position={getPosition(item)}
-            onToggle={toggleFabric}
-            onShowDetails={setDetailFabric}
-          />
-        )}
+        // With `numColumns`, new results would remount every row and drop a tap in progress.
+        data={splitIntoRows(fabrics.data ?? [], COLUMN_COUNT)}
+        keyExtractor={(_, rowIndex) => String(rowIndex)}
+        renderItem={renderRow}
         ListHeaderComponent={
           <CatalogHeader
             filters={filters}
@@ -131,7 +140,6 @@ export function FabricScreen({ navigation }) {
         refreshControl={<PullToRefresh onRefresh={fabrics.refetch} />}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        columnWrapperStyle={styles.row}
         contentContainerStyle={styles.content}
       />
       {detailFabric && (
@@ -152,5 +160,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.sm, marginBottom: spacing.md },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
   search: { flex: 1 },
-  row: { gap: COLUMN_GAP, marginBottom: spacing.lg }
+  row: { flexDirection: 'row', gap: COLUMN_GAP, marginBottom: spacing.lg }
 });

@@ -11,7 +11,8 @@ import { SearchField } from '../components/SearchField';
 import { spacing } from '../constants/theme';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useDraftActions } from '../hooks/useDraftActions';
-import { useGenerationDeletion, useHistory } from '../hooks/useHistory';
+import { useGenerationDeletion } from '../hooks/useGenerationDeletion';
+import { useHistory } from '../hooks/useHistory';
 import { ROUTES } from '../navigation/routes';
 
 // Memoized, so that typing a search does not render the rows.

@@ -10,7 +10,6 @@ import { ScrollScreen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { Thumbnail } from '../components/Thumbnail';
 import { RECENT_GENERATION_COUNT } from '../constants/limits';
-import { SAMPLE_PREVIEW } from '../constants/sampleRooms';
 import { useDraftActions } from '../hooks/useDraftActions';
 import { useDraftStore } from '../hooks/useDraftStore';
 import { useGenerations } from '../hooks/useGenerations';
@@ -19,11 +18,6 @@ import { usePhotoRecovery } from '../hooks/usePhotoImport';
 import { describeFabrics, joinDetails } from '../libs/generation';
 import { resumeDraft } from '../navigation/projectSteps';
 import { ROUTES } from '../navigation/routes';
-
-function getHeroImage(generations = []) {
-  const latestPreview = generations.find(({ outputs }) => outputs.length > 0);
-  return latestPreview ? { mediaKey: latestPreview.outputs[0].imageKey } : SAMPLE_PREVIEW;
-}
 
 function DraftRow({ navigation }) {
   const { t } = useTranslation();
@@ -88,7 +82,10 @@ export function HomeScreen({ navigation }) {
   return (
     <ScrollScreen onRefresh={() => Promise.all([me.refetch(), generations.refetch()])}>
       <DraftRow navigation={navigation} />
-      <HeroCard image={getHeroImage(generations.data)} onNewProject={startProject} />
+      <HeroCard
+        generation={generations.data?.find(({ outputs }) => outputs.length > 0)}
+        onNewProject={startProject}
+      />
       <Section title={t('home.recent')} action={historyAction}>
         <RecentGenerations query={generations} navigation={navigation} />
       </Section>

@@ -11,6 +11,7 @@ import { Disclaimer } from '../components/result/Disclaimer';
 import { GenerationFailure } from '../components/result/GenerationFailure';
 import { GenerationProgress } from '../components/result/GenerationProgress';
 import { PreviewResult } from '../components/result/PreviewResult';
+import { RenameButton } from '../components/result/RenameButton';
 import { ScrollScreen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
 import { aspectRatios, radii, spacing } from '../constants/theme';
@@ -31,17 +32,28 @@ function ResultSkeleton() {
   );
 }
 
+/** A preview is titled with its project's name, which the header can change. */
+function useResultHeader(navigation, { kind, projectId, projectName } = {}) {
+  const { t } = useTranslation();
+
+  useLayoutEffect(() => {
+    if (kind === 'preview') {
+      navigation.setOptions({
+        title: projectName ?? t('result.title'),
+        headerRight: () => <RenameButton projectId={projectId} projectName={projectName} />
+      });
+    } else if (kind) {
+      navigation.setOptions({ title: t(`generation.kind.${kind}`) });
+    }
+  }, [kind, navigation, projectId, projectName, t]);
+}
+
 export function ResultScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useGeneration(route.params.generationId);
   const { startDraft } = useDraftActions();
   const generation = query.data;
-  const isAdvice = generation !== undefined && generation.kind !== 'preview';
-  const title = isAdvice ? t(`generation.kind.${generation.kind}`) : generation?.projectName;
-
-  useLayoutEffect(() => {
-    if (title) navigation.setOptions({ title });
-  }, [navigation, title]);
+  useResultHeader(navigation, generation);
 
   /** Opens `step` with this generation's photo and choices. Nothing is charged before Review. */
   async function reopenAt(step) {
@@ -53,8 +65,8 @@ export function ResultScreen({ navigation, route }) {
   /** Starts a project with the active ones of `fabrics`, and offers this generation's photo. */
   async function startWithFabrics(fabrics) {
     const activeFabrics = fabrics.filter((fabric) => fabric.active);
-    if (!(await startDraft({ ...createDraftFromGeneration(generation), fabrics: activeFabrics })))
-      return;
+    const draft = { ...createDraftFromGeneration(generation), fabrics: activeFabrics };
+    if (!(await startDraft(draft))) return;
     if (activeFabrics.length < fabrics.length) showToast(t('schemes.discontinued'));
     openStep(navigation, ROUTES.photo);
   }
@@ -69,7 +81,8 @@ export function ResultScreen({ navigation, route }) {
     });
   }
 
-  const tryAgain = () => (isAdvice ? requestAdvice(generation.kind) : reopenAt(ROUTES.review));
+  const tryAgain = () =>
+    generation.kind === 'preview' ? reopenAt(ROUTES.review) : requestAdvice(generation.kind);
   const openViewer = (image, label) => navigation.navigate(ROUTES.viewer, { image, label });
 
   if (!generation) {

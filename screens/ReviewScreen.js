@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ChargeFooter } from '../components/ChargeFooter';
 import { EmptyState } from '../components/EmptyState';
+import { ProjectNameField } from '../components/project/ProjectNameField';
 import { ProjectPhoto } from '../components/project/ProjectPhoto';
 import { StepIndicator } from '../components/project/StepIndicator';
 import { StyleSummary } from '../components/project/StyleSummary';
 import { VariantPlan } from '../components/project/VariantPlan';
 import { ScrollScreen } from '../components/Screen';
 import { Section } from '../components/Section';
-import { TextField } from '../components/TextField';
-import { CREDITS_PER_VARIANT, MAX_PROJECT_NAME_LENGTH } from '../constants/limits';
+import { CREDITS_PER_VARIANT } from '../constants/limits';
 import { useDraftProject } from '../hooks/useDraftProject';
 import { updateDraft, useDraftStore } from '../hooks/useDraftStore';
 import { useDraftSubmission } from '../hooks/useDraftSubmission';
@@ -100,15 +100,7 @@ export function ReviewScreen({ navigation }) {
       >
         <StyleSummary style={draft.style} direction={draft.direction} />
       </Section>
-      <TextField
-        label={t('review.name')}
-        placeholder={t('review.namePlaceholder')}
-        hint={t('review.nameHint')}
-        value={draft.name}
-        onChangeText={(name) => updateDraft({ name })}
-        maxLength={MAX_PROJECT_NAME_LENGTH}
-        enterKeyHint="done"
-      />
+      <ProjectNameField value={draft.name} onChangeText={(name) => updateDraft({ name })} />
     </ScrollScreen>
   );
 }

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
-import { ProfileCard } from '../components/account/ProfileCard';
+import { Profile } from '../components/account/Profile';
 import { SettingsGroup } from '../components/account/SettingsGroup';
 import { AppText } from '../components/AppText';
 import { ListRowSkeletons } from '../components/ListRow';
@@ -42,7 +42,7 @@ export function SettingsScreen({ navigation }) {
   return (
     <ScrollScreen>
       {me.data ? (
-        <ProfileCard me={me.data} />
+        <Profile me={me.data} />
       ) : (
         <QueryFallback query={me} skeleton={<ListRowSkeletons count={1} />} />
       )}

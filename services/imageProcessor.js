@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { captureRef } from 'react-native-view-shot';
 
@@ -18,7 +17,5 @@ export const imageProcessor = {
   },
 
   /** Writes the view that `viewRef` points to as a JPEG and resolves to its URI. */
-  captureView: (viewRef) => captureRef(viewRef, { format: 'jpg', quality: JPEG_QUALITY }),
-
-  clearCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])
+  captureView: (viewRef) => captureRef(viewRef, { format: 'jpg', quality: JPEG_QUALITY })
 };

@@ -2,6 +2,7 @@ import { connectivity } from './connectivity';
 import { crashReporter } from './crashReporter';
 import { dialogs } from './dialogs';
 import { haptics } from './haptics';
+import { imageCache } from './imageCache';
 import { imageProcessor } from './imageProcessor';
 import { mediaLibrary } from './mediaLibrary';
 import { photoFiles } from './photoFiles';
@@ -17,6 +18,7 @@ export const nativeServices = {
   crashReporter,
   dialogs,
   haptics,
+  imageCache,
   imageProcessor,
   mediaLibrary,
   photoFiles,

@@ -4,10 +4,15 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 // The system may empty the cache directory at any time, so the draft's photo is a document.
 const draftDirectory = new Directory(Paths.document, 'draft');
-const downloadDirectory = new Directory(Paths.cache, 'downloads');
+const exportDirectory = new Directory(Paths.cache, 'downloads');
 
 function deleteIfPresent(entry) {
   if (entry.exists) entry.delete();
+}
+
+function createExportFile(fileName) {
+  exportDirectory.create({ idempotent: true });
+  return new File(exportDirectory, fileName);
 }
 
 /**
@@ -54,10 +59,21 @@ export const photoFiles = {
 
   /** Downloads an image source to the cache directory and resolves to the file's URI. */
   async downloadImage({ uri, headers }, fileName) {
-    downloadDirectory.create({ idempotent: true });
-    const destination = new File(downloadDirectory, fileName);
+    const destination = createExportFile(fileName);
     const file = await File.downloadFileAsync(uri, destination, { headers, idempotent: true });
     return file.uri;
+  },
+
+  /**
+   * Moves a captured view to the cache directory and resolves to its URI. On Android a capture may
+   * be on external storage, which the share sheet's file provider does not expose.
+   */
+  async storeCapture(uri, fileName) {
+    // react-native-view-shot returns a path without a scheme on iOS.
+    const capture = new File(uri.startsWith('/') ? `file://${uri}` : uri);
+    const destination = createExportFile(fileName);
+    await capture.move(destination);
+    return destination.uri;
   },
 
   deleteAll() {
@@ -65,6 +81,6 @@ export const photoFiles = {
     const libraryDirectories = ['ImagePicker', 'ImageManipulator'].map(
       (name) => new Directory(Paths.cache, name)
     );
-    [draftDirectory, downloadDirectory, ...libraryDirectories].forEach(deleteIfPresent);
+    [draftDirectory, exportDirectory, ...libraryDirectories].forEach(deleteIfPresent);
   }
 };

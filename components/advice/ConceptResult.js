@@ -6,8 +6,7 @@ import { ColorStrip, PrintedColorStrip } from './ColorStrip';
 import { ConceptDetails } from './ConceptDetails';
 import { spacing } from '../../constants/theme';
 import { describeSource, describeSuggestedStyle } from '../../libs/advice';
-import { getGenerationPhoto } from '../../libs/draft';
-import { joinDetails } from '../../libs/generation';
+import { getGenerationPhoto, getOutputImage, joinDetails } from '../../libs/generation';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Comparison } from '../result/Comparison';
@@ -41,14 +40,15 @@ export function ConceptResult({ generation, onExpand, onPreviewFabric, onRequest
   const { t } = useTranslation();
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   const { concept, fabrics, outputs } = generation;
-  const [{ imageKey, thumbnailKey }] = outputs;
+  const [{ imageKey }] = outputs;
   const photo = getGenerationPhoto(generation);
-  const image = { ...photo, mediaKey: imageKey, placeholder: { mediaKey: thumbnailKey } };
+  const image = getOutputImage(generation, outputs[0]);
 
   return (
     <>
       <Comparison
         photo={photo}
+        windowCorners={generation.windowCorners}
         left={{ image: photo, label: t('result.before') }}
         right={{ image, label: t('result.after') }}
         onExpand={() => onExpand(image, concept.name)}

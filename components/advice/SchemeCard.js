@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ColorStrip } from './ColorStrip';
-import { spacing } from '../../constants/theme';
+import { colors, sizes, spacing } from '../../constants/theme';
 import { listSwatches } from '../../libs/advice';
 import { joinFabricNames } from '../../libs/generation';
 import { AppText } from '../AppText';
@@ -15,7 +15,7 @@ export function SchemeCard({ scheme, fabrics, onPress }) {
   const { t } = useTranslation();
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.card}>
       <ColorStrip swatches={listSwatches(scheme)} />
       <Touchable accessibilityHint={t('schemes.cardHint')} onPress={onPress} style={styles.body}>
         <View style={styles.titles}>
@@ -37,6 +37,8 @@ export function SchemeCard({ scheme, fabrics, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  // Without an edge, an off-white swatch would merge with the page.
+  card: { borderWidth: sizes.border, borderColor: colors.border },
   body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titles: { gap: spacing.xxs },
   fabrics: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

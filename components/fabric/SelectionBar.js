@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { SwatchDot } from './SwatchDot';
 import { MAX_FABRIC_COUNT } from '../../constants/limits';
-import { sizes, spacing } from '../../constants/theme';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-export function SelectionBar({ fabrics, onShowDetails, onContinue }) {
+export function SelectionBar({ fabrics, onRemove, onContinue }) {
   const { t } = useTranslation();
   const isEmpty = fabrics.length === 0;
 
@@ -17,11 +18,14 @@ export function SelectionBar({ fabrics, onShowDetails, onContinue }) {
       {fabrics.map((fabric) => (
         <Touchable
           key={fabric.id}
-          aria-label={t('fabric.showSelected', { name: fabric.name })}
-          onPress={() => onShowDetails(fabric)}
+          aria-label={t('fabric.removeNamed', { name: fabric.name })}
+          onPress={() => onRemove(fabric)}
           style={styles.dot}
         >
           <SwatchDot fabric={fabric} />
+          <View style={styles.removeMark}>
+            <Icon name="x" color="onPrimary" size={sizes.iconTiny} />
+          </View>
         </Touchable>
       ))}
       <AppText variant="label" color="textMuted" aria-live="polite" style={styles.count}>
@@ -43,6 +47,14 @@ export function SelectionBar({ fabrics, onShowDetails, onContinue }) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center' },
   dot: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
+  removeMark: {
+    position: 'absolute',
+    top: spacing.xxs,
+    right: spacing.sm,
+    padding: spacing.xxs,
+    borderRadius: radii.round,
+    backgroundColor: colors.textMuted
+  },
   count: { flex: 1, marginRight: spacing.xs },
   button: { minWidth: '36%' }
 });

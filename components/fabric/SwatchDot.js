@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { Picture } from '../Picture';
 
-export function SwatchDot({ fabric }) {
+export function SwatchDot({ fabric, style }) {
   return (
     <Picture
       image={{ path: fabric.swatchUrl }}
-      style={[styles.dot, { backgroundColor: fabric.hex }]}
+      style={[styles.dot, { backgroundColor: fabric.hex }, style]}
     />
   );
 }

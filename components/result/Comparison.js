@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PicturePanes } from './PicturePanes';
 import { SwipeComparison } from './SwipeComparison';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { usePhotoSize } from '../../hooks/usePhotoSize';
+import { getCropAspectRatio, getCropPosition, getDividerFraction } from '../../libs/framing';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { SegmentedControl } from '../SegmentedControl';
@@ -13,8 +14,22 @@ import { SegmentedControl } from '../SegmentedControl';
 const MAX_HEIGHT_FRACTION = 0.52;
 const VIEWS = ['swipe', 'sideBySide'];
 
+/** Half the screen's width is little, so each pane is cropped to the windows. */
+function SideBySide({ photo, windowCorners, maxHeight, ...paneProps }) {
+  const paneWidth = useWindowDimensions().width / 2;
+  const aspectRatio = getCropAspectRatio(photo, windowCorners, paneWidth / maxHeight);
+
+  return (
+    <PicturePanes
+      aspectRatio={aspectRatio}
+      contentPosition={getCropPosition(photo, windowCorners, aspectRatio)}
+      {...paneProps}
+    />
+  );
+}
+
 /** Compares `left` and `right`, each `{ image, label }`, by swiping or side by side. */
-export function Comparison({ photo, left, right, onExpand }) {
+export function Comparison({ photo, windowCorners, left, right, onExpand }) {
   const { t } = useTranslation();
   const [view, setView] = useState(VIEWS[0]);
   const size = usePhotoSize(photo, { heightFraction: MAX_HEIGHT_FRACTION });
@@ -33,12 +48,22 @@ export function Comparison({ photo, left, right, onExpand }) {
       );
     }
     if (view === 'swipe') {
-      return <SwipeComparison left={left} right={right} size={size} onError={handleError} />;
+      return (
+        <SwipeComparison
+          left={left}
+          right={right}
+          size={size}
+          initialFraction={getDividerFraction(windowCorners)}
+          onError={handleError}
+        />
+      );
     }
     return (
-      <PicturePanes
+      <SideBySide
         panes={[left, right]}
-        aspectRatio={photo.width / photo.height}
+        photo={photo}
+        windowCorners={windowCorners}
+        maxHeight={size.height}
         onError={handleError}
       />
     );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getGenerationPhoto } from '../../libs/draft';
+import { getGenerationPhoto } from '../../libs/generation';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Notice } from '../Notice';

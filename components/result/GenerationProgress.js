@@ -3,8 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { getGenerationPhoto } from '../../libs/draft';
-import { GENERATION_STAGES } from '../../libs/generation';
+import { GENERATION_STAGES, getGenerationPhoto } from '../../libs/generation';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';

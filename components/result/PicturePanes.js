@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PaneLabel } from './PaneLabel';
 import { spacing } from '../../constants/theme';
-import { Badge } from '../Badge';
 import { Picture } from '../Picture';
 
 /**
- * Shows `panes`, each `{ image, label }`, uncropped in a row or, if `isStacked`, in a column.
- * Calls `onLoad(mediaKey)` or `onError()` for each image.
+ * Shows `panes`, each `{ image, label }`, in a row or, if `isStacked`, in a column. Calls
+ * `onLoad(mediaKey)` for each image. Other props go to each `Picture`.
  */
-export function PicturePanes({ panes, aspectRatio, isStacked, onLoad, onError }) {
+export function PicturePanes({ panes, aspectRatio, isStacked, onLoad, ...pictureProps }) {
   return (
     <View style={[styles.panes, !isStacked && styles.row]}>
       {panes.map(({ image, label }) => (
@@ -19,9 +19,9 @@ export function PicturePanes({ panes, aspectRatio, isStacked, onLoad, onError })
             style={{ aspectRatio }}
             transition={0}
             onLoad={() => onLoad?.(image.mediaKey)}
-            onError={onError}
+            {...pictureProps}
           />
-          {panes.length > 1 && <Badge tone="overlay" label={label} style={styles.label} />}
+          {panes.length > 1 && <PaneLabel label={label} />}
         </View>
       ))}
     </View>
@@ -31,6 +31,5 @@ export function PicturePanes({ panes, aspectRatio, isStacked, onLoad, onError })
 const styles = StyleSheet.create({
   panes: { alignSelf: 'stretch', gap: spacing.xxs },
   row: { flexDirection: 'row' },
-  rowPane: { flex: 1 },
-  label: { position: 'absolute', left: spacing.sm, bottom: spacing.sm, maxWidth: '85%' }
+  rowPane: { flex: 1 }
 });

@@ -8,8 +8,8 @@ import { ResultActions } from './ResultActions';
 import { ShareSheet } from './ShareSheet';
 import { VariantPicker } from './VariantPicker';
 import { spacing } from '../../constants/theme';
-import { getGenerationPhoto } from '../../libs/draft';
-import { describeStyle, listVariants } from '../../libs/generation';
+import { describeStyle, getGenerationPhoto, getOutputImage } from '../../libs/generation';
+import { describeDifference, listVariants } from '../../libs/variants';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
@@ -24,25 +24,23 @@ export function PreviewResult({
 }) {
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const [baselineKey, setBaselineKey] = useState(null);
+  const [chosenBaseline, setChosenBaseline] = useState(null);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
 
   const photo = getGenerationPhoto(generation);
   const variants = listVariants(generation);
   const variant = variants[selectedIndex];
-  const otherVariants = variants.filter((other) => other !== variant);
-  const baseline = otherVariants.find(({ imageKey }) => imageKey === baselineKey);
-  const image = {
-    ...photo,
-    mediaKey: variant.imageKey,
-    placeholder: { mediaKey: variant.thumbnailKey }
-  };
-  const styleSummary = describeStyle({ ...generation, openingState: variant.openingState });
+  const baseline = chosenBaseline?.imageKey === variant.imageKey ? null : chosenBaseline;
+  const image = getOutputImage(generation, variant);
+  const styleSummary = describeStyle(variant);
 
   const panes = baseline
     ? {
-        left: { image: { mediaKey: baseline.imageKey }, label: baseline.label },
-        right: { image, label: variant.label }
+        left: {
+          image: getOutputImage(generation, baseline),
+          label: describeDifference(baseline, variant)
+        },
+        right: { image, label: describeDifference(variant, baseline) }
       }
     : {
         left: { image: photo, label: t('result.before') },
@@ -51,7 +49,12 @@ export function PreviewResult({
 
   return (
     <>
-      <Comparison photo={photo} {...panes} onExpand={() => onExpand(image, variant.label)} />
+      <Comparison
+        photo={photo}
+        windowCorners={generation.windowCorners}
+        {...panes}
+        onExpand={() => onExpand(image, variant.label)}
+      />
       <View style={styles.details}>
         <View style={styles.summary}>
           <View style={styles.titles}>
@@ -68,13 +71,12 @@ export function PreviewResult({
             onSelect={setSelectedIndex}
           />
         </View>
-        {otherVariants.length > 0 && (
-          <BaselinePicker
-            variants={otherVariants}
-            baselineKey={baseline?.imageKey ?? null}
-            onSelect={setBaselineKey}
-          />
-        )}
+        <BaselinePicker
+          generation={generation}
+          variant={variant}
+          baseline={baseline}
+          onSelect={setChosenBaseline}
+        />
         <ResultActions
           kind="preview"
           imageKey={variant.imageKey}
@@ -102,5 +104,5 @@ export function PreviewResult({
 const styles = StyleSheet.create({
   details: { gap: spacing.md, paddingHorizontal: spacing.lg },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  titles: { flexGrow: 1, flexBasis: '50%' }
+  titles: { flexGrow: 1, flexBasis: '45%' }
 });

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Disclaimer } from './Disclaimer';
 import { colors, spacing } from '../../constants/theme';
@@ -9,6 +9,10 @@ import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { ScaleToFit } from '../ScaleToFit';
+
+// Leaves room for the sheet's title, controls and button.
+const MAX_CARD_HEIGHT_FRACTION = 0.55;
 
 /**
  * Shows a card and shares a picture of it. The card holds `children`, the title, `details` and
@@ -28,6 +32,7 @@ export function ShareCardSheet({
   const { t } = useTranslation();
   const cardRef = useRef(null);
   const sharing = useViewSharing(cardRef);
+  const maxCardHeight = useWindowDimensions().height * MAX_CARD_HEIGHT_FRACTION;
 
   const footer = (
     <>
@@ -46,22 +51,24 @@ export function ShareCardSheet({
   return (
     <BottomSheet title={heading} footer={footer} onClose={onClose}>
       {controls}
-      <View ref={cardRef} collapsable={false} style={styles.card}>
-        {children}
-        <View style={styles.caption}>
-          <View style={styles.titleRow}>
-            <View style={styles.titles}>
-              <AppText variant="title">{title}</AppText>
-              {subtitle && <AppText variant="caption">{subtitle}</AppText>}
+      <ScaleToFit maxHeight={maxCardHeight}>
+        <View ref={cardRef} collapsable={false} style={styles.card}>
+          {children}
+          <View style={styles.caption}>
+            <View style={styles.titleRow}>
+              <View style={styles.titles}>
+                <AppText variant="title">{title}</AppText>
+                {subtitle && <AppText variant="caption">{subtitle}</AppText>}
+              </View>
+              <AppText variant="captionStrong" color="primary">
+                {t('common.appName')}
+              </AppText>
             </View>
-            <AppText variant="captionStrong" color="primary">
-              {t('common.appName')}
-            </AppText>
+            {details}
+            <Disclaimer />
           </View>
-          {details}
-          <Disclaimer />
         </View>
-      </View>
+      </ScaleToFit>
     </BottomSheet>
   );
 }

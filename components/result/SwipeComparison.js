@@ -5,24 +5,22 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { PaneLabel } from './PaneLabel';
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
-import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { Picture } from '../Picture';
 
-// In the middle, the divider would hide the whole treatment of a window left of center.
-const INITIAL_FRACTION = 0.2;
 const ACCESSIBILITY_STEPS = { increment: 0.25, decrement: -0.25 };
 const ACCESSIBILITY_ACTIONS = Object.keys(ACCESSIBILITY_STEPS).map((name) => ({ name }));
 // A vertical drag scrolls the screen instead.
 const HORIZONTAL_ACTIVATION_RANGE = [-spacing.xs, spacing.xs];
 
 /** Shows `left` and `right`, each `{ image, label }`, on the two sides of a draggable divider. */
-export function SwipeComparison({ left, right, size, onError }) {
+export function SwipeComparison({ left, right, size, initialFraction, onError }) {
   const { t } = useTranslation();
   const { width } = size;
-  const fraction = useSharedValue(INITIAL_FRACTION);
-  const [restingFraction, setRestingFraction] = useState(INITIAL_FRACTION);
+  const fraction = useSharedValue(initialFraction);
+  const [restingFraction, setRestingFraction] = useState(initialFraction);
 
   const pan = usePanGesture({
     activeOffsetX: HORIZONTAL_ACTIVATION_RANGE,
@@ -58,11 +56,11 @@ export function SwipeComparison({ left, right, size, onError }) {
         style={[styles.comparison, size]}
       >
         <Picture image={right.image} style={size} onError={onError} />
-        <Badge tone="overlay" label={right.label} style={[styles.label, styles.rightLabel]} />
+        <PaneLabel label={right.label} side="right" />
         <Animated.View style={[styles.clip, clipStyle]}>
           <View style={size}>
             <Picture image={left.image} style={size} onError={onError} />
-            <Badge tone="overlay" label={left.label} style={[styles.label, styles.leftLabel]} />
+            <PaneLabel label={left.label} />
           </View>
         </Animated.View>
         <Animated.View style={[styles.divider, dividerStyle]}>
@@ -78,9 +76,6 @@ export function SwipeComparison({ left, right, size, onError }) {
 const styles = StyleSheet.create({
   comparison: { overflow: 'hidden' },
   clip: { position: 'absolute', top: 0, bottom: 0, left: 0, overflow: 'hidden' },
-  label: { position: 'absolute', bottom: spacing.md, maxWidth: '42%' },
-  leftLabel: { left: spacing.md },
-  rightLabel: { right: spacing.md },
   divider: {
     position: 'absolute',
     top: 0,

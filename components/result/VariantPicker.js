@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { colors, sizes, spacing } from '../../constants/theme';
+import { SwatchDot } from '../fabric/SwatchDot';
 import { SelectionRing } from '../SelectionRing';
 import { Thumbnail } from '../Thumbnail';
 import { Touchable } from '../Touchable';
@@ -11,7 +12,7 @@ export function VariantPicker({ variants, selectedIndex, onSelect }) {
 
   return (
     <View role="radiogroup" aria-label={t('review.previews')} style={styles.variants}>
-      {variants.map(({ imageKey, thumbnailKey, label }, index) => (
+      {variants.map(({ imageKey, thumbnailKey, fabric, label }, index) => (
         <Touchable
           key={imageKey}
           role="radio"
@@ -19,7 +20,8 @@ export function VariantPicker({ variants, selectedIndex, onSelect }) {
           aria-label={t('result.variant', { number: index + 1, label })}
           onPress={() => onSelect(index)}
         >
-          <Thumbnail image={{ mediaKey: thumbnailKey }} />
+          <Thumbnail image={{ mediaKey: thumbnailKey }} size={sizes.roundButton} />
+          <SwatchDot fabric={fabric} style={styles.swatch} />
           {index === selectedIndex && <SelectionRing />}
         </Touchable>
       ))}
@@ -28,5 +30,13 @@ export function VariantPicker({ variants, selectedIndex, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  variants: { flexDirection: 'row', gap: spacing.md }
+  variants: { flexDirection: 'row', gap: spacing.md },
+  swatch: {
+    position: 'absolute',
+    right: spacing.xxs,
+    bottom: spacing.xxs,
+    width: sizes.icon,
+    height: sizes.icon,
+    borderColor: colors.surface
+  }
 });

@@ -48,6 +48,8 @@ export const browserPhotoFiles = {
 
   downloadImage: async ({ uri, headers }) => URL.createObjectURL(await fetchBlob(uri, headers)),
 
+  storeCapture: async (uri) => uri,
+
   deleteAll() {
     Object.keys(localStorage)
       .filter((key) => key.startsWith(KEY_PREFIX))

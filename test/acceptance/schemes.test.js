@@ -17,8 +17,8 @@ test('9. tapping a scheme opens a new project with its fabrics preselected', asy
 
   await press('Continue');
 
-  const selected = await screen.findAllByRole('button', { name: /^Selected: / });
+  const selected = await screen.findAllByRole('button', { name: /^Remove / });
   expect(selected.map((dot) => dot.props.accessibilityLabel)).toEqual(
-    names.map((name) => `Selected: ${name}`)
+    names.map((name) => `Remove ${name}`)
   );
 });

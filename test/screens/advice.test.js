@@ -1,13 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAdvice, describeLook, openAdviceRequest } from '../support/adviceSteps';
-import {
-  createNetworkError,
-  failRequests,
-  interceptRequests,
-  press,
-  setOnline
-} from '../support/app';
+import { dropResponses, failRequests, press, setOnline } from '../support/app';
 import { fetchBalance, fetchItems, setGeneratorMode } from '../support/server';
 
 const findCreateButton = () => screen.findByRole('button', { name: 'Create color schemes' });
@@ -75,10 +69,7 @@ describe('the request', () => {
 
   test('is charged once when its response is lost', async () => {
     const { account } = await openAdviceRequest('Color schemes');
-    const restore = interceptRequests('POST /generations', async (config, sendToServer) => {
-      await sendToServer();
-      throw createNetworkError(config);
-    });
+    const restore = dropResponses('POST /generations');
     await press('Create color schemes');
     await screen.findByText(/can’t reach Pleatwise/);
     restore();

@@ -53,6 +53,28 @@ test('a search ignores case and outer spaces', async () => {
   await waitFor(async () => expect(await listTileNames()).toEqual(['Harbor Velvet']));
 });
 
+test('a tile stays mounted through a search that leaves it in place', async () => {
+  await renderSignedInApp();
+  await openFabricStep();
+  const [firstTile] = await findFabricTiles();
+  const [firstName] = await listTileNames();
+
+  await fillField('Search fabrics', firstName);
+
+  await waitFor(async () => expect(await listTileNames()).toEqual([firstName]));
+  expect(firstTile).toBeOnTheScreen();
+});
+
+test('a fabric is removed from the selection bar', async () => {
+  await renderSignedInApp();
+  await openFabricStep();
+  const [name] = await selectFabrics(1);
+
+  await press(`Remove ${name}`);
+
+  expect((await findFabricTiles())[0]).not.toBeChecked();
+});
+
 test('a search without matches offers the whole catalog again', async () => {
   await renderSignedInApp();
   await openFabricStep();
@@ -73,7 +95,7 @@ test('the detail sheet shows a large swatch and selects the fabric', async () =>
   expect(screen.getByLabelText('Swatch of Sage Stripe')).toBeOnTheScreen();
   await press('Select this fabric');
 
-  expect(screen.getByRole('button', { name: 'Selected: Sage Stripe' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Remove Sage Stripe' })).toBeOnTheScreen();
 });
 
 test('a catalog that fails to load can be tried again', async () => {

@@ -2,10 +2,9 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { openFromMenu, waitForCache, waitForRows } from '../support/accountSteps';
 import {
-  createNetworkError,
+  dropResponses,
   failRequests,
   fillField,
-  interceptRequests,
   press,
   renderSignedInApp,
   restartApp,
@@ -115,6 +114,25 @@ describe('deleting an item', () => {
     await expect(imageRequest).rejects.toMatchObject({ status: 404 });
   });
 
+  test('deletes its cached images, except the photo that another item shows', async () => {
+    const { generations, rows, services } = await openHistory(2);
+    const [{ imageKey, thumbnailKey }] = generations[0].outputs;
+
+    await triggerDeleteAction(rows[0]);
+
+    await screen.findByText('Deleted from History');
+    expect(services.imageCache.deleteImages).toHaveBeenCalledWith([thumbnailKey, imageKey]);
+  });
+
+  test("that is its project's last also deletes the cached photo", async () => {
+    const { generations, rows, services } = await openHistory(1);
+
+    await triggerDeleteAction(rows[0]);
+
+    await screen.findByText('Deleted from History');
+    expect(services.imageCache.deleteImages.mock.lastCall[0]).toContain(generations[0].photoKey);
+  });
+
   test('does nothing unless it is confirmed', async () => {
     const { account, rows, services } = await openHistory(1);
     services.dialogs.confirm.mockResolvedValue(false);
@@ -137,10 +155,7 @@ describe('deleting an item', () => {
 
   test('succeeds if the first response is lost', async () => {
     const { generations, rows } = await openHistory(1);
-    interceptRequests(`DELETE /generations/${generations[0].id}`, async (config, sendToServer) => {
-      await sendToServer();
-      throw createNetworkError(config);
-    });
+    dropResponses(`DELETE /generations/${generations[0].id}`);
 
     await triggerDeleteAction(rows[0]);
 

@@ -1,15 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import {
-  fillField,
-  press,
-  renderApp,
-  renderSignedInApp,
-  restartApp,
-  setOnline
-} from '../support/app';
-import { createAccount } from '../support/server';
+import { findHome, submitSignIn, waitForCache } from '../support/accountSteps';
+import { press, renderApp, renderSignedInApp, restartApp, setOnline } from '../support/app';
+import { createAccount, fetchItems } from '../support/server';
 import { createTestServices } from '../support/services';
 import { openFabricStep, openStyleStep } from '../support/steps';
 
@@ -25,11 +19,9 @@ async function expireSessionWithDraft() {
   return { account, services };
 }
 
-async function signIn({ email, password }) {
-  await fillField('E-mail', email);
-  await fillField('Password', password);
-  await press('Sign in');
-  await screen.findByRole('button', { name: 'New project' });
+async function signIn(account) {
+  await submitSignIn(account);
+  await findHome();
 }
 
 test('Home shows the balance and the three most recent generations', async () => {
@@ -41,13 +33,26 @@ test('Home shows the balance and the three most recent generations', async () =>
 
 test('a recent result opens offline after a restart', async () => {
   const { services } = await renderSignedInApp({ generationCount: 1 });
-  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toMatch('outputs'));
+  await waitForCache('outputs');
 
   await setOnline(services, false);
   await restartApp(services);
   await press(/Today/);
 
   expect(await screen.findByRole('slider')).toBeOnTheScreen();
+});
+
+test("a thumbnail's cache key does not depend on the token", async () => {
+  const { account } = await renderSignedInApp({ generationCount: 1 });
+  const [{ thumbnailKey }] = await fetchItems(account, '/generations');
+
+  const row = await screen.findByRole('button', { name: /Today/ });
+
+  const [image] = row.queryAll(({ props }) => 'cachePolicy' in props);
+  expect(image.props).toMatchObject({
+    cachePolicy: 'memory-disk',
+    source: [{ cacheKey: thumbnailKey }]
+  });
 });
 
 test('the draft survives a restart', async () => {
@@ -91,6 +96,26 @@ test('an expired session keeps the draft for the same user', async () => {
   await signIn(account);
 
   expect(screen.getByRole('button', { name: DRAFT_ROW })).toBeOnTheScreen();
+});
+
+test('an expired session deletes the cached images', async () => {
+  const { services } = await expireSessionWithDraft();
+
+  expect(services.imageCache.clear).toHaveBeenCalled();
+});
+
+test('a cached response that breaks Home is discarded on the way back', async () => {
+  const { services } = await renderSignedInApp({ generationCount: 1 });
+  await waitForCache('outputs');
+  const cacheJson = await AsyncStorage.getItem('queryCache');
+  await AsyncStorage.setItem('queryCache', cacheJson.replace('"outputs"', '"renamed"'));
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await restartApp(services);
+
+  await press('Back to Home');
+
+  expect(await screen.findByRole('button', { name: /Today/ })).toBeOnTheScreen();
+  consoleError.mockRestore();
 });
 
 test('another user gets neither the draft nor its photo', async () => {

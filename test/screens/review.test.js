@@ -3,9 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { updateDraft } from '../../hooks/useDraftStore';
 import { planVariants } from '../../libs/style';
 import {
-  createNetworkError,
+  dropResponses,
   fillField,
-  interceptRequests,
   press,
   renderSignedInApp,
   restartApp,
@@ -17,13 +16,6 @@ import { openReviewStep } from '../support/steps';
 const PURGED_PROJECT_ID = '00000000-0000-4000-8000-000000000000';
 
 const findResult = () => screen.findByRole('button', { name: 'Regenerate' });
-
-function dropGenerationResponses() {
-  return interceptRequests('POST /generations', async (config, sendToServer) => {
-    await sendToServer();
-    throw createNetworkError(config);
-  });
-}
 
 test('the count defaults to the number of fabrics and a lower one names the omitted fabric', async () => {
   await renderSignedInApp();
@@ -84,7 +76,7 @@ test('a photo without a window gets a warning before any charge', async () => {
 test('lost responses, a restart and a second Generate charge once', async () => {
   const { account, services } = await renderSignedInApp({ balance: 5 });
   await openReviewStep();
-  const restoreResponses = dropGenerationResponses();
+  const restoreResponses = dropResponses('POST /generations');
   await press('Generate');
   await screen.findByText(/^We can’t reach Pleatwise/);
   restoreResponses();

@@ -9,10 +9,9 @@ import {
   waitForCache
 } from '../support/accountSteps';
 import {
-  createNetworkError,
+  dropResponses,
   failRequests,
   fillField,
-  interceptRequests,
   press,
   renderSignedInApp,
   restartApp,
@@ -41,7 +40,7 @@ async function openSettingsWithLocalData() {
 }
 
 async function expectNoLocalData({ account, services }) {
-  await waitFor(() => expect(services.imageProcessor.clearCache).toHaveBeenCalled());
+  await waitFor(() => expect(services.imageCache.clear).toHaveBeenCalled());
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   const userData = new RegExp([account.id, account.email, 'outputs', 'fileName'].join('|'));
   expect(JSON.stringify(entries)).not.toMatch(userData);
@@ -204,16 +203,13 @@ describe('deleting the account', () => {
 
   test('leaves nothing on the phone after a lost response', async () => {
     const app = await openSettingsWithLocalData();
-    const removeInterceptor = interceptRequests('DELETE /me', async (config, sendToServer) => {
-      await sendToServer();
-      throw createNetworkError(config);
-    });
+    const restoreResponses = dropResponses('DELETE /me');
     await press('Delete account');
     await fillField(CONFIRMATION_LABEL, 'DELETE');
     await press('Delete my account');
     await screen.findByText(/We can’t reach Pleatwise/);
 
-    removeInterceptor();
+    restoreResponses();
     await press('Delete my account');
 
     await findSignIn();

@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../libs/errors';
 import { BUY_TEN_CREDITS, findHome, openFromMenu, submitSignIn } from '../support/accountSteps';
 import {
-  createNetworkError,
+  dropResponses,
   failRequests,
-  interceptRequests,
+  holdRequests,
   press,
   renderApp,
   renderSignedInApp,
@@ -116,15 +116,14 @@ test('without Billing, Store says that purchases are not available', async () =>
 
 test('during a slow verification the receipt is saved and the purchase is unfinished', async () => {
   const app = await openStore();
-  const verification = Promise.withResolvers();
-  interceptRequests(VERIFY_ENDPOINT, (_, sendToServer) => verification.promise.then(sendToServer));
+  const releaseVerification = holdRequests(VERIFY_ENDPOINT);
 
   await press(BUY_TEN_CREDITS);
 
   await screen.findByText('Confirming your purchase…');
   expect(await app.services.receiptStore.listReceipts(app.account.id)).toHaveLength(1);
   expect(await app.services.billing.listUnfinishedPurchases()).toHaveLength(1);
-  verification.resolve();
+  releaseVerification();
   await expectSettledOnce(app);
 });
 
@@ -140,14 +139,11 @@ test('a purchase is credited on the next launch if the app was killed right afte
 
 test('a verification whose response is lost credits once', async () => {
   const app = await openStore();
-  const removeInterceptor = interceptRequests(VERIFY_ENDPOINT, async (config, sendToServer) => {
-    await sendToServer();
-    throw createNetworkError(config);
-  });
+  const restoreResponses = dropResponses(VERIFY_ENDPOINT);
   await press(BUY_TEN_CREDITS);
   await screen.findByText('Purchase pending');
 
-  removeInterceptor();
+  restoreResponses();
   await press('Check again');
 
   await expectSettledOnce(app);

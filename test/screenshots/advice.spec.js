@@ -51,8 +51,7 @@ test('Color schemes and room concept', async ({ app }) => {
   test.slow();
   await app.openSignedIn();
   await app.openReviewStep(['Oat Linen'], ROOM_PHOTO);
-  await app.press('Generate');
-  await app.getControl('Regenerate').waitFor({ timeout: GENERATION_TIMEOUT_MS });
+  await app.generatePreviews();
   await app.scrollTo('Room concept');
   await app.capture('result-actions');
 
@@ -94,8 +93,9 @@ test('Color schemes and room concept', async ({ app }) => {
 });
 
 test('Room concept in progress and failed', async ({ app }) => {
-  await app.openSignedIn({ generationCount: 1 });
-  await app.press(/Today/);
+  await app.openSignedIn();
+  await app.openReviewStep(['Oat Linen'], ROOM_PHOTO);
+  await app.generatePreviews();
   await setGeneratorMode('error');
   await app.press('Room concept');
   await app.press('Create room concept');

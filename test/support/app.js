@@ -34,7 +34,7 @@ beforeEach(async () => {
   await setGeneratorMode('success');
 });
 
-export function createNetworkError(config) {
+function createNetworkError(config) {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 }
 
@@ -51,6 +51,21 @@ export function interceptRequests(endpoint, handle) {
 export function failRequests(endpoint) {
   const handle = jest.fn((config) => Promise.reject(createNetworkError(config)));
   return { attempts: handle.mock.calls, restore: interceptRequests(endpoint, handle) };
+}
+
+/** Lets each request to `endpoint` reach the server, and loses its response. Returns the undo. */
+export function dropResponses(endpoint) {
+  return interceptRequests(endpoint, async (config, sendToServer) => {
+    await sendToServer();
+    throw createNetworkError(config);
+  });
+}
+
+/** Holds each request to `endpoint` until the returned function is called. */
+export function holdRequests(endpoint) {
+  const { promise, resolve } = Promise.withResolvers();
+  interceptRequests(endpoint, (_, sendToServer) => promise.then(sendToServer));
+  return resolve;
 }
 
 /** Renders the whole app against the test server. */

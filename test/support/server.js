@@ -44,6 +44,13 @@ async function fetchCodes(email) {
   return mails.map(({ code }) => code);
 }
 
+/** Queues a preview as another phone would. `choices` replace fields of the request. */
+async function queuePreview(account, projectId, choices) {
+  const style = { treatment: 'drapery', heading: 'pinch_pleat', mount: 'outside', length: 'floor' };
+  const request = { projectId, fabricIds: ['oat-linen'], ...style, variants: 1, ...choices };
+  await account.api.post('/generations', request);
+}
+
 /** Credits a pack to `account` as another phone would, and resolves to the payment. */
 async function buyPack(account, productId, verifierOptions) {
   const token = {
@@ -67,6 +74,7 @@ module.exports = {
   fetchBalance,
   fetchCodes,
   fetchItems,
+  queuePreview,
   refundPayment,
   sendHttpRequest,
   setGeneratorMode

@@ -56,6 +56,7 @@ function createPhotoFiles() {
     createUploadPart: async (fileName) =>
       new File([fs.readFileSync(draftPhotos.get(fileName))], fileName, { type: 'image/jpeg' }),
     downloadImage: jest.fn(async (source, fileName) => `file:///cache/${fileName}`),
+    storeCapture: async (uri) => uri,
     deleteAll: () => draftPhotos.clear()
   };
 }
@@ -84,10 +85,10 @@ export function createTestServices(token = null) {
     crashReporter: { recordError: jest.fn() },
     dialogs: { confirm: jest.fn(async () => true) },
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn(), signalWarning: jest.fn() },
+    imageCache: { deleteImages: jest.fn(async () => {}), clear: jest.fn(async () => {}) },
     imageProcessor: {
       downscale: jest.fn(async (uri) => Object.values(PHOTOS).find((photo) => photo.uri === uri)),
-      captureView: jest.fn(async () => 'file:///cache/capture.jpg'),
-      clearCache: jest.fn()
+      captureView: jest.fn(async () => 'file:///cache/capture.jpg')
     },
     mediaLibrary: { saveImage: jest.fn() },
     photoFiles: createPhotoFiles(),

@@ -11,7 +11,7 @@ test('a render error is reported, and the button mounts the content again', asyn
     throw error;
   });
   await render(
-    <ErrorBoundary onError={onError}>
+    <ErrorBoundary onError={onError} onReset={jest.fn()}>
       <Content />
     </ErrorBoundary>
   );

@@ -1,6 +1,7 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import Share from 'react-native-share';
+import { captureRef } from 'react-native-view-shot';
 
 import { imageProcessor } from '../../../services/imageProcessor';
 import { mediaLibrary } from '../../../services/mediaLibrary';
@@ -15,6 +16,7 @@ jest.mock('expo-media-library', () => ({
   requestPermissionsAsync: jest.fn()
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const FILE_URI = 'file:///cache/preview.jpg';
 
@@ -51,8 +53,16 @@ test('saving rejects if the permission is denied', async () => {
   });
 });
 
-test.each([FILE_URI, '/cache/preview.jpg'])('%s is shared as a file URI', async (fileUri) => {
-  await shareSheet.shareImage(fileUri);
+test('a view is captured as a JPEG', async () => {
+  const viewRef = { current: 1 };
+
+  await imageProcessor.captureView(viewRef);
+
+  expect(captureRef).toHaveBeenCalledWith(viewRef, expect.objectContaining({ format: 'jpg' }));
+});
+
+test('closing the share sheet is not a failure', async () => {
+  await shareSheet.shareImage(FILE_URI);
 
   expect(Share.open).toHaveBeenCalledWith({
     url: FILE_URI,

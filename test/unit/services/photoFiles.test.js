@@ -60,6 +60,19 @@ test('a download sends the headers of its source', async () => {
   });
 });
 
+test.each([
+  ['a URI, as on Android', (uri) => uri, 'android.jpg'],
+  ['a path, as on iOS', (uri) => uri.replace('file://', ''), 'ios.jpg']
+])(
+  'a capture that is given as %s moves to the cache directory',
+  async (_, convertUri, fileName) => {
+    const uri = await photoFiles.storeCapture(convertUri(writeCacheFile([7])), fileName);
+
+    expect(uri).toBe(new File(Paths.cache, 'downloads', fileName).uri);
+    expect([...(await new File(uri).bytes())]).toEqual([7]);
+  }
+);
+
 test('a bundled photo that is an Android drawable is copied to a file', async () => {
   const drawable = new Asset({ name: 'room', type: 'jpg', uri: 'room', width: 800, height: 600 });
   jest.spyOn(Asset, 'fromModule').mockReturnValue(Object.assign(drawable, { localUri: 'room' }));

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Lays `children` out at full size, and draws them smaller if they are taller than `maxHeight`. */
+export function ScaleToFit({ maxHeight, children }) {
+  const [height, setHeight] = useState(0);
+  const scale = height > maxHeight ? maxHeight / height : 1;
+
+  return (
+    <View style={[styles.frame, { maxHeight }]}>
+      <View
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[styles.content, { transform: [{ scale }] }]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  content: { transformOrigin: 'top' }
+});

@@ -1,3 +1,0 @@
-module.exports = function stopServer() {
-  return globalThis.apiServer.stop();
-};
