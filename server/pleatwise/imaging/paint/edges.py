@@ -13,9 +13,11 @@ from pleatwise.imaging.paint.interior import Selection
 NOISE_FLOOR = 0.015
 HUE_WEIGHT = 1.6
 HUE_BLUR_PX = 1.3
+HUE_NOISE_SLOPE = 0.012
+SHADOW_HUE_SHIFT = 0.7
 FINE_BLUR_PX = 0.8
 COARSE_BLUR_PX = 2.5
-MIN_EDGE_SLOPE = 0.018
+MIN_EDGE_SLOPE = 0.014
 TEXTURE_MULTIPLE = 3.5
 SLOPE_UNIT = 0.001
 MAX_STRENGTHS_BY_SHARPNESS = ((0.65, 0.78, 0.95), (0.2, 0.6, 5))
@@ -73,6 +75,7 @@ def find_edges(colors: FloatArray, log_colors: FloatArray, wall: Selection) -> E
     sharpness = slopes / (coarse_slopes + SLOPE_UNIT)
     sharpness /= np.median(sharpness[ridges > 0]) if ridges.any() else 1
     strength = np.minimum(detail, np.interp(sharpness, *MAX_STRENGTHS_BY_SHARPNESS))
+    strength = np.maximum(strength, _measure_hue_slopes(across, down) / threshold)
     outlines = (ridges > 0) & (strength > MIN_OUTLINE_STRENGTH)
     lines = _draw_straight_lines(colors, slopes, sharpness)
     return Edges(strength, _measure_texture(detail), outlines, lines)
@@ -88,6 +91,12 @@ def _compute_gradient(log_colors: FloatArray, blur_px: float) -> list[FloatArray
 
 def _measure_slopes(across: FloatArray, down: FloatArray) -> FloatArray:
     return np.asarray(np.sqrt(np.einsum("ijk->ij", across**2 + down**2)))
+
+
+def _measure_hue_slopes(across: FloatArray, down: FloatArray) -> FloatArray:
+    """Return the slope of the hue beyond what a shadow gives. It counts even where it is soft."""
+    shading = SHADOW_HUE_SHIFT * _measure_slopes(across[..., :1], down[..., :1])
+    return (_measure_slopes(across[..., 1:], down[..., 1:]) - shading - HUE_NOISE_SLOPE).clip(min=0)
 
 
 def _measure_texture(strength: FloatArray) -> FloatArray:

@@ -1,18 +1,24 @@
-"""Finds pictures and doors by their outlines."""
+"""Finds pictures and doors by their outlines, in a scene that has no fixture map."""
 
 import cv2
 import numpy as np
 
+from pleatwise.imaging.paint.edges import Edges
 from pleatwise.imaging.paint.interior import Selection, dilate_selection, erode_selection
+from pleatwise.imaging.paint.wall_color import WallColor
 
+MIN_OUTLINE_MISMATCH = 1.3
+MIN_OUTLINE_STRENGTH = 1.4
 MIN_SIDE_PX = 14
 MAX_PHOTO_SHARE = 0.12
 MIN_RECTANGULARITY = 0.72
 MIN_OUTLINE_COVERAGE = 0.8
 
 
-def find_framed_objects(outlines: Selection) -> Selection:
-    """Return all that the four-sided shapes in `outlines` enclose."""
+def find_framed_objects(wall: Selection, edges: Edges, color: WallColor) -> Selection:
+    """Return all that the four-sided outlines on `wall` enclose."""
+    is_other_color = color.measure_mismatch() > MIN_OUTLINE_MISMATCH
+    outlines = (is_other_color | (edges.strength > MIN_OUTLINE_STRENGTH)) & erode_selection(wall, 2)
     canvas = dilate_selection(outlines, 1)
     near_outline = dilate_selection(canvas, 2)
     contours, _ = cv2.findContours(canvas.astype(np.uint8), cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE)

@@ -20,8 +20,6 @@ from pleatwise.imaging.scene.description import SurfaceClass
 
 MIN_WALL_SHARE = 0.01
 CLASS_MARGIN_PX = 4
-FRAME_MISMATCH = 1.3
-FRAME_EDGE_STRENGTH = 1.4
 
 # Gains are per pixel of area, and costs per pixel of border.
 GAINS_BY_CLASS = {
@@ -34,14 +32,14 @@ GAINS_BY_CLASS = {
 }
 CEILING_GAIN = -1.6
 CEILING_BLUR_PX = 8
-FIXTURE_GAIN = -1.4
-FRAMED_GAIN = -1.0
-GAINS_BY_MISMATCH = ((0.4, 1.2, 2.5), (0.3, -0.4, -1.1))
+# The fixture map spills over onto the wall, so it counts less where the color is the wall's.
+FIXTURE_GAINS_BY_MISMATCH = ((0.2, 0.7), (-1.3, -1.8))
+GAINS_BY_MISMATCH = ((0.2, 0.5, 1.2, 4), (0.42, 0.22, -0.4, -2.2))
 GAINS_BY_TEXTURE = ((0.7, 1.5, 4), (0.15, 0, -0.45))
 MIN_TEXTURE = 0.12
-BORDER_COST = 80
+BORDER_COST = 70
 LINE_COST_FACTOR = 0.08
-OUTLINE_COST_FACTOR = 0.35
+OUTLINE_COST_FACTOR = 0.2
 
 SPECK_SHARE = 0.0002
 MAX_STRAY_SHARE = 0.002
@@ -65,18 +63,16 @@ def find_paint(interior: Interior) -> Selection:
     if color is None:
         return np.zeros_like(wall)
 
-    is_outline = (color.measure_mismatch() > FRAME_MISMATCH) | (
-        edges.strength > FRAME_EDGE_STRENGTH
-    )
-    framed = find_framed_objects(is_outline & erode_selection(wall, 2))
-    color = learn_wall_color(log_colors, smooth_wall & ~framed) or color
-    gains = (
-        _score_classes(interior, ceiling) + FRAMED_GAIN * framed + _score_appearance(color, edges)
-    )
+    fixtures = interior.fixtures
+    if not fixtures.any():
+        framed = find_framed_objects(wall, edges, color)
+        color = learn_wall_color(log_colors, smooth_wall & ~framed) or color
+        fixtures = framed.astype(np.float32)
+    gains = _score_classes(interior, ceiling) + _score_appearance(color, edges, fixtures * wall)
     costs = _measure_border_costs(edges, ceiling_line)
     painted = cut_image(encode_srgb(interior.colors), is_edge, gains, costs)
     painted = blur_values(painted, 0.8) > 0.5
-    return np.asarray(painted & ~_find_stray_spots(painted, wall))
+    return np.asarray(painted & ~_find_stray_spots(painted, wall & (fixtures < 0.5)))
 
 
 def _score_classes(interior: Interior, ceiling: Selection) -> FloatArray:
@@ -85,14 +81,15 @@ def _score_classes(interior: Interior, ceiling: Selection) -> FloatArray:
     return np.asarray(
         blur_values(class_gains[interior.classes], 2)
         + CEILING_GAIN * (ceiling + blur_values(ceiling, CEILING_BLUR_PX)) / 2
-        + FIXTURE_GAIN * interior.fixtures * interior.select(SurfaceClass.WALL)
     )
 
 
-def _score_appearance(color: WallColor, edges: Edges) -> FloatArray:
+def _score_appearance(color: WallColor, edges: Edges, fixtures: FloatArray) -> FloatArray:
+    mismatch = color.measure_mismatch()
     wall_texture = max(1.5 * float(np.percentile(edges.texture[color.seeds], 75)), MIN_TEXTURE)
     return np.asarray(
-        np.interp(color.measure_mismatch(), *GAINS_BY_MISMATCH)
+        np.interp(mismatch, *GAINS_BY_MISMATCH)
+        + np.interp(mismatch, *FIXTURE_GAINS_BY_MISMATCH) * fixtures
         + np.interp(edges.texture / wall_texture, *GAINS_BY_TEXTURE)
     )
 
@@ -107,7 +104,7 @@ def _measure_border_costs(edges: Edges, ceiling_line: Selection) -> FloatArray:
 
 
 def _find_stray_spots(painted: Selection, wall: Selection) -> Selection:
-    """Return the small islands of `painted` that lie on furniture."""
+    """Return the small islands of `painted` that lie on furniture or in a picture."""
     islands = find_regions(painted)
     is_on_furniture = islands.average(dilate_selection(~wall, CLASS_MARGIN_PX)) > STRAY_OVERLAP
     max_shares = np.where(is_on_furniture, MAX_STRAY_SHARE, SPECK_SHARE)
