@@ -1,6 +1,7 @@
 """Chooses wall and trim paint. The names are Pleatwise's own, not a manufacturer's."""
 
-from dataclasses import dataclass, replace
+from collections.abc import Iterable
+from dataclasses import dataclass
 
 from pleatwise.advice.color import (
     Color,
@@ -11,6 +12,7 @@ from pleatwise.advice.color import (
 from pleatwise.advice.color_names import Tone, get_family, is_neutral, list_color_tags
 from pleatwise.advice.direction.direction import Direction
 from pleatwise.advice.direction.matching import is_color_allowed, score_fit
+from pleatwise.advice.direction.terms import Term, TermKind
 from pleatwise.advice.errors import TooFewOptionsError
 from pleatwise.advice.ideas import is_cool_or_gray
 from pleatwise.advice.room.profile import Feature, RoomProfile, Surface
@@ -19,7 +21,8 @@ from pleatwise.catalog.attributes import ColorFamily
 MIN_VISIBLE_CHANGE = 10.5
 MIN_FABRIC_DIFFERENCE = 12.0
 MIN_FABRIC_LIGHTNESS_STEP = 15
-MAX_DIRECTION_SCORE = 0.4
+WALL_COLOR_WEIGHT = 2
+FABRIC_COLOR_WEIGHT = 0.12
 STYLE_PAINT_BONUS = 1.1
 MAX_LIGHTNESS_CHANGE = 24
 DARK_WALL_LIGHTNESS = 38
@@ -114,13 +117,15 @@ def _is_dark_requested(direction: Direction) -> bool:
 
 def _score_with_direction(direction: Direction, paint: Paint) -> float:
     """A color that the direction asks for is already in the fabric, so it counts little here."""
-    tags = list_color_tags(paint.color)
-    without_styles = replace(
-        direction, preferred=tuple(it for it in direction.preferred if not it.look)
-    )
+
+    def score_terms(terms: Iterable[Term]) -> float:
+        return score_fit(Direction(tuple(terms)), list_color_tags(paint.color), paint.color)
+
     return (
-        min(score_fit(without_styles, tags, paint.color), MAX_DIRECTION_SCORE)
-        + 2 * score_fit(Direction(direction.wall_colors), tags, paint.color)
+        WALL_COLOR_WEIGHT * score_terms(direction.wall_colors)
+        + FABRIC_COLOR_WEIGHT * score_terms(direction.list_preferred(TermKind.COLOR))
+        + score_terms(direction.list_preferred(TermKind.MOOD))
+        + score_terms(direction.list_preferred(TermKind.ROOM))
         + STYLE_PAINT_BONUS * (paint.name in direction.look.paints)
     )
 

@@ -38,6 +38,11 @@ def test_moody_direction_gets_dark_walls():
     assert Color.from_hex(create(BEIGE_ROOM, "dark and moody").wall.hex).lightness < 40
 
 
+@pytest.mark.parametrize("room", [BEIGE_ROOM, GRAY_ROOM, DARK_ROOM])
+def test_warm_direction_gets_warm_walls(room):
+    assert Color.from_hex(create(room, "warm").wall.hex).warmth > 5
+
+
 def test_color_named_for_the_walls_is_the_paint():
     assert "Sage" in create(BEIGE_ROOM, "sage walls, white curtains").wall.name
 

@@ -48,7 +48,7 @@ def find_features(interior: Interior, lab: FloatArray) -> tuple[Feature, ...]:
     pixel_count = max(int(np.count_nonzero(interior.classes != SurfaceClass.WINDOW)), 1)
 
     def find_main_colors(surface: Surface, source: SurfaceClass, count: int) -> list[Feature]:
-        is_fixture = (interior.fixtures > 0.5) & (surface is Surface.WALL)
+        is_fixture = interior.is_fixture & (surface is Surface.WALL)
         pixels = lab[interior.select(source, margin_px=2) & ~is_fixture]
         return _find_main_colors(surface, pixels, len(pixels) / pixel_count, count)
 

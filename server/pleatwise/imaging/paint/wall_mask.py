@@ -38,6 +38,7 @@ GAINS_BY_MISMATCH = ((0.2, 0.5, 1.2, 4), (0.42, 0.22, -0.4, -2.2))
 GAINS_BY_TEXTURE = ((0.7, 1.5, 4), (0.15, 0, -0.45))
 MIN_TEXTURE = 0.12
 BORDER_COST = 70
+CEILING_COST_FACTOR = 0.02
 LINE_COST_FACTOR = 0.08
 OUTLINE_COST_FACTOR = 0.2
 
@@ -56,9 +57,8 @@ def find_paint(interior: Interior) -> Selection:
     edges = find_edges(interior.colors, log_colors, wall)
     ceiling_line = ceiling ^ erode_selection(ceiling, 1)
     is_edge = edges.outlines | edges.lines | ceiling_line
-    smooth_wall = erode_selection(
-        wall & (interior.fixtures < 0.5), CLASS_MARGIN_PX
-    ) & ~dilate_selection(is_edge, 1)
+    bare_wall = erode_selection(wall & ~interior.is_fixture, CLASS_MARGIN_PX)
+    smooth_wall = bare_wall & ~dilate_selection(is_edge, 1)
     color = learn_wall_color(log_colors, smooth_wall)
     if color is None:
         return np.zeros_like(wall)
@@ -72,7 +72,7 @@ def find_paint(interior: Interior) -> Selection:
     costs = _measure_border_costs(edges, ceiling_line)
     painted = cut_image(encode_srgb(interior.colors), is_edge, gains, costs)
     painted = blur_values(painted, 0.8) > 0.5
-    return np.asarray(painted & ~_find_stray_spots(painted, wall & (fixtures < 0.5)))
+    return np.asarray(painted & ~_find_stray_spots(painted, wall & ~interior.is_fixture))
 
 
 def _score_classes(interior: Interior, ceiling: Selection) -> FloatArray:
@@ -95,9 +95,10 @@ def _score_appearance(color: WallColor, edges: Edges, fixtures: FloatArray) -> F
 
 
 def _measure_border_costs(edges: Edges, ceiling_line: Selection) -> FloatArray:
+    """The cost falls from `BORDER_COST` on a flat surface to about 1 at a strong edge."""
     factors = np.select(
         [ceiling_line, edges.lines, edges.outlines],
-        [0.02, LINE_COST_FACTOR, OUTLINE_COST_FACTOR],
+        [CEILING_COST_FACTOR, LINE_COST_FACTOR, OUTLINE_COST_FACTOR],
         1,
     )
     return np.asarray(BORDER_COST * factors * (0.012 + 1 / (1 + 6 * edges.strength**2)), np.float32)
