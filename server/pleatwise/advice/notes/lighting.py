@@ -7,7 +7,7 @@ from pleatwise.catalog.attributes import Fiber
 DEFAULT_LAMPS = (
     "a shaded floor lamp",
     "a table lamp with a fabric shade",
-    "a plug-in wall light",
+    "a plug-in sconce",
     "a small uplight",
 )
 

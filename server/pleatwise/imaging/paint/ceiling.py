@@ -4,6 +4,7 @@ Both are often the same white, so the line is too faint to find pixel by pixel. 
 change in color is averaged along a straight line.
 """
 
+from dataclasses import dataclass
 from itertools import pairwise
 
 import cv2
@@ -11,16 +12,32 @@ import numpy as np
 from scipy.ndimage import median_filter
 
 from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.paint.filters import blur_values
 from pleatwise.imaging.paint.interior import Selection
 
 SIMPLIFICATION_PX = 9
-MAX_SHIFT_PX = 18
+# The scene more often ends the ceiling too high than too low.
+SHIFT_RANGE_PX = (-16, 31)
+SHIFT_DECAY_PX = 55
 MIN_SEGMENT_WIDTH_PX = 24
 MAX_CORNER_SHIFT_PX = 40
+MAX_TAPER_SHIFT_PX = 160
 SAMPLE_COUNT = 48
 # A steeper slope counts as this one, so that one lamp or beam cannot outweigh a faint line.
 MAX_SLOPE = 0.012
 MAX_HANGING_OBJECT_WIDTH_PX = 61
+
+
+@dataclass(frozen=True)
+class Line:
+    """`support` is the change in color across the line, summed along it."""
+
+    slope: float
+    intercept: float
+    support: float
+
+    def compute_y(self, x: float) -> float:
+        return self.slope * x + self.intercept
 
 
 def straighten_ceiling(ceiling: Selection, log_colors: FloatArray) -> Selection:
@@ -33,41 +50,46 @@ def straighten_ceiling(ceiling: Selection, log_colors: FloatArray) -> Selection:
     outline = np.column_stack([np.arange(width), depths]).astype(np.int32)
     corners = cv2.approxPolyDP(outline, SIMPLIFICATION_PX, closed=False).reshape(-1, 2)
 
-    smooth = cv2.GaussianBlur(log_colors, (0, 0), 1.0)
+    smooth = blur_values(log_colors, 1)
     slopes = np.clip(np.gradient(smooth, axis=0), -MAX_SLOPE, MAX_SLOPE)
     lines = [_snap_segment(slopes, start, end) for start, end in pairwise(corners.tolist())]
-    joints = [
-        _find_joint(first, second, x)
-        for (first, second), x in zip(pairwise(lines), corners[1:-1, 0], strict=True)
+    vertices = [
+        (0, lines[0].compute_y(0)),
+        *(_find_joint(*pair, x) for pair, x in zip(pairwise(lines), corners[1:-1, 0], strict=True)),
+        (width, lines[-1].compute_y(width)),
     ]
-    x = np.arange(width)
-    slope, intercept = np.array(lines)[
-        np.searchsorted(np.maximum.accumulate([*joints, width]), x)
-    ].T
-    return np.asarray(np.arange(height)[:, None] < slope * x + intercept)
+    x, y = np.array(vertices).T
+    border = np.interp(np.arange(width), np.maximum.accumulate(x), y)
+    return np.asarray(np.arange(height)[:, None] < border)
 
 
-def _snap_segment(slopes: FloatArray, start: list[float], end: list[float]) -> tuple[float, float]:
-    """Return the slope and intercept of the most evident line near the segment."""
+def _snap_segment(slopes: FloatArray, start: list[float], end: list[float]) -> Line:
+    """Return the most evident line near the segment."""
     (left, left_y), (right, right_y) = start, end
+    support = 0.0
     if right - left >= MIN_SEGMENT_WIDTH_PX and max(left_y, right_y) > 0:
-        shifts = np.arange(-MAX_SHIFT_PX, MAX_SHIFT_PX + 1)
+        shifts = np.arange(*SHIFT_RANGE_PX)
         left_shifts, right_shifts = (grid.reshape(-1, 1) for grid in np.meshgrid(shifts, shifts))
         along = np.linspace(0, 1, SAMPLE_COUNT)
         rows = (left_y + left_shifts) * (1 - along) + (right_y + right_shifts) * along
         columns = np.rint(left + (right - left) * along).astype(np.intp)
         samples = slopes[np.rint(rows).astype(np.intp).clip(0, len(slopes) - 1), columns]
         evidence = np.linalg.norm((samples * (rows > 1)[..., None]).mean(axis=1), axis=1)
-        distances = np.hypot(left_shifts, right_shifts).ravel() / MAX_SHIFT_PX
-        best = ((evidence + 1e-4) * (1 - 0.25 * distances)).argmax()
+        distances = np.hypot(left_shifts, right_shifts).ravel()
+        best = ((evidence + 1e-4) * np.exp(-distances / SHIFT_DECAY_PX)).argmax()
         left_y, right_y = left_y + left_shifts.item(best), right_y + right_shifts.item(best)
+        support = float(evidence[best]) * (right - left)
     slope = (right_y - left_y) / max(right - left, 1)
-    return slope, left_y - slope * left
+    return Line(slope, left_y - slope * left, support)
 
 
-def _find_joint(first: tuple[float, float], second: tuple[float, float], x: float) -> float:
-    """Return the x at which two lines cross, or `x` if that is far from it."""
-    if first[0] == second[0]:
-        return x
-    crossing = (second[1] - first[1]) / (first[0] - second[0])
-    return crossing if abs(crossing - x) < MAX_CORNER_SHIFT_PX else x
+def _find_joint(first: Line, second: Line, x: float) -> tuple[float, float]:
+    """Return where two lines cross, or the better one's point at `x` if that is far from it."""
+    better = max(first, second, key=lambda line: line.support)
+    if first.slope != second.slope:
+        crossing = (second.intercept - first.intercept) / (first.slope - second.slope)
+        # A ceiling that tapers toward the photo's top edge often runs on unrecognized.
+        is_at_top = better.compute_y(crossing) < 1
+        if abs(crossing - x) < (MAX_TAPER_SHIFT_PX if is_at_top else MAX_CORNER_SHIFT_PX):
+            x = crossing
+    return x, better.compute_y(x)
