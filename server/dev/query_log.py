@@ -16,9 +16,8 @@ def record_queries(database: Database) -> Iterator[list[str]]:
     def record_statement(statement: str, **_: object) -> None:
         statements.append(statement)
 
-    engine = database.kw["bind"]
-    event.listen(engine, "before_cursor_execute", record_statement, named=True)
+    event.listen(database.engine, "before_cursor_execute", record_statement, named=True)
     try:
         yield statements
     finally:
-        event.remove(engine, "before_cursor_execute", record_statement)
+        event.remove(database.engine, "before_cursor_execute", record_statement)

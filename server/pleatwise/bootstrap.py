@@ -9,7 +9,7 @@ from redis.retry import Retry
 
 from pleatwise.core.broker import REDIS_TIMEOUT_SECONDS, CeleryTaskQueue
 from pleatwise.core.context import Context
-from pleatwise.core.database import create_database
+from pleatwise.core.database import Database
 from pleatwise.core.events import EventBus
 from pleatwise.core.settings import Settings
 from pleatwise.core.storage import Storage
@@ -26,7 +26,7 @@ def create_context(settings: Settings, celery: Celery) -> Context:
     )
     return Context(
         settings=settings,
-        database=create_database(settings.database_url),
+        database=Database(settings.database_url),
         storage=Storage(settings.media_storage_url),
         redis=redis,
         events=EventBus(settings, redis),

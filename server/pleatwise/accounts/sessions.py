@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from jose import JWTError, jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from pleatwise.accounts.errors import UnauthenticatedError
@@ -17,6 +17,9 @@ from pleatwise.core.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=30)
 TOKEN_ALGORITHM = "HS256"
+
+# Built once, since nearly every request runs it.
+_SELECT_USER = select(User).join(LoginSession).where(LoginSession.id == bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -41,7 +44,7 @@ def authenticate_token(context: Context, token: str) -> Login:
         raise UnauthenticatedError from error
     session_id = UUID(claims["jti"])
     with context.database() as session:
-        user = session.scalar(select(User).join(LoginSession).where(LoginSession.id == session_id))
+        user = session.scalar(_SELECT_USER, {"session_id": session_id})
     if user is None:
         raise UnauthenticatedError
     return Login(user, session_id)

@@ -2,10 +2,10 @@ from collections.abc import Collection
 from typing import Annotated
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Text, any_, bindparam, select
 from sqlalchemy.orm import Session
 
-from pleatwise.catalog.description import FabricId, SwatchSize
+from pleatwise.catalog.description import FabricId, FabricResponse, SwatchSize
 from pleatwise.catalog.errors import FabricNotFoundError, FabricUnavailableError
 from pleatwise.catalog.images import load_swatch
 from pleatwise.catalog.models import Fabric
@@ -19,6 +19,9 @@ _DISPLAY_ORDER = SortKey(
     TypeAdapter(tuple[Annotated[int, Field(ge=0, lt=2**31)], FabricId]),
     descending=False,
 )
+_SELECT_DESCRIPTIONS = select(
+    *(column for column in Fabric.__table__.c if column.key in FabricResponse.model_fields)
+).where(Fabric.id == any_(bindparam("ids", type_=ARRAY(Text))))
 
 
 def list_fabrics(context: Context, query: FabricQuery) -> FabricPage:
@@ -51,13 +54,18 @@ def fetch_fabrics(session: Session, fabric_ids: Collection[str]) -> dict[str, Fa
     return {fabric.id: fabric for fabric in fabrics}
 
 
+def fetch_descriptions(session: Session, fabric_ids: Collection[str]) -> dict[str, FabricResponse]:
+    rows = session.execute(_SELECT_DESCRIPTIONS, {"ids": list(fabric_ids)})
+    return {row.id: FabricResponse(**row._asdict()) for row in rows}
+
+
 def fetch_active_fabrics(session: Session) -> list[Fabric]:
     statement = select(Fabric).where(Fabric.active).order_by(Fabric.position, Fabric.id)
     return list(session.scalars(statement))
 
 
 def check_fabrics_selectable(session: Session, fabric_ids: Collection[str]) -> None:
-    fabrics = fetch_fabrics(session, fabric_ids)
+    fabrics = fetch_descriptions(session, fabric_ids)
     for fabric_id in fabric_ids:
         if fabric_id not in fabrics or not fabrics[fabric_id].active:
             raise FabricUnavailableError(f"The fabric {fabric_id} is unknown or inactive")

@@ -1,16 +1,15 @@
 """The declarative base and the session factory."""
 
 import enum
+from contextlib import AbstractContextManager
 from datetime import datetime
-from typing import Annotated, Any, ClassVar, TypeAlias
+from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, create_engine, func
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
-
-Database: TypeAlias = sessionmaker[Session]
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 Timestamp = Annotated[datetime, mapped_column(server_default=func.clock_timestamp())]
@@ -40,13 +39,30 @@ class Model(DeclarativeBase):
     }
 
 
-def create_database(url: str) -> Database:
-    engine = create_engine(
-        url,
-        pool_size=10,
-        max_overflow=5,
-        pool_pre_ping=True,
-        hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
-    )
-    return sessionmaker(engine, expire_on_commit=False)
+class Database:
+    """`database.begin()` opens a transaction, and `database()` a session for reading."""
+
+    def __init__(self, url: str) -> None:
+        self.engine = create_engine(
+            url,
+            pool_size=15,
+            max_overflow=0,
+            pool_pre_ping=True,
+            hide_parameters=True,
+            # Each read has its own snapshot even in a transaction, so it skips BEGIN and ROLLBACK.
+            isolation_level="AUTOCOMMIT",
+            connect_args={
+                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                "options": "-c timezone=UTC",
+                # A prepared statement could reuse a small account's plan for a large one.
+                "prepare_threshold": None,
+            },
+        )
+        writing_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
+        self._writing_sessions = sessionmaker(writing_engine, expire_on_commit=False)
+
+    def __call__(self) -> Session:
+        return Session(self.engine, autoflush=False)
+
+    def begin(self) -> AbstractContextManager[Session]:
+        return self._writing_sessions.begin()

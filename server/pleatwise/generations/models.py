@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from pleatwise.core.database import Model, OwnerId, Timestamp, UuidPrimaryKey
 from pleatwise.imaging.style import HardwareFinish, Heading, Length, Mount, OpeningState, Treatment
@@ -86,7 +86,6 @@ class Generation(Model):
     created_at: Mapped[Timestamp]
     finished_at: Mapped[datetime | None]
 
-    window_edits: Mapped[list[dict[str, Any]] | None] = column_property(edits["windows"])
     project: Mapped[Project] = relationship(lazy="joined", innerjoin=True)
 
 

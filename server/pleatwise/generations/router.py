@@ -2,6 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Header, Query
+from fastapi.concurrency import run_in_threadpool
 
 from pleatwise.accounts.dependencies import CurrentUserId
 from pleatwise.catalog.errors import FabricUnavailableError
@@ -41,18 +42,20 @@ def create_generation(
     return service.create_generation(context, user_id, body, idempotency_key)
 
 
+# Clients poll the next two routes. For a synchronous one, FastAPI would make a second call into
+# the thread pool to validate the response.
 @router.get("")
-def list_generations(
+async def list_generations(
     context: AppContext, user_id: CurrentUserId, query: Annotated[GenerationQuery, Query()]
 ) -> GenerationPage:
-    return service.list_generations(context, user_id, query)
+    return await run_in_threadpool(service.list_generations, context, user_id, query)
 
 
 @router.get("/{generation_id}", responses=describe_errors(GenerationNotFoundError))
-def get_generation(
+async def get_generation(
     context: AppContext, user_id: CurrentUserId, generation_id: UUID
 ) -> GenerationResponse:
-    return service.get_generation(context, user_id, generation_id)
+    return await run_in_threadpool(service.get_generation, context, user_id, generation_id)
 
 
 @router.delete(

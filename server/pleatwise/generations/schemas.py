@@ -103,9 +103,7 @@ class GenerationOutput(Schema):
     thumbnail_key: str
 
 
-class GenerationRecord(Schema):
-    """The fields that a response takes directly from the row."""
-
+class GenerationResponse(Schema):
     id: UUID
     project_id: UUID
     kind: GenerationKind
@@ -126,9 +124,6 @@ class GenerationRecord(Schema):
     error: FailureReason | None
     created_at: datetime
     finished_at: datetime | None
-
-
-class GenerationResponse(GenerationRecord):
     project_name: str | None
     photo_key: str
     photo_width: int

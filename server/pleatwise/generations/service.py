@@ -4,7 +4,7 @@ from contextlib import suppress
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from pleatwise.accounts.locking import lock_active_user
@@ -23,7 +23,7 @@ from pleatwise.generations.models import (
     Generation,
     GenerationStatus,
 )
-from pleatwise.generations.responses import SELECT_FOR_RESPONSE, build_responses
+from pleatwise.generations.responses import SELECT_RESPONSE_ROWS, build_responses
 from pleatwise.generations.retention import delete_upload_if_unused
 from pleatwise.generations.schemas import (
     GenerationCreate,
@@ -33,6 +33,7 @@ from pleatwise.generations.schemas import (
     PreviewCreate,
 )
 from pleatwise.media.files import purge_detached_files
+from pleatwise.projects.models import Project
 from pleatwise.projects.service import fetch_owned_project, find_project_ids
 from pleatwise.quota.service import mark_entries_deleted
 
@@ -42,6 +43,9 @@ UNITS_PER_VARIANT = 1
 UNITS_PER_ADVICE = 1
 
 _NEWEST_FIRST = SortKey((Generation.created_at, Generation.id))
+_SELECT_OWNED = SELECT_RESPONSE_ROWS.where(
+    Generation.id == bindparam("id"), Generation.user_id == bindparam("user_id")
+)
 
 
 def create_generation(
@@ -55,7 +59,7 @@ def create_generation(
         if generation is None:
             generation = _build_generation(session, user_id, request, idempotency_key)
             lifecycle.reserve_units(session, user, generation)
-        response = build_responses(session, [generation])[0]
+        response = _fetch_response(session, user_id, generation.id)
     # A replay publishes again, since the first request may have ended right after its commit.
     if response.status is not GenerationStatus.QUEUED:
         return response
@@ -69,12 +73,12 @@ def create_generation(
 
 
 def get_generation(context: Context, user_id: UUID, generation_id: UUID) -> GenerationResponse:
-    def fetch_response() -> GenerationResponse:
-        with context.database() as session:
-            return build_responses(session, [_fetch_owned(session, user_id, generation_id)])[0]
-
-    response = fetch_response()
-    return fetch_response() if _settle_overdue(context, user_id, [response]) else response
+    with context.database() as session:
+        response = _fetch_response(session, user_id, generation_id)
+    if not _settle_overdue(context, user_id, [response]):
+        return response
+    with context.database() as session:
+        return _fetch_response(session, user_id, generation_id)
 
 
 def list_generations(context: Context, user_id: UUID, query: GenerationQuery) -> GenerationPage:
@@ -86,9 +90,16 @@ def list_generations(context: Context, user_id: UUID, query: GenerationQuery) ->
 
 def delete_generation(context: Context, user_id: UUID, generation_id: UUID) -> None:
     """Delete the generation and its images, and the photo if no other History item uses it."""
+    statement = (
+        select(Project.upload_id)
+        .join(Generation)
+        .where(Generation.id == generation_id, Generation.user_id == user_id)
+    )
     with context.database.begin() as session:
         user = lock_active_user(session, user_id)
-        upload_id = _fetch_owned(session, user_id, generation_id).project.upload_id
+        upload_id = session.scalar(statement)
+        if upload_id is None:
+            raise GenerationNotFoundError
         lifecycle.refund_if_unfinished(session, user, generation_id, reason=None)
         mark_entries_deleted(session, generation_id)
         session.execute(delete(Generation).where(Generation.id == generation_id))
@@ -98,15 +109,15 @@ def delete_generation(context: Context, user_id: UUID, generation_id: UUID) -> N
         purge_detached_files(context, user_id)
 
 
-def _fetch_owned(session: Session, user_id: UUID, generation_id: UUID) -> Generation:
-    generation = session.scalar(SELECT_FOR_RESPONSE.filter_by(id=generation_id, user_id=user_id))
-    if generation is None:
+def _fetch_response(session: Session, user_id: UUID, generation_id: UUID) -> GenerationResponse:
+    row = session.scalar(_SELECT_OWNED, {"id": generation_id, "user_id": user_id})
+    if row is None:
         raise GenerationNotFoundError
-    return generation
+    return build_responses(session, [row])[0]
 
 
 def _fetch_history_page(context: Context, user_id: UUID, query: GenerationQuery) -> GenerationPage:
-    statement = SELECT_FOR_RESPONSE.where(Generation.user_id == user_id, IS_IN_HISTORY)
+    statement = SELECT_RESPONSE_ROWS.where(Generation.user_id == user_id, IS_IN_HISTORY)
     if query.project_id is not None:
         statement = statement.where(Generation.project_id == query.project_id)
     with context.database() as session:
@@ -139,7 +150,7 @@ def _find_replayed(
     if idempotency_key is None:
         return None
     generation = session.scalar(
-        SELECT_FOR_RESPONSE.filter_by(user_id=user_id, idempotency_key=idempotency_key)
+        select(Generation).filter_by(user_id=user_id, idempotency_key=idempotency_key)
     )
     if generation is not None and generation.request_digest != _compute_digest(request):
         raise IdempotencyKeyReusedError
@@ -150,7 +161,7 @@ def _build_generation(
     session: Session, user_id: UUID, request: GenerationCreate, idempotency_key: str | None
 ) -> Generation:
     project = fetch_owned_project(session, user_id, request.project_id)
-    columns = request.model_dump(exclude={"project_id"}) | {"direction": request.direction or None}
+    columns = request.model_dump() | {"direction": request.direction or None}
     cost = UNITS_PER_ADVICE
     if isinstance(request, PreviewCreate):
         check_fabrics_selectable(session, request.fabric_ids)
@@ -159,7 +170,6 @@ def _build_generation(
     return Generation(
         **columns,
         user_id=user_id,
-        project=project,
         idempotency_key=idempotency_key,
         request_digest=_compute_digest(request),
         edits=project.edits,

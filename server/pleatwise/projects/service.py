@@ -77,10 +77,12 @@ def find_project_ids(session: Session, user_id: UUID, folded_words: Sequence[str
     return list(session.scalars(select(Project.id).where(Project.user_id == user_id, *conditions)))
 
 
-def list_treated_windows(project: Project, window_edits: object) -> list[WindowResponse]:
+def list_treated_windows(
+    detected_windows: Sequence[object], window_edits: object
+) -> list[WindowResponse]:
     """Return the enabled `window_edits`, a stored `SceneEdits.windows`, or the detected windows."""
     edited_windows = SceneEdits.model_validate({"windows": window_edits}).build_windows()
-    windows = project.detected_windows if edited_windows is None else edited_windows
+    windows = detected_windows if edited_windows is None else edited_windows
     return [WindowResponse.model_validate(window) for window in windows]
 
 
@@ -102,7 +104,7 @@ def _set_name(project: Project, name: str | None) -> None:
 
 
 def _build_response(project: Project) -> ProjectResponse:
-    windows = list_treated_windows(project, project.edits.get("windows"))
+    windows = list_treated_windows(project.detected_windows, project.edits.get("windows"))
     return ProjectResponse(
         id=project.id,
         name=project.name,
@@ -112,7 +114,7 @@ def _build_response(project: Project) -> ProjectResponse:
         photo_height=project.upload.height,
         analysis_status=project.analysis_status,
         windows=windows,
-        detected_windows=list_treated_windows(project, window_edits=None),
+        detected_windows=list_treated_windows(project.detected_windows, window_edits=None),
         is_confidence_low=bool(windows) and windows[0].confidence < LOW_CONFIDENCE,
         edits=SceneEdits.model_validate(project.edits),
         has_edits=bool(project.edits),

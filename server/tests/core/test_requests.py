@@ -41,6 +41,12 @@ def test_oversized_body_is_refused(server, body):
     assert read_error(response) == (413, "request_too_large")
 
 
+def test_body_that_is_nested_too_deeply_is_refused(server):
+    response = server.client.post("/auth/sign-in", content="[" * 100_000, headers=JSON_HEADERS)
+
+    assert read_error(response) == (422, "validation_failed")
+
+
 def test_unhandled_exception_reveals_no_detail(account):
     with patch("pleatwise.quota.service.list_quota_events", side_effect=RuntimeError("detail")):
         response = account.get("/quota-events")

@@ -5,7 +5,7 @@ from alembic.autogenerate import compare_metadata
 from alembic.runtime.migration import MigrationContext
 
 from dev.environment import create_temporary_environment, migrate_database
-from pleatwise.core.database import create_database
+from pleatwise.core.database import Database
 from pleatwise.tables import metadata
 from tests.support.account import read_json
 from tests.support.sign_up import sign_in
@@ -15,7 +15,7 @@ from tests.support.sign_up import sign_in
 def migrated_database():
     """A database that held the rows of revision_0001.sql when the later migrations ran."""
     with create_temporary_environment(revision="0001") as settings:
-        database = create_database(settings.database_url)
+        database = Database(settings.database_url)
         with database.begin() as session:
             rows = Path(__file__).with_name("revision_0001.sql").read_text()
             session.connection().exec_driver_sql(rows)

@@ -66,6 +66,16 @@ def test_api_refuses_a_short_secret_without_printing_it(environment):
     assert "hunter2" not in result.stderr
 
 
+@pytest.mark.parametrize("module", ["pleatwise.main", "pleatwise.worker"])
+def test_entry_point_refuses_to_start_and_names_the_missing_settings(environment, module):
+    missing = {"SECRET_KEY": "", "SMTP_HOST": ""}
+
+    result = run_python("-c", f"import {module}", **environment | missing)
+
+    assert result.returncode == 1
+    assert all(name.lower() in result.stderr for name in missing)
+
+
 def test_api_has_no_development_route(environment):
     script = (
         "from fastapi.testclient import TestClient; from pleatwise.main import app; "

@@ -19,7 +19,7 @@ from pleatwise.bootstrap import create_context
 from pleatwise.catalog.models import Fabric
 from pleatwise.catalog.seed import load_seed_fabrics
 from pleatwise.core.broker import Task, create_celery
-from pleatwise.core.database import create_database
+from pleatwise.core.database import Database
 from pleatwise.core.errors import ServiceUnavailableError
 from pleatwise.jobs import Jobs
 from pleatwise.tables import metadata
@@ -88,9 +88,7 @@ class ServerUnderTest:
         self.replace_adapters(redis=context.redis, events=context.events, tasks=context.tasks)
 
     def stop_reaching_database(self):
-        self.replace_adapters(
-            database=create_database(f"postgresql://127.0.0.1:{find_free_port()}")
-        )
+        self.replace_adapters(database=Database(f"postgresql://127.0.0.1:{find_free_port()}"))
 
     def create_account(self, balance=0, email=None):
         email = email or f"{uuid4().hex}@example.com"
