@@ -98,7 +98,10 @@ class Stroke(Schema):
     radius: float = Field(
         ge=MIN_STROKE_RADIUS, le=MAX_STROKE_RADIUS, description="A fraction of the long side."
     )
-    points: list[PhotoPoint] = Field(min_length=1, max_length=MAX_STROKE_POINT_COUNT)
+    # One request can hold a million invalid points, and an error for each takes over a gigabyte.
+    points: list[PhotoPoint] = Field(
+        min_length=1, max_length=MAX_STROKE_POINT_COUNT, fail_fast=True
+    )
 
 
 def check_point_count(strokes: list[Stroke]) -> list[Stroke]:

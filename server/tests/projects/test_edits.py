@@ -1,3 +1,5 @@
+import re
+
 import pytest
 from sqlalchemy import update
 
@@ -168,3 +170,11 @@ def test_invalid_edits_are_refused_with_the_reason_and_change_nothing(
     assert read_error(response) == (422, "validation_failed")
     assert expected_message in response.json()["message"]
     assert fetch_project(account)["edits"] == EDITS
+
+
+def test_only_the_first_invalid_point_of_a_stroke_is_reported(account):
+    stroke = {"mode": "keep", "radius": 0.01, "points": [0] * 100}
+
+    response = account.patch(f"/projects/{account.project['id']}", json={"strokes": [stroke]})
+
+    assert re.findall(r"points\.\d+", response.json()["message"]) == ["points.0"]
