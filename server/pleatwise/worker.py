@@ -14,6 +14,7 @@ from pleatwise.purchases.stores import create_stores
 # The first start on a machine compiles the renderer's kernels.
 PROCESS_START_TIMEOUT_SECONDS = 300
 
+configure_logging()
 settings = Settings()
 app = create_celery(settings)
 app.conf.worker_proc_alive_timeout = PROCESS_START_TIMEOUT_SECONDS
@@ -23,8 +24,8 @@ register_jobs(
 
 
 @signals.setup_logging.connect
-def set_up_logging(**_: object) -> None:
-    configure_logging()
+def keep_logging_configuration(**_: object) -> None:
+    """Celery configures logging itself unless this signal has a receiver."""
 
 
 @signals.task_prerun.connect
