@@ -19,7 +19,13 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <AppText variant="labelStrong" color={isSelected ? 'primary' : 'textMuted'} isCentered>
+            <AppText
+              variant="labelStrong"
+              color={isSelected ? 'primary' : 'textMuted'}
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {option.label}
             </AppText>
           </Touchable>

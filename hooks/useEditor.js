@@ -15,19 +15,29 @@ import {
 } from '../libs/editor/edits';
 import { showToast } from '../libs/toast';
 
-/** `initialCorners` are those that the editor starts with or can return to. */
+/**
+ * `initialCorners` are those that the editor starts with or can return to. `framedWindows` are
+ * the corners of the windows to zoom to: none if the user may need to look elsewhere in the photo.
+ */
 function readProject(project) {
   const savedEdits = createSavedEdits(project);
   const detectedEdits = createDetectedEdits(project);
   const windows = [...savedEdits.windows, ...detectedEdits.windows];
-  return { savedEdits, detectedEdits, initialCorners: windows.flatMap(({ corners }) => corners) };
+  return {
+    savedEdits,
+    detectedEdits,
+    initialCorners: windows.flatMap(({ corners }) => corners),
+    framedWindows: project.isConfidenceLow ? [] : project.windows.map(({ corners }) => corners)
+  };
 }
 
 /** The unsaved edits of `project`, the active tool and selection, and the actions on them. */
 export function useEditor(project) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const [{ savedEdits, detectedEdits, initialCorners }] = useState(() => readProject(project));
+  const [{ savedEdits, detectedEdits, initialCorners, framedWindows }] = useState(() =>
+    readProject(project)
+  );
   const { value: edits, canUndo, record, undo } = useUndoHistory(savedEdits);
   const [tool, setTool] = useState('windows');
   const [brush, setBrush] = useState({ mode: undefined, size: 'medium' });
@@ -74,6 +84,7 @@ export function useEditor(project) {
   return {
     edits,
     initialCorners,
+    framedWindows,
     tool,
     brush,
     selectedIndex,

@@ -7,14 +7,15 @@ import { clampOffset } from '../libs/geometry';
 
 const MAX_SCALE = 5;
 const TOGGLED_SCALE = 2.5;
+const IDENTITY = { scale: 1, x: 0, y: 0 };
 
 /**
  * The scale and offset of `content` centered in `viewport`, both `{ width, height }`, with the
  * pinch gesture and the worklets that change them. `zoomStyle` belongs on the content.
  */
-export function useZoomTransform(content, viewport) {
-  const [isZoomed, setIsZoomed] = useState(false);
-  const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
+export function useZoomTransform(content, viewport, initialTransform = IDENTITY) {
+  const [isZoomed, setIsZoomed] = useState(initialTransform.scale > 1);
+  const transform = useSharedValue(initialTransform);
 
   function constrain(scale, x, y) {
     'worklet';

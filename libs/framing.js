@@ -11,7 +11,8 @@ function clamp(value, minimum, maximum) {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
-function measureWindows(windowCorners) {
+/** Returns the center and the width of the box around all of `windowCorners`. */
+export function measureWindows(windowCorners) {
   if (!windowCorners?.length) return WHOLE_PHOTO;
   const [[left, right], [top, bottom]] = [0, 1].map((axis) => {
     const coordinates = windowCorners.flat().map((point) => point[axis]);

@@ -21,7 +21,6 @@ export function ActivityScreen() {
   const [tab, setTab] = useState('quota');
   const query = useActivityLists()[tab];
   const { Row, icon } = TABS[tab];
-  const description = t(`activity.tabs.${tab}.description`);
   const tabOptions = Object.keys(TABS).map((value) => ({
     value,
     label: t(`activity.tabs.${value}.label`)
@@ -40,8 +39,14 @@ export function ActivityScreen() {
       <PagedList
         key={tab}
         query={query}
-        emptyState={<EmptyState icon={icon} title={t('activity.empty')} message={description} />}
-        caption={description}
+        emptyState={
+          <EmptyState
+            icon={icon}
+            title={t('activity.empty')}
+            message={t(`activity.tabs.${tab}.emptyHint`)}
+          />
+        }
+        caption={t(`activity.tabs.${tab}.description`)}
         renderItem={({ item }) => <Row record={item} />}
       />
     </Screen>

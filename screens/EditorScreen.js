@@ -1,19 +1,16 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/Button';
 import { EditorCanvas } from '../components/editor/EditorCanvas';
+import { EditorLoading } from '../components/editor/EditorLoading';
 import { HistoryButtons } from '../components/editor/HistoryButtons';
 import { ToolPanel } from '../components/editor/ToolPanel';
 import { FooterHint } from '../components/FooterHint';
-import { ListRowSkeletons } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen, ScrollScreen } from '../components/Screen';
-import { Skeleton } from '../components/Skeleton';
-import { aspectRatios, radii, spacing } from '../constants/theme';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useDraftProject } from '../hooks/useDraftProject';
 import { useDraftStore } from '../hooks/useDraftStore';
@@ -99,36 +96,22 @@ function Editor({ navigation, project }) {
   );
 }
 
-function EditorSkeleton() {
-  return (
-    <>
-      <Skeleton style={styles.photoSkeleton} />
-      <ListRowSkeletons count={1} />
-    </>
-  );
-}
-
 /** Edits the draft's project. Saving leads to Review, wherever the editor was opened from. */
 export function EditorScreen({ navigation }) {
   const query = useDraftProject();
   const project = query.data;
+  const photo = useDraftStore((draft) => draft.photo);
   // A purged photo is uploaded and analyzed again, and the unsaved edits must outlast that.
   const [hasAnalysis, setHasAnalysis] = useState(false);
   if (!hasAnalysis && project && project.analysisStatus !== 'pending') setHasAnalysis(true);
 
   if (hasAnalysis && project) return <Editor navigation={navigation} project={project} />;
+  if (!query.isPaused && (!query.isError || query.isFetching))
+    return <EditorLoading photo={photo} />;
 
   return (
     <ScrollScreen>
-      <QueryFallback query={query} skeleton={<EditorSkeleton />} />
+      <QueryFallback query={query} />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  photoSkeleton: {
-    aspectRatio: aspectRatios.photo,
-    marginBottom: spacing.lg,
-    borderRadius: radii.card
-  }
-});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmailField, PasswordField } from '../components/account/CredentialFields';
 import { FormIntro } from '../components/account/FormIntro';
@@ -14,8 +14,12 @@ import { signInSchema } from '../libs/accountSchemas';
 import { showErrorToast } from '../libs/toast';
 import { ROUTES } from '../navigation/routes';
 
+// On a shorter screen the form would leave only a strip of the picture.
+const MIN_HEIGHT_FOR_PICTURE = 640;
+
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
+  const hasPicture = useWindowDimensions().height >= MIN_HEIGHT_FOR_PICTURE;
   const signIn = useSignIn();
   const codeRequest = useVerificationCodeRequest();
   const form = useAccountForm({
@@ -44,7 +48,7 @@ export function SignInScreen({ navigation }) {
 
   return (
     <FormScreen form={form} submitLabel={t('signIn.submit')} errorAction={verificationAction}>
-      <Picture image={SAMPLE_PREVIEW} style={styles.picture} />
+      {hasPicture && <Picture image={SAMPLE_PREVIEW} style={styles.picture} />}
       <FormIntro heading={t('home.heading')} />
       <EmailField form={form} nextName="password" />
       <PasswordField form={form} name="password" label={t('account.password')} />

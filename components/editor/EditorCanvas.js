@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -16,7 +16,7 @@ import { useEditorGesture } from '../../hooks/useEditorGesture';
 import { useZoomTransform } from '../../hooks/useZoomTransform';
 import { findMainWindow } from '../../libs/editor/edits';
 import { getCenter } from '../../libs/editor/shapes';
-import { convertToViewport, fitPhoto } from '../../libs/editor/view';
+import { convertToViewport, fitPhoto, frameWindows } from '../../libs/editor/view';
 import { IconButton } from '../IconButton';
 import { Picture } from '../Picture';
 
@@ -48,6 +48,17 @@ function ViewButtons({ isZoomed, isMoving, onToggleZoom, onToggleMoving }) {
   );
 }
 
+/** A window that is added may lie outside the zoomed view. */
+function useZoomOutOnNewWindow(zoom, windowCount) {
+  const previousCount = useRef(windowCount);
+  const zoomOut = useEffectEvent(() => zoom.isZoomed && zoom.toggleZoom());
+
+  useEffect(() => {
+    if (windowCount > previousCount.current) zoomOut();
+    previousCount.current = windowCount;
+  }, [windowCount]);
+}
+
 function Viewport({ photo, editor, placement, viewport }) {
   const { t } = useTranslation();
   const { edits, initialCorners, tool, brush, selectedIndex } = editor;
@@ -55,7 +66,12 @@ function Viewport({ photo, editor, placement, viewport }) {
     () => fitPhoto(photo, initialCorners, viewport, spacing.lg),
     [photo, initialCorners, viewport]
   );
-  const zoom = useZoomTransform(content, viewport);
+  const zoom = useZoomTransform(
+    content,
+    viewport,
+    frameWindows(editor.framedWindows, { photoSize, content }, viewport)
+  );
+  useZoomOutOnNewWindow(zoom, edits.windows.length);
   const { transform } = zoom;
   const view = useMemo(
     () => ({ viewport, photoSize, transform }),

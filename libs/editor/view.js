@@ -1,6 +1,12 @@
 // A `view` is `{ viewport, photoSize, transform }`: the photo, of `photoSize`, is centered in the
 // viewport and then moved by `transform`, the shared value of `useZoomTransform`.
-import { fitSize } from '../geometry';
+import { measureWindows } from '../framing';
+import { clampOffset, fitSize } from '../geometry';
+
+// Of the viewport's width; the rest shows the wall that the treatment covers.
+const MAX_WINDOW_WIDTH_FRACTION = 0.6;
+// A smaller gain is not worth cropping the photo.
+const MIN_INITIAL_SCALE = 1.25;
 
 /** Returns the size of the photo, and of the `content` that also holds `points` and `margin`. */
 export function fitPhoto(photo, points, viewport, margin) {
@@ -15,6 +21,19 @@ export function fitPhoto(photo, points, viewport, margin) {
     photoSize: { width: width / widthFactor, height: height / heightFactor },
     content: { width: width + 2 * margin, height: height + 2 * margin }
   };
+}
+
+/**
+ * Returns the transform that enlarges `windowCorners` for the first view. The photo's full
+ * height stays visible, since the floor is edited too.
+ */
+export function frameWindows(windowCorners, { photoSize, content }, viewport) {
+  const { centerX, width } = measureWindows(windowCorners);
+  const widthScale = (MAX_WINDOW_WIDTH_FRACTION * viewport.width) / (width * photoSize.width);
+  const largestScale = Math.min(widthScale, viewport.height / content.height);
+  const scale = largestScale < MIN_INITIAL_SCALE ? 1 : largestScale;
+  const offset = (0.5 - centerX) * photoSize.width * scale;
+  return { scale, x: clampOffset(offset, content.width * scale, viewport.width), y: 0 };
 }
 
 export function getZoomedSize({ photoSize, transform }) {

@@ -26,10 +26,10 @@ test('drags, a pinch and strokes on the photo are saved with the project', async
   await editor.drag([0.5, 0.75], [0.5, 0.85]);
 
   await app.press('Furniture', 'radio');
-  const fittedWidth = (await editor.photo.boundingBox()).width;
-  await editor.pinchOpen([0.5, 0.5]);
+  const initialWidth = (await editor.photo.boundingBox()).width;
+  await app.pinchOpen(await editor.locatePoint([0.5, 0.5]));
   await expect(app.getControl('Zoom out')).toBeVisible();
-  expect((await editor.photo.boundingBox()).width).toBeGreaterThan(1.5 * fittedWidth);
+  expect((await editor.photo.boundingBox()).width).toBeGreaterThan(1.5 * initialWidth);
   await editor.drag([0.45, 0.5], [0.55, 0.55]);
   await editor.drag([0.5, 0.45]);
   await app.press('Undo');

@@ -64,6 +64,16 @@ async function saveEdits(account) {
   return (await account.api.get(getProjectPath())).data.edits;
 }
 
+test('adding a window zooms out, so that the new one is in view', async () => {
+  await openEditor();
+  await press('Zoom in');
+  await screen.findByRole('button', { name: 'Zoom out' });
+
+  await press('Add a window');
+
+  expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+});
+
 describe('Review', () => {
   test('shows the silhouette of the treatment for free', async () => {
     const { account } = await renderSignedInApp({ balance: 5 });

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { findHome, submitSignIn, waitForCache } from '../support/accountSteps';
 import { press, renderApp, renderSignedInApp, restartApp, setOnline } from '../support/app';
@@ -24,6 +24,11 @@ async function signIn(account) {
   await findHome();
 }
 
+async function findRecentThumbnail() {
+  const row = await screen.findByRole('button', { name: /Today/ });
+  return row.queryAll(({ props }) => 'cachePolicy' in props)[0];
+}
+
 test('Home shows the balance and the three most recent generations', async () => {
   await renderSignedInApp({ balance: 7, generationCount: 5 });
 
@@ -46,13 +51,24 @@ test("a thumbnail's cache key does not depend on the token", async () => {
   const { account } = await renderSignedInApp({ generationCount: 1 });
   const [{ thumbnailKey }] = await fetchItems(account, '/generations');
 
-  const row = await screen.findByRole('button', { name: /Today/ });
+  const image = await findRecentThumbnail();
 
-  const [image] = row.queryAll(({ props }) => 'cachePolicy' in props);
   expect(image.props).toMatchObject({
     cachePolicy: 'memory-disk',
     source: [{ cacheKey: thumbnailKey }]
   });
+});
+
+test('a thumbnail that fails offline loads again on reconnect', async () => {
+  const { services } = await renderSignedInApp({ generationCount: 1 });
+  const failedImage = await findRecentThumbnail();
+  await setOnline(services, false);
+  await fireEvent(failedImage, 'error', { nativeEvent: { error: 'offline' } });
+
+  await setOnline(services, true);
+
+  expect(failedImage).not.toBeOnTheScreen();
+  expect(await findRecentThumbnail()).toBeOnTheScreen();
 });
 
 test('the draft survives a restart', async () => {

@@ -91,9 +91,10 @@ test('History with items', async ({ app, context }) => {
   await app.press('Clear search');
   await app.waitForText('Ready');
   await context.setOffline(true);
-  await app.scrollTo('Load more');
   await app.capture('history-offline');
-  // The first scroll mounted the remaining rows above the button.
+  await app.scrollTo('Load more');
+  // The first scroll mounts the remaining rows above the button.
+  await expect(app.getControl(/Ready/)).toHaveCount(19);
   await app.scrollTo('Load more');
   await app.capture('history-offline-load-more');
 });
@@ -132,6 +133,7 @@ test('Store', async ({ app, context }) => {
   await app.press('Check again');
   await app.waitForText('Purchase complete');
   await app.capture('store-purchased');
+  await expect(app.getText('Purchase complete')).toBeHidden();
   await context.setOffline(true);
   await app.capture('store-offline');
 });

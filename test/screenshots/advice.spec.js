@@ -1,8 +1,7 @@
 const { test } = require('../browser/support/app');
-const { setGeneratorMode } = require('../support/server');
+const { fetchItems, setGeneratorMode } = require('../support/server');
 
 const ROOM_PHOTO = '../../assets/sample-rooms/living-room.jpg';
-const GENERATION_TIMEOUT_MS = 120_000;
 
 async function describeLook(app, text) {
   await app.press('In my own words', 'checkbox');
@@ -49,7 +48,7 @@ test('Recommendations', async ({ app, page, context }) => {
 
 test('Color schemes and room concept', async ({ app }) => {
   test.slow();
-  await app.openSignedIn();
+  const account = await app.openSignedIn();
   await app.openReviewStep(['Oat Linen'], ROOM_PHOTO);
   await app.generatePreviews();
   await app.scrollTo('Room concept');
@@ -73,7 +72,7 @@ test('Color schemes and room concept', async ({ app }) => {
   await app.scrollTo('We understood');
   await app.capture('concept-request');
   await app.press('Create room concept');
-  await app.getText('Walls in').waitFor({ timeout: GENERATION_TIMEOUT_MS });
+  await app.waitForText(/^Paint$/);
   await app.capture('concept');
   await app.scrollTo(/^Paint$/);
   await app.capture('concept-paint');
@@ -84,7 +83,8 @@ test('Color schemes and room concept', async ({ app }) => {
   await app.press('Close');
 
   await app.press('Back');
-  await app.getText(/^(?!Drawn).* your (room|.*(walls|floor|furnishings))$/).click();
+  const [, { schemes }] = await fetchItems(account, '/generations');
+  await app.getText(schemes[0].reason).click();
   await app.waitForText(/fabrics? selected/);
   await app.capture('schemes-new-project');
   await app.open();

@@ -1,4 +1,5 @@
 import { DEFAULT_STYLE_BY_TREATMENT } from '../../constants/treatments';
+import { applySuggestion } from '../../libs/advice';
 import { buildGenerationRequest, createDraftFromGeneration } from '../../libs/draft';
 import { describeRepeat } from '../../libs/fabric';
 import {
@@ -20,6 +21,15 @@ test('returning to an outside mount restores the default length', () => {
   const insideStyle = changeStyle(drapery, 'mount', 'inside');
 
   expect(changeStyle(insideStyle, 'mount', 'outside').length).toBe('floor');
+});
+
+test("a suggestion sets the mount with its length, and keeps the user's opening state", () => {
+  const suggestion = { treatment: 'drapery', heading: 'grommet', mount: 'inside', length: 'sill' };
+
+  expect(applySuggestion({ ...drapery, openingState: 'closed' }, suggestion)).toMatchObject({
+    ...suggestion,
+    openingState: 'closed'
+  });
 });
 
 test("the user's finish wins over the direction's", () => {

@@ -108,6 +108,22 @@ class AppPage {
     await this.page.mouse.up();
   }
 
+  /** Spreads two fingers around a point of the page, one after the other as on a real screen. */
+  async pinchOpen({ x, y }) {
+    const session = await this.page.context().newCDPSession(this.page);
+    const dispatchTouch = (type, offsets) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: offsets.map((offset, id) => ({ id, x: x + offset, y }))
+      });
+    await dispatchTouch('touchStart', [-30]);
+    await dispatchTouch('touchStart', [-30, 30]);
+    for (let offset = 35; offset <= 100; offset += 5) {
+      await dispatchTouch('touchMove', [-offset, offset]);
+    }
+    await dispatchTouch('touchEnd', []);
+  }
+
   async swipeLeft(control) {
     await control.hover();
     await this.dragHorizontally(await control.boundingBox(), 0.5, 0.05);

@@ -32,21 +32,6 @@ class EditorPage {
     await this.beginDrag(...points);
     await this.page.mouse.up();
   }
-
-  /** Spreads two fingers around `point`, one after the other as on a real screen. */
-  async pinchOpen(point) {
-    const session = await this.page.context().newCDPSession(this.page);
-    const { x, y } = await this.locatePoint(point);
-    const send = (type, offsets) =>
-      session.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: offsets.map((offset, id) => ({ id, x: x + offset, y }))
-      });
-    await send('touchStart', [-30]);
-    await send('touchStart', [-30, 30]);
-    for (let offset = 35; offset <= 100; offset += 5) await send('touchMove', [-offset, offset]);
-    await send('touchEnd', []);
-  }
 }
 
 module.exports = { EditorPage };
