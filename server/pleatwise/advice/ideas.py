@@ -209,7 +209,7 @@ def _list_cooling_ideas(room: RoomProfile) -> Iterator[Idea]:
 
     features = [it for it in room.colored_features if Tone.WARM in list_color_tags(it.color)]
     # A bright room can take a color deeper than its wood, and a dim one needs a lighter one.
-    step = 75 * (0.45 - room.brightness)
+    step = 110 * (0.46 - room.brightness)
     # The opposite hue is a blue, and a quarter turn gives a green.
     for feature, turn in zip(features[:1] + features[-1:], (200, 85), strict=False):
         color = feature.color

@@ -21,7 +21,7 @@ def list_tag_weights(room: RoomProfile, treatment: Treatment) -> list[tuple[str,
     rules: list[tuple[bool, dict[str, float]]] = [
         (room.is_busy, {Pattern.PRINT: -0.3, Pattern.SOLID: 0.06}),
         (room.is_calm, {Pattern.TEXTURED: 0.08}),
-        (room.is_dim, {Tone.DARK: -0.25, Opacity.BLACKOUT: -0.08, Fiber.SILK: 0.1}),
+        (room.is_dim, {Tone.DARK: -0.25, Opacity.BLACKOUT: -0.08}),
         # Sun weakens silk.
         (room.is_bright, {Fiber.SILK: -0.1, Opacity.FILTERING: 0.06}),
         # A shade needs cloth that holds a fold and stacks flat.

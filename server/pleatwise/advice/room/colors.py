@@ -11,7 +11,7 @@ from pleatwise.advice.color_names import get_family, is_neutral
 from pleatwise.advice.room.profile import Feature, Surface
 from pleatwise.catalog.attributes import ColorFamily
 from pleatwise.imaging.arrays import FloatArray
-from pleatwise.imaging.paint.interior import Interior, erode_selection, sample_evenly
+from pleatwise.imaging.paint.interior import Interior, Selection, erode_selection, sample_evenly
 from pleatwise.imaging.scene.description import SurfaceClass
 
 SAMPLE_COUNT = 360
@@ -26,6 +26,7 @@ LIGHTNESS_WEIGHTS = {
 # People name a surface by its lit part.
 LIT_QUANTILES = (0.45, 0.9)
 MIN_SURFACE_SHARE = 0.04
+MIN_WALL_SHARE_BESIDE_WINDOWS = 0.06
 MIN_DOMINANCE = {Surface.WALL: 0.3, Surface.FLOOR: 0.4, Surface.FURNITURE: 0.13}
 MAX_FURNITURE_COUNT = 3
 
@@ -47,18 +48,26 @@ def find_features(interior: Interior, lab: FloatArray) -> tuple[Feature, ...]:
     """`lab` is the interior in CIELAB, corrected for the light."""
     pixel_count = max(int(np.count_nonzero(interior.classes != SurfaceClass.WINDOW)), 1)
 
-    def find_main_colors(surface: Surface, source: SurfaceClass, count: int) -> list[Feature]:
-        is_fixture = interior.is_fixture & (surface is Surface.WALL)
-        pixels = lab[interior.select(source, margin_px=2) & ~is_fixture]
+    def find_main_colors(surface: Surface, selection: Selection, count: int) -> list[Feature]:
+        pixels = lab[erode_selection(selection, 2)]
         return _find_main_colors(surface, pixels, len(pixels) / pixel_count, count)
 
     features = [
-        *find_main_colors(Surface.WALL, SurfaceClass.WALL, 1),
-        *find_main_colors(Surface.FLOOR, SurfaceClass.FLOOR, 1),
-        *find_main_colors(Surface.FURNITURE, SurfaceClass.FOREGROUND, MAX_FURNITURE_COUNT),
+        *find_main_colors(Surface.WALL, _select_wall(interior), 1),
+        *find_main_colors(Surface.FLOOR, interior.select(SurfaceClass.FLOOR), 1),
+        *find_main_colors(
+            Surface.FURNITURE, interior.select(SurfaceClass.FOREGROUND), MAX_FURNITURE_COUNT
+        ),
     ]
     pixels = _select_saturated_pixels(interior, lab)
     return (*features, *_find_accents(pixels, len(pixels) / pixel_count, features))
+
+
+def _select_wall(interior: Interior) -> Selection:
+    """Prefer the bare wall at the windows' height, which has neither wainscot nor beams."""
+    wall = interior.select(SurfaceClass.WALL) & ~interior.is_fixture
+    beside_windows = wall & interior.select(SurfaceClass.WINDOW).any(axis=1, keepdims=True)
+    return beside_windows if beside_windows.mean() > MIN_WALL_SHARE_BESIDE_WINDOWS else wall
 
 
 def _find_main_colors(
@@ -136,9 +145,9 @@ def _stands_out(accent: Color, other: Color) -> bool:
 
 
 def _is_glare(feature: Feature) -> bool:
-    """Glossy furniture reflects the sky, and daylight bleaches a floor of any color."""
+    """Glossy furniture reflects the sky, and daylight bleaches a floor to white or pink."""
     family = get_family(feature.color)
-    if feature.surface is Surface.FLOOR and family is ColorFamily.WHITE:
+    if feature.surface is Surface.FLOOR and family in (ColorFamily.WHITE, ColorFamily.PINK):
         return True
     is_pale = feature.color.lightness > ACCENT_LIGHTNESS_RANGE[1]
     return feature.surface is not Surface.WALL and is_pale and family is ColorFamily.BLUE

@@ -9,7 +9,7 @@ from itertools import pairwise
 
 import cv2
 import numpy as np
-from scipy.ndimage import median_filter
+from scipy.ndimage import grey_closing, median_filter
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.paint.filters import blur_values
@@ -19,13 +19,15 @@ SIMPLIFICATION_PX = 9
 # The scene more often ends the ceiling too high than too low.
 SHIFT_RANGE_PX = (-16, 31)
 SHIFT_DECAY_PX = 55
+SIDE_MARGIN_SHARE = 0.05
 MIN_SEGMENT_WIDTH_PX = 24
 MAX_CORNER_SHIFT_PX = 40
 MAX_TAPER_SHIFT_PX = 160
 SAMPLE_COUNT = 48
 # A steeper slope counts as this one, so that one lamp or beam cannot outweigh a faint line.
 MAX_SLOPE = 0.012
-MAX_HANGING_OBJECT_WIDTH_PX = 61
+MAX_HANGING_LAMP_WIDTH_PX = 61
+MAX_CEILING_FAN_WIDTH_PX = 131
 
 
 @dataclass(frozen=True)
@@ -46,8 +48,11 @@ def straighten_ceiling(ceiling: Selection, log_colors: FloatArray) -> Selection:
     depths = np.where(ceiling.any(axis=0), height - ceiling[::-1].argmax(axis=0), 0)
     # Each column counts only if most of it, down to that depth, is ceiling.
     depths = np.where(ceiling.sum(axis=0) > depths / 3, depths, ceiling.sum(axis=0))
-    depths = median_filter(depths, MAX_HANGING_OBJECT_WIDTH_PX, mode="nearest")
-    outline = np.column_stack([np.arange(width), depths]).astype(np.int32)
+    depths = median_filter(depths, MAX_HANGING_LAMP_WIDTH_PX, mode="nearest")
+    depths = grey_closing(depths, MAX_CEILING_FAN_WIDTH_PX, mode="nearest")
+    # The scene's classes are least sure at the photo's sides, so the lines run on through those.
+    margin = int(SIDE_MARGIN_SHARE * width)
+    outline = np.column_stack([np.arange(width), depths])[margin : width - margin].astype(np.int32)
     corners = cv2.approxPolyDP(outline, SIMPLIFICATION_PX, closed=False).reshape(-1, 2)
 
     smooth = blur_values(log_colors, 1)

@@ -38,9 +38,8 @@ class Interior:
     def is_fixture(self) -> Selection:
         return self.fixtures > 0.5
 
-    def select(self, *surfaces: SurfaceClass, margin_px: int = 0) -> Selection:
-        """Return the pixels of `surfaces` that are more than `margin_px` from any other class."""
-        return erode_selection(np.isin(self.classes, surfaces), margin_px)
+    def select(self, *surfaces: SurfaceClass) -> Selection:
+        return np.isin(self.classes, surfaces)
 
 
 def measure_interior(photo: RgbImage, scene: Scene, long_side: int) -> Interior:

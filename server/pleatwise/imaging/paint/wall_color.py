@@ -6,13 +6,15 @@ import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.paint.filters import spread_values
-from pleatwise.imaging.paint.interior import Selection, sample_evenly
+from pleatwise.imaging.paint.interior import Selection, erode_selection, sample_evenly
 from pleatwise.imaging.paint.regions import find_regions
 
 SAMPLE_COUNT = 400
 MIN_SEED_RADIUS_PX = 7
 WIDE_RADIUS_PX = 18
 LARGE_REGION_SHARE = 0.015
+EXTENSION_STEP_COUNT = 2
+MAX_EXTENSION_MISMATCH = 0.6
 # Tolerances in log units. Trim is lighter than the wall, and shadows are darker.
 HUE_TOLERANCE = 0.11
 HUE_TOLERANCE_PER_SATURATION = 0.22
@@ -57,10 +59,6 @@ def learn_wall_color(log_colors: FloatArray, smooth_wall: Selection) -> WallColo
     main_color = _find_main_color(sample_evenly(log_colors[broad], SAMPLE_COUNT))
     tolerance = _compute_hue_tolerance(main_color[1:])
 
-    def fit_seeds(seeds: Selection) -> WallColor:
-        local_colors = spread_values(log_colors, seeds.astype(np.float32), level_count=3)
-        return WallColor(seeds, log_colors - local_colors, main_color[1:])
-
     offsets = np.stack([regions.average(log_colors[..., i]) for i in range(3)], 1) - main_color
     # Daylight on one wall and a lamp on another give the same paint two hues.
     tolerances = tolerance * np.where(regions.areas > LARGE_REGION_SHARE * broad.size, 2.2, 1.2)
@@ -74,8 +72,23 @@ def learn_wall_color(log_colors: FloatArray, smooth_wall: Selection) -> WallColo
     wide = regions.select(is_broad & is_alike & is_wide)
     if not wide.any():
         return None
-    is_matching = regions.average(fit_seeds(wide).measure_mismatch()) < 1
-    return fit_seeds(wide | regions.select(is_broad & is_matching))
+    is_matching = (
+        regions.average(_fit_seeds(log_colors, wide, main_color[1:]).measure_mismatch()) < 1
+    )
+    return _fit_seeds(log_colors, wide | regions.select(is_broad & is_matching), main_color[1:])
+
+
+def extend_wall_color(color: WallColor, log_colors: FloatArray, wall: Selection) -> WallColor:
+    """Follow the color into parts of `wall` that are too narrow or textured to hold a seed."""
+    for _ in range(EXTENSION_STEP_COUNT):
+        is_alike = erode_selection(wall & (color.measure_mismatch() < MAX_EXTENSION_MISMATCH), 1)
+        color = _fit_seeds(log_colors, color.seeds | is_alike, color.hue)
+    return color
+
+
+def _fit_seeds(log_colors: FloatArray, seeds: Selection, hue: FloatArray) -> WallColor:
+    local_colors = spread_values(log_colors, seeds.astype(np.float32), level_count=3)
+    return WallColor(seeds, log_colors - local_colors, hue)
 
 
 def _find_main_color(samples: FloatArray) -> FloatArray:

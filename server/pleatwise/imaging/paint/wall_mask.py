@@ -15,11 +15,12 @@ from pleatwise.imaging.paint.frames import find_framed_objects
 from pleatwise.imaging.paint.graph_cut import cut_image
 from pleatwise.imaging.paint.interior import Interior, Selection, dilate_selection, erode_selection
 from pleatwise.imaging.paint.regions import find_regions
-from pleatwise.imaging.paint.wall_color import WallColor, learn_wall_color
+from pleatwise.imaging.paint.wall_color import WallColor, extend_wall_color, learn_wall_color
 from pleatwise.imaging.scene.description import SurfaceClass
 
 MIN_WALL_SHARE = 0.01
 CLASS_MARGIN_PX = 4
+MAX_SEED_FIXTURE = 0.25
 
 # Gains are per pixel of area, and costs per pixel of border.
 GAINS_BY_CLASS = {
@@ -64,7 +65,9 @@ def find_paint(interior: Interior) -> Selection:
         return np.zeros_like(wall)
 
     fixtures = interior.fixtures
-    if not fixtures.any():
+    if fixtures.any():
+        color = extend_wall_color(color, log_colors, bare_wall & (fixtures < MAX_SEED_FIXTURE))
+    else:
         framed = find_framed_objects(wall, edges, color)
         color = learn_wall_color(log_colors, smooth_wall & ~framed) or color
         fixtures = framed.astype(np.float32)
