@@ -27,7 +27,7 @@ def list_tag_weights(room: RoomProfile, treatment: Treatment) -> list[tuple[str,
         # A shade needs cloth that holds a fold and stacks flat.
         (
             treatment is Treatment.ROMAN,
-            {Opacity.SHEER: -0.15, Fiber.VELVET: -0.12, Fiber.BOUCLE: -0.15, Fiber.COTTON: 0.06},
+            {Opacity.SHEER: -0.15, Fiber.VELVET: -0.3, Fiber.BOUCLE: -0.2, Fiber.COTTON: 0.06},
         ),
         # Wide panels of thick cloth cover much of the glass when open.
         (

@@ -167,7 +167,7 @@ def _list_floor_length_reasons(window: WindowProfile | None) -> tuple[str, ...]:
         )
     if window.obstruction is not None and window.obstruction < MAX_CLEAR_OBSTRUCTION:
         return (
-            "The wall below {your} window is clear, so panels can reach the floor",
+            "There is space below {your} window for panels to reach the floor",
             "Little stands below {your} window, which leaves room for floor-length panels",
         )
     return (

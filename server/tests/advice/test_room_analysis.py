@@ -53,6 +53,14 @@ def test_wainscot_does_not_give_the_walls_their_color():
     assert analyze_room(photo, scene).get_feature(Surface.WALL).color_name == "light blue"
 
 
+def test_walls_of_two_colors_are_not_named():
+    photo, scene = draw_room(wall="#EBEBEB")
+    band = np.s_[120:260]
+    photo[band][scene.class_map[band] == SurfaceClass.WALL] = (84, 121, 174)
+
+    assert analyze_room(photo, scene).get_feature(Surface.WALL) is None
+
+
 @pytest.mark.parametrize("light", [(1.0, 0.88, 0.72), (0.82, 0.9, 1.0)])
 def test_gray_wall_stays_gray_under_colored_light(light):
     photo, scene = draw_room(wall="#B4B4B4")

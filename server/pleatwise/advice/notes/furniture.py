@@ -1,6 +1,7 @@
 """The notes on furnishings, floor and accessories."""
 
-from pleatwise.advice.color_names import Tone, get_family, is_neutral, list_color_tags
+from pleatwise.advice.color_names import Tone, is_neutral, list_color_tags
+from pleatwise.advice.ideas import is_echo
 from pleatwise.advice.notes.writing import NoteWriter
 from pleatwise.advice.room.profile import Surface
 from pleatwise.advice.wording import describe_feature
@@ -48,7 +49,7 @@ def _write_floor_note(notes: NoteWriter) -> str | None:
 def _write_accent_note(notes: NoteWriter) -> str:
     fabric = notes.fabric
     accents = notes.room.list_features(Surface.ACCENT)
-    repeated = [it for it in accents if get_family(it.color) is get_family(fabric.color)]
+    repeated = [it for it in accents if is_echo(fabric.color, it)]
     if accents:
         feature = describe_feature((repeated or accents)[0])
         return notes.write_sentence("accent", "repeated" if repeated else "other", feature=feature)

@@ -6,7 +6,7 @@ from itertools import islice
 import numpy as np
 from scipy.spatial.distance import cdist
 
-from pleatwise.advice.color import Color, measure_hue_distance
+from pleatwise.advice.color import Color, measure_hue_distance, measure_name_distance
 from pleatwise.advice.color_names import get_family, is_neutral
 from pleatwise.advice.room.profile import Feature, Surface
 from pleatwise.catalog.attributes import ColorFamily
@@ -26,8 +26,8 @@ LIGHTNESS_WEIGHTS = {
 # People name a surface by its lit part.
 LIT_QUANTILES = (0.45, 0.9)
 MIN_SURFACE_SHARE = 0.04
-MIN_WALL_SHARE_BESIDE_WINDOWS = 0.06
-MIN_DOMINANCE = {Surface.WALL: 0.3, Surface.FLOOR: 0.4, Surface.FURNITURE: 0.13}
+MAX_WALL_COLOR_DISTANCE = 7
+MIN_DOMINANCE = {Surface.WALL: 0.42, Surface.FLOOR: 0.4, Surface.FURNITURE: 0.13}
 MAX_FURNITURE_COUNT = 3
 
 MAX_ACCENT_COUNT = 2
@@ -35,6 +35,7 @@ MAX_ACCENT_CLUSTER_COUNT = 6
 MIN_ACCENT_SHARE = 0.002
 # Lighter areas are mostly reflections of the sky or of a lamp.
 ACCENT_LIGHTNESS_RANGE = (18, 78)
+MAX_BLUE_LIGHTNESSES = {Surface.FLOOR: 78, Surface.FURNITURE: 78, Surface.ACCENT: 66}
 WINDOW_GLARE_PX = 4
 MIN_ACCENT_HUE_DISTANCE = 35
 MIN_ACCENT_CHROMA_RATIO = 1.5
@@ -52,8 +53,17 @@ def find_features(interior: Interior, lab: FloatArray) -> tuple[Feature, ...]:
         pixels = lab[erode_selection(selection, 2)]
         return _find_main_colors(surface, pixels, len(pixels) / pixel_count, count)
 
+    # Walls that have another color at the windows' height have no one color to name.
+    wall = interior.select(SurfaceClass.WALL) & ~interior.is_fixture
+    window_rows = interior.select(SurfaceClass.WINDOW).any(axis=1, keepdims=True)
+    walls = find_main_colors(Surface.WALL, wall, 1)
+    window_walls = find_main_colors(Surface.WALL, wall & window_rows, 1)
+    is_one_color = all(
+        measure_name_distance(first.color, second.color) < MAX_WALL_COLOR_DISTANCE
+        for first, second in zip(walls, window_walls, strict=False)
+    )
     features = [
-        *find_main_colors(Surface.WALL, _select_wall(interior), 1),
+        *(walls if is_one_color else []),
         *find_main_colors(Surface.FLOOR, interior.select(SurfaceClass.FLOOR), 1),
         *find_main_colors(
             Surface.FURNITURE, interior.select(SurfaceClass.FOREGROUND), MAX_FURNITURE_COUNT
@@ -61,13 +71,6 @@ def find_features(interior: Interior, lab: FloatArray) -> tuple[Feature, ...]:
     ]
     pixels = _select_saturated_pixels(interior, lab)
     return (*features, *_find_accents(pixels, len(pixels) / pixel_count, features))
-
-
-def _select_wall(interior: Interior) -> Selection:
-    """Prefer the bare wall at the windows' height, which has neither wainscot nor beams."""
-    wall = interior.select(SurfaceClass.WALL) & ~interior.is_fixture
-    beside_windows = wall & interior.select(SurfaceClass.WINDOW).any(axis=1, keepdims=True)
-    return beside_windows if beside_windows.mean() > MIN_WALL_SHARE_BESIDE_WINDOWS else wall
 
 
 def _find_main_colors(
@@ -112,7 +115,8 @@ def _find_accents(pixels: FloatArray, share: float, main_features: list[Feature]
         islice(clusters, MAX_ACCENT_CLUSTER_COUNT), key=lambda cluster: -cluster.prominence
     ):
         others = [feature.color for feature in (*main_features, *accents)]
-        if not is_neutral(cluster.color) and all(_stands_out(cluster.color, it) for it in others):
+        is_colored = not is_neutral(cluster.color) and not _is_glare(cluster)
+        if is_colored and all(_stands_out(cluster.color, it) for it in others):
             accents.append(cluster)
     return accents[:MAX_ACCENT_COUNT]
 
@@ -149,8 +153,8 @@ def _is_glare(feature: Feature) -> bool:
     family = get_family(feature.color)
     if feature.surface is Surface.FLOOR and family in (ColorFamily.WHITE, ColorFamily.PINK):
         return True
-    is_pale = feature.color.lightness > ACCENT_LIGHTNESS_RANGE[1]
-    return feature.surface is not Surface.WALL and is_pale and family is ColorFamily.BLUE
+    is_pale = feature.color.lightness > MAX_BLUE_LIGHTNESSES.get(feature.surface, 100)
+    return is_pale and family is ColorFamily.BLUE
 
 
 def _average_lit_part(pixels: FloatArray) -> Color:

@@ -12,6 +12,8 @@ from pleatwise.imaging.scene.description import Scene
 from pleatwise.imaging.scene.matting import create_matte
 
 WORKING_LONG_SIDE = 640
+# A smaller area would look like a stain.
+MIN_PAINTED_SHARE = 0.02
 LIT_PERCENTILE = 68
 MIN_LEVEL = 0.004
 # How much of the old wall's variation in hue is colored light, which the new paint also receives.
@@ -23,11 +25,11 @@ STRIP_HEIGHT_PX = 128
 
 
 def repaint_walls(photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage:
-    """Return `photo` with walls of the sRGB color `paint`; unchanged if it shows no wall."""
+    """Return `photo` with walls of the sRGB color `paint`; unchanged if it shows hardly any."""
     interior = measure_interior(photo, scene, WORKING_LONG_SIDE)
     painted = find_paint(interior)
     core = erode_selection(painted, 1)
-    if not core.any():
+    if core.mean() < MIN_PAINTED_SHARE:
         return photo.copy()
     matte = create_matte(photo, encode_srgb(interior.colors), painted.astype(np.uint8))
     old_wall = spread_values(interior.colors, core.astype(np.float32), level_count=1) + MIN_LEVEL

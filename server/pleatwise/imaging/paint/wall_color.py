@@ -6,13 +6,20 @@ import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.paint.filters import spread_values
-from pleatwise.imaging.paint.interior import Selection, erode_selection, sample_evenly
+from pleatwise.imaging.paint.interior import (
+    Selection,
+    dilate_selection,
+    erode_selection,
+    sample_evenly,
+)
 from pleatwise.imaging.paint.regions import find_regions
 
 SAMPLE_COUNT = 400
 MIN_SEED_RADIUS_PX = 7
 WIDE_RADIUS_PX = 18
 LARGE_REGION_SHARE = 0.015
+LARGE_REGION_TOLERANCE_FACTOR = 2.2
+EXTENSION_RADIUS_PX = 12
 EXTENSION_STEP_COUNT = 2
 MAX_EXTENSION_MISMATCH = 0.6
 # Tolerances in log units. Trim is lighter than the wall, and shadows are darker.
@@ -61,7 +68,9 @@ def learn_wall_color(log_colors: FloatArray, smooth_wall: Selection) -> WallColo
 
     offsets = np.stack([regions.average(log_colors[..., i]) for i in range(3)], 1) - main_color
     # Daylight on one wall and a lamp on another give the same paint two hues.
-    tolerances = tolerance * np.where(regions.areas > LARGE_REGION_SHARE * broad.size, 2.2, 1.2)
+    tolerances = tolerance * np.where(
+        regions.areas > LARGE_REGION_SHARE * broad.size, LARGE_REGION_TOLERANCE_FACTOR, 1.2
+    )
     is_alike = (
         (np.hypot(offsets[:, 1], offsets[:, 2]) < tolerances)
         & (offsets[:, 0] > SEED_LUMINANCE_RANGE[0])
@@ -79,7 +88,12 @@ def learn_wall_color(log_colors: FloatArray, smooth_wall: Selection) -> WallColo
 
 
 def extend_wall_color(color: WallColor, log_colors: FloatArray, wall: Selection) -> WallColor:
-    """Follow the color into parts of `wall` that are too narrow or textured to hold a seed."""
+    """Add the wide areas of `wall` of a similar hue, however textured, then the narrow gaps."""
+    hue_offsets = np.hypot(color.offsets[..., 1], color.offsets[..., 2])
+    is_similar = hue_offsets < LARGE_REGION_TOLERANCE_FACTOR * _compute_hue_tolerance(color.hue)
+    centers = erode_selection(wall & is_similar, EXTENSION_RADIUS_PX)
+    wide = dilate_selection(centers, EXTENSION_RADIUS_PX - 2)
+    color = _fit_seeds(log_colors, color.seeds | wide, color.hue)
     for _ in range(EXTENSION_STEP_COUNT):
         is_alike = erode_selection(wall & (color.measure_mismatch() < MAX_EXTENSION_MISMATCH), 1)
         color = _fit_seeds(log_colors, color.seeds | is_alike, color.hue)
