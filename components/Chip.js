@@ -14,7 +14,7 @@ export function Chip({ label, isSelected = false, leading, trailingIcon, role, .
     <Touchable aria-label={label} style={styles.target} {...selectionProps} {...otherProps}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leading}
-        <AppText variant={isSelected ? 'labelStrong' : 'label'} color={color}>
+        <AppText variant={isSelected ? 'labelStrong' : 'label'} color={color} style={styles.label}>
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} color={color} size={sizes.iconSmall} />}
@@ -24,7 +24,7 @@ export function Chip({ label, isSelected = false, leading, trailingIcon, role, .
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint }
 });

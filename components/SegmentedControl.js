@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
+import { colors, COMPACT_FONT_SCALE, radii, shadows, sizes, spacing } from '../constants/theme';
 
 /** `options` is a list of `{ value, label, accessibilityLabel? }`. */
 export function SegmentedControl({ label, options, value, onChange }) {
@@ -25,6 +25,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               isCentered
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {option.label}
             </AppText>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SwatchDot } from './SwatchDot';
 import { MAX_FABRIC_COUNT } from '../../constants/limits';
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -28,7 +28,13 @@ export function SelectionBar({ fabrics, onRemove, onContinue }) {
           </View>
         </Touchable>
       ))}
-      <AppText variant="label" color="textMuted" aria-live="polite" style={styles.count}>
+      <AppText
+        variant="label"
+        color="textMuted"
+        aria-live="polite"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.count}
+      >
         {t(isEmpty ? 'fabric.required' : 'fabric.selectedCount', {
           number: fabrics.length,
           total: MAX_FABRIC_COUNT

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { MAX_PHOTO_BYTES } from '../../constants/limits';
@@ -81,6 +82,22 @@ test('a sample room opens step 2', async () => {
   await press('Bedroom');
 
   expect(await screen.findByLabelText('Step 2 of 4: Fabric')).toBeOnTheScreen();
+});
+
+test('the draft is in storage when the camera opens', async () => {
+  const { services } = await renderSignedInApp();
+  const [fabricName] = await openStyleStep();
+  await press('Back');
+  await press('Back');
+  const storedDraft = Promise.withResolvers();
+  services.photoPicker.takePhoto.mockImplementation(async () => {
+    storedDraft.resolve(AsyncStorage.getItem('draft'));
+    return null;
+  });
+
+  await press('Camera');
+
+  expect(await storedDraft.promise).toContain(fabricName);
 });
 
 test('a photo taken while Android ended the app opens step 2 on the next launch', async () => {
