@@ -7,6 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
+from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.scene.tensors import OUTPUT_STRIDE
 from training.sampler import Sampler
 from training.view import Label
@@ -61,6 +62,30 @@ def add_photo_detail(
     resized = cv2.resize(photo, image.shape[1::-1]).astype(np.float32)
     detail = resized - cv2.blur(resized, (sampler.choice([5, 11, 25]),) * 2)
     return _clip_levels(image + detail * strength[..., None])
+
+
+def add_wall_shadows(sampler: Sampler, crop: LabelledImage) -> RgbImage:
+    """Darken the walls with the furniture's shifted outline, as a lamp or a flash does."""
+    size = crop.image.shape[1::-1]
+    classes = crop.labels[Label.SURFACE_CLASS]
+    shift = np.array([[1, 0, sampler.gauss(0, 5)], [0, 1, sampler.gauss(0, 4)]])
+    is_furniture = (classes == SurfaceClass.FOREGROUND).astype(np.float32)
+    outline = cv2.warpAffine(is_furniture, shift, classes.shape[::-1])
+    shadow = cv2.GaussianBlur(outline, (0, 0), sampler.draw_log_uniform(0.4, 5))
+    darkness = cv2.resize(shadow * np.isin(classes, (SurfaceClass.WALL, SurfaceClass.FLOOR)), size)
+    return _clip_levels(crop.image * (1 - sampler.uniform(0.2, 0.6) * darkness[..., None]))
+
+
+def add_wall_streaks(sampler: Sampler, crop: LabelledImage) -> RgbImage:
+    """Add the vertical streaks of a glossy wall, which resemble the folds of a curtain."""
+    size = crop.image.shape[1::-1]
+    is_wall = (crop.labels[Label.SURFACE_CLASS] == SurfaceClass.WALL).astype(np.float32)
+    patches = np.clip(sampler.draw_noise(size, 4, 3) + 0.3, 0, 1) * cv2.resize(is_wall, size)
+    streaks = sampler.draw_noise(size, sampler.randint(15, 80), 2) * sampler.uniform(0.1, 0.4)
+    gloss = (patches * (sampler.random() + streaks))[..., None] * sampler.uniform(0.2, 0.9)
+    return _clip_levels(
+        crop.image + gloss * (255 * sampler.draw_color(0.3, 0.7) - 0.5 * crop.image)
+    )
 
 
 def vary_colors(sampler: Sampler, image: RgbImage, amount: float) -> RgbImage:

@@ -14,7 +14,14 @@ from pleatwise.imaging.arrays import RgbImage
 from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.scene.resizing import resize_image
 from pleatwise.imaging.scene.tensors import INPUT_MULTIPLE, normalize_image
-from training.augmentation import LabelledImage, add_photo_detail, crop_image, vary_colors
+from training.augmentation import (
+    LabelledImage,
+    add_photo_detail,
+    add_wall_shadows,
+    add_wall_streaks,
+    crop_image,
+    vary_colors,
+)
 from training.exposure import expose_view
 from training.exterior import draw_exterior
 from training.photos import read_backgrounds, read_photo
@@ -28,7 +35,7 @@ FRESH_EXPOSURES_PER_BATCH = 5
 """Lighting a view costs a fifth of training on it, so exposures are reused from a pool."""
 EXPOSURE_POOL_SIZE = 400
 PHOTO_SHORT_SIDE = 256
-DETAIL_STRENGTH_BY_CLASS = np.array([0.25, 0.9, 0.1, 0.3, 0.5, 0.8], np.float32)
+DETAIL_STRENGTH_BY_CLASS = np.array([0.4, 0.9, 0.1, 0.4, 0.3, 0.8], np.float32)
 
 
 @dataclass(frozen=True)
@@ -100,6 +107,10 @@ class BatchSource:
 
     def _augment_crop(self, crop: LabelledImage) -> LabelledImage:
         sampler = self.sampler
+        if not crop.is_real and sampler.draw_boolean(0.35):
+            crop = replace(crop, image=add_wall_shadows(sampler, crop))
+        if not crop.is_real and sampler.draw_boolean(0.2):
+            crop = replace(crop, image=add_wall_streaks(sampler, crop))
         image, size = crop.image, crop.image.shape[1::-1]
         if crop.is_real and sampler.draw_boolean(0.3):
             crop = self._paste_furniture(crop)

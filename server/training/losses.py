@@ -37,11 +37,22 @@ def compute_loss(outputs: Tensor, labels: Tensor) -> Tensor:
         outputs[:, tensors.OUTLINE_CHANNEL], outline
     )
     shell_loss = _compute_shell_loss(outputs[:SYNTHETIC_COUNT], labels[:SYNTHETIC_COUNT])
+    fixture_loss = _compute_fixture_loss(outputs[:SYNTHETIC_COUNT], labels[:SYNTHETIC_COUNT])
     return (
         (class_loss * (0.6 + 1.2 * drapery_zone)).mean()
         + 2 * window_loss
         + 2 * outline_loss
         + shell_loss
+        + fixture_loss
+    )
+
+
+def _compute_fixture_loss(outputs: Tensor, labels: Tensor) -> Tensor:
+    is_wall = labels[:, Label.SURFACE_CLASS] == SurfaceClass.WALL
+    wall_share = _pool_samples(is_wall.float())
+    fixture_share = _pool_samples((labels[:, Label.FIXTURE] * is_wall).float())
+    return functional.binary_cross_entropy_with_logits(
+        outputs[:, tensors.FIXTURE_CHANNEL], fixture_share / wall_share.clamp(min=1e-3), wall_share
     )
 
 

@@ -20,7 +20,7 @@ from training.sampler import Sampler
 from training.view import Label, View, save_view
 
 FURNITURE_DIRECTORY = Path("/usr/share/sweethome3d/furniture")
-VIEW_PIXEL_COUNT = 320 * 240
+VIEW_PIXEL_COUNT = 384 * 288
 VIEWS_PER_ROOM = 2
 MAX_CAMERA_ATTEMPTS = 10
 

@@ -33,6 +33,7 @@ class Label(IntEnum):
     SHELL_CLASS = 2
     HEIGHT = 3
     YAW = 4
+    FIXTURE = 5
 
 
 PASS_COUNT = Pass.OUTSIDE + 1

@@ -14,7 +14,8 @@ def add_lamp(builder: MeshBuilder, materials: MaterialFactory, height: float) ->
     if 0 < height < 0.8:
         stem = [(sampler.uniform(0.015, 0.1), height * index / 5) for index in range(5)]
     builder.add_lathe(stem, materials.create_finish(0.2))
-    shade = SurfaceMaterial(sampler.choice([sampler.draw_white] * 3 + [sampler.draw_color])())
+    draw_color = sampler.choice([sampler.draw_white] * 3 + [sampler.draw_color, sampler.draw_black])
+    shade = SurfaceMaterial(draw_color())
     if sampler.draw_boolean(0.5):
         shade.emission = sampler.uniform(0.5, 2)
         builder.lamp_positions.append(builder.transform_points(np.array([0, height - 0.06, 0])))

@@ -57,10 +57,13 @@ def furnish_wall(
     builder = wall.label_as(SurfaceClass.FOREGROUND)
     for window in windows:
         width = window.right - window.left
-        if window.bottom > 0.6 and sampler.draw_boolean(0.25):
-            furniture.add_clutter(
-                builder.move_to(window.left + width / 2, window.bottom + 0.06, 0.03), width, 0.4
-            )
+        if window.bottom > 0.6 and sampler.draw_boolean(0.35):
+            sill = builder.move_to(window.left + width / 2, window.bottom + 0.06, 0.03)
+            furniture.add_clutter(sill, width, sampler.uniform(0.25, 0.7))
+        if sampler.draw_boolean(0.45 * density):
+            x = sampler.uniform(window.left - 0.5, window.right)
+            piece = sampler.choice(["plant", "plant", "plant", "lamp", "chair", "table"])
+            _add_piece(builder.move_to(x, 0, sampler.uniform(0.1, 0.9)), furniture, piece)
         if window.bottom > 0.7 and sampler.draw_boolean(0.15):
             furniture.add_radiator(builder.move_to(window.left, 0, 0), width, window.bottom - 0.1)
     if room_kind == "kitchen" and all(window.bottom > 0.8 for window in windows):

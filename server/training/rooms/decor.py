@@ -1,15 +1,20 @@
-"""Objects on a wall that resemble windows: pictures, mirrors, screens and doors."""
+"""Objects on a wall: pictures, mirrors, screens, doors and small fittings."""
 
 import numpy as np
 
 from training.rooms.materials import MaterialFactory, SurfaceMaterial
 from training.rooms.mesh import Box, MeshBuilder, create_frame, divide_span
 
+DECOR_WEIGHTS = {"picture": 6, "gallery": 2, "mirror": 1.5, "television": 1.2, "disc": 1.2}
+
 
 def add_wall_decor(wall: MeshBuilder, materials: MaterialFactory, width: float) -> None:
     """Decorate a stretch of wall of `width` centered on x = 0."""
     sampler = materials.sampler
-    kind = sampler.choices(["picture", "gallery", "mirror", "television"], [6, 2, 1.5, 1.2])[0]
+    kind = sampler.choices(list(DECOR_WEIGHTS), list(DECOR_WEIGHTS.values()))[0]
+    if kind == "disc":
+        _add_disc(wall.move_to(0, sampler.uniform(1.4, 2), 0, pitch=np.pi / 2), materials, width)
+        return
     if kind == "gallery":
         step = sampler.uniform(0.3, 0.6)
         for left, right in divide_span(-width / 2, width / 2, step):
@@ -33,6 +38,13 @@ def add_wall_decor(wall: MeshBuilder, materials: MaterialFactory, width: float) 
     _add_framed(corner, materials, size, face)
 
 
+def add_fitting(wall: MeshBuilder, materials: MaterialFactory) -> None:
+    """Add an outlet, a switch or a vent at x = 0."""
+    sampler = materials.sampler
+    width, height, y = sampler.choice([(0.08, 0.12, 0.3), (0.1, 0.12, 1.15), (0.3, 0.16, 2.1)])
+    wall.add_boxes([(0, width, y, y + height, 0, 0.012)], materials.create_finish(0.85))
+
+
 def add_door(
     wall: MeshBuilder, materials: MaterialFactory, trim: SurfaceMaterial, is_open: bool
 ) -> None:
@@ -54,6 +66,18 @@ def add_door(
                 leaf += create_frame((*columns, *rows, -0.03, -0.015), 0.075)
     wall.add_boxes(leaf, trim if sampler.draw_boolean(0.7) else materials.create_finish())
     wall.add_cushion((0.3, 0.36, 0.97, 1.03, -0.02, 0.04), SurfaceMaterial(sampler.draw_color()), 1)
+
+
+def _add_disc(center: MeshBuilder, materials: MaterialFactory, max_width: float) -> None:
+    """Add a round mirror, clock or plate whose axis is the y axis of `center`."""
+    sampler = materials.sampler
+    radius = sampler.uniform(0.1, min(0.45, max_width / 2))
+    face = materials.create_picture(2 * radius, 2 * radius)
+    if sampler.draw_boolean(0.5):
+        face = SurfaceMaterial(np.ones(3), is_mirror=True)
+    center.add_lathe([(0.001, 0.02), (radius, 0.02)], face)
+    rim = [(radius * sampler.uniform(0.7, 0.97), 0.03), (radius, 0.03), (radius, 0)]
+    center.add_lathe(rim, materials.create_finish(0.1))
 
 
 def _add_framed(

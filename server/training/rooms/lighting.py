@@ -5,7 +5,8 @@ import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.scene.description import SurfaceClass
-from training.rooms.raytracer import Hits, Raytracer, multiply_vectors, normalize_vectors
+from pleatwise.imaging.scene.vectors import compute_row_dot_products, normalize_rows
+from training.rooms.raytracer import Hits, Raytracer
 from training.rooms.room import Room
 from training.sampler import Sampler
 
@@ -23,8 +24,8 @@ class LightTracer:
         bounce = np.zeros((self.pixel_count, 3), np.float32)
         sky = np.zeros(self.pixel_count, np.float32)
         for _ in range(AMBIENT_RAY_COUNT):
-            directions = normalize_vectors(
-                self.hits.normal + 0.99 * normalize_vectors(self._draw_offsets(1))
+            directions = normalize_rows(
+                self.hits.normal + 0.99 * normalize_rows(self._draw_offsets(1))
             )
             part_index, distance = self.raytracer.find_parts(self.hits.position, directions)
             openness = 0.05 + 0.95 * np.minimum(distance / 0.9, 1)
@@ -44,7 +45,7 @@ class LightTracer:
         u, v = self.sampler.arrays.random((2, self.pixel_count, 1), np.float32)
         targets = corners[index, 0] + across[index] * u + down[index] * v
         directions, irradiance = self._trace_shadows(targets, clearance=0.2)
-        facing = np.maximum(-multiply_vectors(directions, area_normals[index]), 0)
+        facing = np.maximum(-compute_row_dot_products(directions, area_normals[index]), 0)
         return np.asarray(np.minimum(irradiance * facing * len(corners) / np.pi, 1))
 
     def trace_lamps(self, camera_position: FloatArray) -> FloatArray:
@@ -58,17 +59,17 @@ class LightTracer:
         light = 3 * self._trace_shadows(targets, clearance=0.3, softening=2.5)[1]
         for position in self.room.mesh.lamp_positions[:4]:
             offsets = position - self.hits.position
-            directions = normalize_vectors(offsets)
-            facing = np.maximum(multiply_vectors(directions, self.hits.normal), 0)
+            directions = normalize_rows(offsets)
+            facing = np.maximum(compute_row_dot_products(directions, self.hits.normal), 0)
             beam = np.where(np.abs(directions[:, 1]) > 0.7, np.float32(0.4), np.float32(0.15))
-            light += facing * beam / (multiply_vectors(offsets, offsets) + 0.15)
+            light += facing * beam / (compute_row_dot_products(offsets, offsets) + 0.15)
         return light
 
     def trace_sun(self) -> FloatArray:
         sampler = self.sampler
         sun = np.array([[sampler.uniform(-1.3, 1.3), sampler.uniform(0.3, 1.2), -1]], np.float32)
-        directions = normalize_vectors(sun + self._draw_offsets(0.008))
-        facing = np.maximum(multiply_vectors(directions, self.hits.normal), 0)
+        directions = normalize_rows(sun + self._draw_offsets(0.008))
+        facing = np.maximum(compute_row_dot_products(directions, self.hits.normal), 0)
         part_index, _ = self.raytracer.find_parts(self.hits.position, directions)
         return facing * (part_index < 0)
 
@@ -81,7 +82,7 @@ class LightTracer:
         directions = (reflect_rays(rays, self.hits.normal) + jitter)[is_glossy]
         part_index, _ = self.raytracer.find_parts(self.hits.position[is_glossy], directions)
         reflection[is_glossy] = (part_index < 0) + self.raytracer.translucency[part_index]
-        fresnel = 0.04 + 0.6 * (1 + multiply_vectors(rays, self.hits.normal)) ** 4
+        fresnel = 0.04 + 0.6 * (1 + compute_row_dot_products(rays, self.hits.normal)) ** 4
         return np.asarray(reflection * gloss * fresnel)
 
     def compute_backlight(self) -> FloatArray:
@@ -89,7 +90,7 @@ class LightTracer:
         coverage = np.zeros(self.pixel_count, np.float32)
         for top_left, top_right, _, bottom_left in self.room.window_corners:
             across, down = top_right - top_left, bottom_left - top_left
-            axes = normalize_vectors(np.array([across, down, np.cross(down, across)]))
+            axes = normalize_rows(np.array([across, down, np.cross(down, across)]))
             x, y, z = axes @ (self.hits.position - top_left).T
             inset = np.minimum(
                 np.minimum(x, np.linalg.norm(across) - x), np.minimum(y, np.linalg.norm(down) - y)
@@ -102,9 +103,9 @@ class LightTracer:
     ) -> tuple[FloatArray, FloatArray]:
         """Return directions to `targets` and their irradiance, ignoring hits within `clearance`."""
         offsets = targets - self.hits.position
-        squared_distance = multiply_vectors(offsets, offsets)
-        directions = normalize_vectors(offsets)
-        facing = np.maximum(multiply_vectors(directions, self.hits.normal), 0)
+        squared_distance = compute_row_dot_products(offsets, offsets)
+        directions = normalize_rows(offsets)
+        facing = np.maximum(compute_row_dot_products(directions, self.hits.normal), 0)
         _, hit_distance = self.raytracer.find_parts(self.hits.position, directions)
         is_visible = hit_distance > np.sqrt(squared_distance) - clearance
         return directions, facing * is_visible / (squared_distance + softening)
@@ -114,7 +115,7 @@ class LightTracer:
 
 
 def reflect_rays(rays: FloatArray, normals: FloatArray) -> FloatArray:
-    return rays - 2 * multiply_vectors(rays, normals)[:, None] * normals
+    return rays - 2 * compute_row_dot_products(rays, normals)[:, None] * normals
 
 
 def denoise_passes(passes: FloatArray, hits: Hits) -> FloatArray:

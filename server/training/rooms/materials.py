@@ -11,13 +11,15 @@ from training.sampler import Sampler
 
 TEXTURE_SIZE = 128
 TEXTURE_SHAPE = (TEXTURE_SIZE, TEXTURE_SIZE)
+WALL_FINISH_WEIGHTS = {"paint": 22, "brick": 1, "tile": 1, "paneling": 3, "planks": 1, "paper": 2}
 
 
 @dataclass(eq=False)
 class SurfaceMaterial:
     """The albedo runs from `dark_color` to `color` with the texture's value.
 
-    `translucency` is the share of daylight that a backlit surface passes; `emission` is lamplight.
+    `translucency` is the share of daylight that a backlit surface scatters into the room, and
+    `transparency` the share of the view that passes it head-on; `emission` is lamplight.
     """
 
     color: FloatArray
@@ -26,6 +28,7 @@ class SurfaceMaterial:
     tile_size: tuple[float, float] = (1.0, 1.0)
     gloss: float = 0.0
     translucency: float = 0.0
+    transparency: float = 0.0
     emission: float = 0.0
     is_mirror: bool = False
 
@@ -61,6 +64,26 @@ class MaterialFactory:
         gloss = sampler.uniform(0, 1)
         return SurfaceMaterial(
             color * 1.3, _create_texture(values), tile_size=tile_size, gloss=gloss
+        )
+
+    def create_paneling(self) -> SurfaceMaterial:
+        """Return vertical boards, whose grain and grooves resemble the folds of a curtain."""
+        sampler, board_count = self.sampler, 8
+        board_size = TEXTURE_SIZE // board_count
+        shades = sampler.arrays.uniform(-1, 1, board_count) * sampler.uniform(0, 0.15)
+        grain = sampler.draw_noise(TEXTURE_SHAPE, sampler.randint(20, 90), sampler.randint(2, 8))
+        knots = sampler.draw_noise(TEXTURE_SHAPE, 50, 60) > sampler.uniform(2.2, 3.5)
+        values = 0.8 + np.repeat(shades, board_size) + grain * sampler.uniform(0.01, 0.08)
+        values -= 0.3 * knots
+        values[:, ::board_size] *= sampler.uniform(0.45, 0.9)
+        color = sampler.draw_wood_color()
+        if sampler.draw_boolean(0.25):
+            color = sampler.draw_color(0.3, 0.5)
+        return SurfaceMaterial(
+            color * 1.3,
+            _create_texture(values),
+            tile_size=(board_count * sampler.uniform(0.07, 0.25), 2.5),
+            gloss=sampler.uniform(0, 1),
         )
 
     def create_print(self) -> SurfaceMaterial:
@@ -105,13 +128,14 @@ class MaterialFactory:
     def create_wall_finish(self) -> SurfaceMaterial:
         sampler = self.sampler
         color = sampler.draw_white() if sampler.draw_boolean(0.4) else sampler.draw_color(0.65, 0.4)
-        kind = sampler.choices(["paint", "brick", "tile", "paneling", "paper"], [20, 1, 1, 2, 1])[0]
-        match kind:
+        match sampler.choices(list(WALL_FINISH_WEIGHTS), list(WALL_FINISH_WEIGHTS.values()))[0]:
             case "brick":
                 return self.create_tiling(sampler.draw_wood_color(), 0.22, 0.075, 0.18)
             case "tile":
                 return self.create_tiling(color, 0.2, sampler.choice([0.1, 0.2]), 0.04)
             case "paneling":
+                return self.create_paneling()
+            case "planks":
                 width, height = sampler.sample([0.15, 0.9], 2)
                 return self.create_tiling(sampler.draw_wood_color(), width, height, 0.08)
             case "paper":

@@ -25,12 +25,14 @@ _TEXTURE_AXES = np.array([[2, 1], [0, 2], [0, 1]])
 
 @dataclass(frozen=True, eq=False)
 class Part:
-    """`triangles` has shape (count, 3, 3) and `uvs` (count, 3, 2)."""
+    """`triangles` has shape (count, 3, 3) and `uvs` (count, 3, 2). A fixture is a part of the
+    wall class other than the wall's own finish: trim, a door or a picture."""
 
     triangles: FloatArray
     uvs: FloatArray
     material: SurfaceMaterial
     surface_class: SurfaceClass
+    is_fixture: bool
 
 
 @dataclass(frozen=True, eq=False)
@@ -42,6 +44,7 @@ class MeshBuilder:
     rotation: FloatArray = field(default_factory=lambda: np.eye(3))
     origin: FloatArray = field(default_factory=lambda: np.zeros(3))
     surface_class: SurfaceClass = SurfaceClass.WALL
+    is_fixture: bool = False
 
     def move_to(
         self, x: float, y: float, z: float, yaw: float = 0, pitch: float = 0
@@ -51,6 +54,9 @@ class MeshBuilder:
 
     def label_as(self, surface_class: SurfaceClass) -> "MeshBuilder":
         return replace(self, surface_class=surface_class)
+
+    def label_as_fixture(self) -> "MeshBuilder":
+        return replace(self, is_fixture=True)
 
     def transform_points(self, points: FloatArray) -> FloatArray:
         return np.asarray(points @ self.rotation.T + self.origin, np.float32)
@@ -63,7 +69,8 @@ class MeshBuilder:
             normals = np.cross(triangles[:, 1] - triangles[:, 0], triangles[:, 2] - triangles[:, 0])
             axes = _TEXTURE_AXES[np.abs(normals).argmax(axis=1)]
             uvs = np.take_along_axis(triangles, axes[:, None, :], axis=2) / material.tile_size
-        self.parts.append(Part(self.transform_points(triangles), uvs, material, self.surface_class))
+        points = self.transform_points(triangles)
+        self.parts.append(Part(points, uvs, material, self.surface_class, self.is_fixture))
 
     def add_boxes(self, boxes: Iterable[Box], material: SurfaceMaterial) -> None:
         bounds = np.array(list(boxes)).reshape(-1, 6)

@@ -8,6 +8,7 @@ from embreex import mesh_construction, rtcore_scene
 from numpy.typing import NDArray
 
 from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.scene.vectors import compute_row_dot_products, normalize_rows
 from training.rooms.materials import TEXTURE_SIZE
 from training.rooms.mesh import Part
 
@@ -53,6 +54,8 @@ class Raytracer:
             np.arange(len(parts) + 1), mean_values[self._texture_slots]
         )
         self.surface_classes = np.array([part.surface_class for part in parts] + [0], np.uint8)
+        self.is_fixture = np.array([part.is_fixture for part in parts] + [False])
+        self.transparency = np.array([item.transparency for item in materials] + [0], np.float32)
         self.gloss, self.translucency, self.emission, self.mirror = np.array(
             [(item.gloss, item.translucency, item.emission, item.is_mirror) for item in materials]
             + [(0, 0, 0, 0)],
@@ -71,8 +74,8 @@ class Raytracer:
         triangle_index = result["primID"]
         part_index = self._part_indices[triangle_index]
         is_hit = (triangle_index >= 0)[:, None]
-        normal = normalize_vectors(np.where(is_hit, result["Ng"], -directions))
-        normal *= -np.sign(multiply_vectors(normal, directions))[:, None]
+        normal = normalize_rows(np.where(is_hit, result["Ng"], -directions))
+        normal *= -np.sign(compute_row_dot_products(normal, directions))[:, None]
         u, v = (np.where(is_hit, result[name][:, None], 0) for name in "uv")
         uvs = self._uvs[triangle_index]
         uv = uvs[:, 0] * (1 - u - v) + uvs[:, 1] * u + uvs[:, 2] * v
@@ -92,12 +95,3 @@ class Raytracer:
             origins, np.ascontiguousarray(directions, np.float32), output=1
         )
         return result
-
-
-def multiply_vectors(first: FloatArray, second: FloatArray) -> FloatArray:
-    """Return the row-wise dot products."""
-    return np.asarray(np.einsum("ij,ij->i", first, second))
-
-
-def normalize_vectors(vectors: FloatArray) -> FloatArray:
-    return np.asarray(vectors / np.sqrt(multiply_vectors(vectors, vectors) + 1e-30)[:, None])

@@ -6,6 +6,7 @@ from numpy.typing import NDArray
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.scene.description import SurfaceClass
+from pleatwise.imaging.scene.vectors import compute_row_dot_products
 from training.rooms.camera import Camera
 from training.rooms.lighting import LightTracer, denoise_passes, reflect_rays
 from training.rooms.raytracer import Hits, Raytracer
@@ -35,7 +36,9 @@ def render_view(
     classes = np.where(
         hits.part_index < 0, SurfaceClass.WINDOW, raytracer.surface_classes[hits.part_index]
     )
+    is_fixture = raytracer.is_fixture[hits.part_index]
     _follow_mirrors(raytracer, hits, rays)
+    outside = _blend_behind_sheers(raytracer, hits, rays)
 
     tracer = LightTracer(sampler, room, raytracer, hits)
     ambient, sky = tracer.trace_ambient()
@@ -57,7 +60,7 @@ def render_view(
         lamplight + 2 * raytracer.emission[hits.part_index],
         sunlight,
         reflection,
-        hits.part_index < 0,
+        outside,
     ]
     passes = [
         cv2.resize(
@@ -65,13 +68,17 @@ def render_view(
         )
         for plane in planes
     ]
-    class_map = cv2.resize(
-        classes.astype(np.uint8).reshape(traced_shape), size, interpolation=cv2.INTER_NEAREST_EXACT
+    class_map, fixture_map = (
+        cv2.resize(
+            plane.astype(np.uint8).reshape(traced_shape),
+            size,
+            interpolation=cv2.INTER_NEAREST_EXACT,
+        )
+        for plane in (classes, is_fixture)
     )
     shell_labels = _label_shell(room, camera.position, camera.create_rays(size))
-    return View(
-        np.array(passes), np.array([class_map, *shell_labels.reshape(-1, *size[::-1])], np.uint8)
-    )
+    labels = [class_map, *shell_labels.reshape(-1, *size[::-1]), fixture_map]
+    return View(np.array(passes), np.array(labels, np.uint8))
 
 
 def _follow_mirrors(raytracer: Raytracer, hits: Hits, rays: FloatArray) -> None:
@@ -82,6 +89,20 @@ def _follow_mirrors(raytracer: Raytracer, hits: Hits, rays: FloatArray) -> None:
         reflected = raytracer.find_hits(hits.position[is_mirror], rays[is_mirror])
         for name, values in vars(reflected).items():
             getattr(hits, name)[is_mirror] = values
+
+
+def _blend_behind_sheers(raytracer: Raytracer, hits: Hits, rays: FloatArray) -> FloatArray:
+    """Blend what lies behind sheers into `hits.albedo`; return each ray's share of the exterior."""
+    outside = (hits.part_index < 0).astype(np.float32)
+    transparency = raytracer.transparency[hits.part_index]
+    rows = np.flatnonzero(transparency)
+    if len(rows) > 0:
+        facing = np.abs(compute_row_dot_products(hits.normal[rows], rays[rows]))
+        share = transparency[rows] ** (1 / np.maximum(facing, 0.1))
+        behind = raytracer.find_hits(hits.position[rows] - 0.005 * hits.normal[rows], rays[rows])
+        hits.albedo[rows] += share[:, None] * (behind.albedo - hits.albedo[rows])
+        outside[rows] = share * (behind.part_index < 0)
+    return outside
 
 
 def _label_shell(room: Room, origin: FloatArray, rays: FloatArray) -> NDArray[np.uint8]:

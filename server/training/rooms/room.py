@@ -8,8 +8,8 @@ from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.scene.wall import WindowBounds
 from training.rooms.arrangement import furnish_floor, furnish_wall
-from training.rooms.curtains import add_curtains
-from training.rooms.decor import add_door, add_wall_decor
+from training.rooms.curtains import add_curtains, draw_curtain_design
+from training.rooms.decor import add_door, add_fitting, add_wall_decor
 from training.rooms.furniture import FurnitureFactory
 from training.rooms.materials import MaterialFactory, SurfaceMaterial
 from training.rooms.mesh import Box, MeshBuilder, divide_span
@@ -18,6 +18,8 @@ from training.rooms.windows import add_window, draw_window_design
 from training.sampler import Sampler
 
 DOOR_WIDTH, DOOR_HEIGHT = 0.8, 2.03
+ALCOVE_PROBABILITY = 0.1
+"""An alcove's side walls flank the window as curtains do."""
 
 
 @dataclass(frozen=True, eq=False)
@@ -44,14 +46,19 @@ class RoomBuilder:
             self.height - 0.15,
             sampler.uniform(1.98, 2.15) + (self.height - 2.4) * sampler.random() * 0.8,
         )
-        self.has_curtains = sampler.draw_boolean(0.3)
+        self.curtain_design = draw_curtain_design(materials) if sampler.draw_boolean(0.45) else None
         self.baseboard_height = sampler.uniform(0.05, 0.16)
         self.crown_height = sampler.uniform(0.04, 0.14) if sampler.draw_boolean(0.3) else 0
         self.wainscot_height = sampler.uniform(0.75, 1.1) if sampler.draw_boolean(0.1) else 0
+        self.rail_height = sampler.choices([0, 0.9, self.height - 0.4], [18, 1, 1])[0]
 
     def build_room(self) -> Room:
         sampler, materials, height = self.sampler, self.materials, self.height
         width, depth = sampler.uniform(2.6, 6.2), sampler.uniform(3.4, 6.5)
+        if sampler.draw_boolean(ALCOVE_PROBABILITY):
+            width, self.density = sampler.uniform(1.3, 2.3), 0.1
+            if sampler.draw_boolean(0.6):
+                self.wall_finish = materials.create_paneling()
         mesh = MeshBuilder()
         mesh.label_as(SurfaceClass.FLOOR).add_boxes(
             [(-0.1, width + 0.1, -0.1, 0, -0.1, depth + 0.1)], materials.create_floor_finish()
@@ -102,23 +109,25 @@ class RoomBuilder:
         windows = [
             add_window(wall, materials, self.window_design, opening, finish) for opening in openings
         ]
-        if self.has_curtains:
+        if self.curtain_design:
             for window in windows:
-                add_curtains(wall, materials, window, self.height)
+                add_curtains(wall, materials, self.curtain_design, window, self.height)
+        fixtures = wall.label_as_fixture()
         for left, right in _list_gaps(windows, length):
             for start, end in divide_span(left + 0.15, right - 0.15, sampler.uniform(1, 1.8)):
                 center = (start + end) / 2
+                anchor = fixtures.move_to(center, 0, 0)
                 if end - start > 1.05 and sampler.draw_boolean(0.18):
-                    add_door(
-                        wall.move_to(center, 0, 0), materials, self.trim, sampler.draw_boolean(0.35)
-                    )
+                    add_door(anchor, materials, self.trim, sampler.draw_boolean(0.35))
                     openings.append(
                         WindowBounds(
                             center - DOOR_WIDTH / 2, center + DOOR_WIDTH / 2, 0, DOOR_HEIGHT
                         )
                     )
                 elif end - start > 0.4 and sampler.draw_boolean(0.6):
-                    add_wall_decor(wall.move_to(center, 0, 0), materials, end - start - 0.1)
+                    add_wall_decor(anchor, materials, end - start - 0.1)
+                elif end - start > 0.4 and sampler.draw_boolean(0.6):
+                    add_fitting(anchor, materials)
         self._add_masonry(wall, length, sorted(openings, key=lambda opening: opening.left), finish)
         return windows
 
@@ -157,7 +166,9 @@ class RoomBuilder:
         for left, right, _, top in piers + aprons:
             trim.append((left, right, 0, min(top, self.baseboard_height), 0, 0.015))
             trim.append((left, right, 0, min(top, self.wainscot_height), 0, 0.008))
-        wall.add_boxes(trim, self.trim)
+            if 0 < self.rail_height < top:
+                trim.append((left, right, self.rail_height - 0.06, self.rail_height, 0, 0.02))
+        wall.label_as_fixture().add_boxes(trim, self.trim)
 
 
 def _draw_sill_height(sampler: Sampler, room_kind: str) -> float:

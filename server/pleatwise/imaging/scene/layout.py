@@ -27,6 +27,7 @@ MIN_BOUNDARY_SHARE = 0.12
 MAX_WALL_TURN = np.radians(45)
 CORNER_SEARCH_DISTANCE_M = 0.8
 BACKDROP_CLASSES = (SurfaceClass.WALL, SurfaceClass.WINDOW, SurfaceClass.CURTAIN)
+ALL_CLASSES = tuple(SurfaceClass)
 
 
 @dataclass(frozen=True)
@@ -106,6 +107,11 @@ def _estimate_elevation(scene: Scene, plane: WindowPlane, ceiling_y: float | Non
         return _fit_elevation(observations, plane)
     elevation = _fit_elevation(observations, plane)
     floor_y = _find_boundary(scene, plane, scene.class_map, SurfaceClass.FLOOR)
+    if floor_y is None:
+        # Floor that is seen next to furniture is in front of the wall, which bounds the floor line.
+        far_y = _find_boundary(scene, plane, scene.class_map, SurfaceClass.FLOOR, ALL_CLASSES)
+        if far_y is not None and elevation.get_height(far_y) > 0:
+            floor_y = far_y
     if floor_y is not None and abs(elevation.get_height(floor_y)) < MAX_FLOOR_DISAGREEMENT_M:
         return _fit_elevation([*observations, (floor_y, *VISIBLE_FLOOR_HEIGHT)], plane)
     return elevation
@@ -123,9 +129,13 @@ def _fit_elevation(observations: list[tuple[float, float, float]], plane: Window
 
 
 def _find_boundary(
-    scene: Scene, plane: WindowPlane, class_map: NDArray[np.uint8], surface: SurfaceClass
+    scene: Scene,
+    plane: WindowPlane,
+    class_map: NDArray[np.uint8],
+    surface: SurfaceClass,
+    neighbors: tuple[SurfaceClass, ...] = BACKDROP_CLASSES,
 ) -> float | None:
-    """Return the y at which the wall around the windows meets `surface`, if the map shows it."""
+    """Return the y at which `neighbors` meet `surface` around the windows, if the map shows it."""
     window = plane.windows[0]
     height = window.top - window.bottom
     left, right = (
@@ -137,9 +147,7 @@ def _find_boundary(
     y = middle + height * np.linspace(0.3, 3, 400) * (1 if surface is SurfaceClass.CEILING else -1)
     classes = _sample_map(scene, plane, class_map, *np.meshgrid(x, y))
     first_rows = (classes == surface).argmax(axis=0)
-    is_boundary = (first_rows > 0) & np.isin(
-        classes[first_rows - 1, np.arange(len(x))], BACKDROP_CLASSES
-    )
+    is_boundary = (first_rows > 0) & np.isin(classes[first_rows - 1, np.arange(len(x))], neighbors)
     if is_boundary.mean() < MIN_BOUNDARY_SHARE:
         return None
     return float(y[round(np.percentile(first_rows[is_boundary], 40))])

@@ -6,11 +6,12 @@ from pathlib import Path
 import cv2
 import numpy as np
 import onnxruntime
+from scipy.special import expit, softmax
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
 from pleatwise.imaging.scene import tensors
 from pleatwise.imaging.scene.description import RoomShell
-from pleatwise.imaging.scene.resizing import resize_image, scale_size
+from pleatwise.imaging.scene.resizing import limit_size, resize_image, scale_size
 
 MODEL_PATH = Path(__file__).with_name("scene_model.onnx")
 MAP_LONG_SIDE = 256
@@ -21,11 +22,13 @@ WEIGHTS_BY_LONG_SIDE = {224: 0.1, 288: 0.25, 352: 0.35, 480: 0.3}
 
 @dataclass(frozen=True, eq=False)
 class Prediction:
-    """Probability maps whose long side is `MAP_LONG_SIDE`; `classes` has one per class."""
+    """Probability maps whose long side is `MAP_LONG_SIDE`. `classes` has one per class, and may
+    have a higher resolution."""
 
     classes: FloatArray
     window: FloatArray
     outline: FloatArray
+    fixture: FloatArray
     shell: RoomShell
 
 
@@ -40,22 +43,23 @@ class SceneNetwork:
         map_size = scale_size(image, MAP_LONG_SIDE)
         channels = np.zeros((tensors.CHANNEL_COUNT, *map_size[::-1]), np.float32)
         for long_side, weight in WEIGHTS_BY_LONG_SIDE.items():
-            output = self._run_mirrored(image, long_side) * weight
+            output = self.predict_channels(image, long_side) * weight
             for total, plane in zip(channels, output, strict=True):
                 total += cv2.resize(plane, map_size, interpolation=cv2.INTER_CUBIC)
-        class_odds = np.exp(channels[tensors.CLASS_CHANNELS])
-        window, outline = 1 / (
-            1 + np.exp(-channels[[tensors.WINDOW_CHANNEL, tensors.OUTLINE_CHANNEL]])
+        classes = softmax(channels[tensors.CLASS_CHANNELS], 0)
+        window, outline, fixture = expit(
+            channels[[tensors.WINDOW_CHANNEL, tensors.OUTLINE_CHANNEL, tensors.FIXTURE_CHANNEL]]
         )
         shell = RoomShell(
             class_map=channels[tensors.SHELL_CHANNELS].argmax(axis=0).astype(np.uint8),
             height_map=channels[tensors.HEIGHT_CHANNEL].astype(np.float16),
             yaw_map=channels[tensors.YAW_CHANNEL].astype(np.float16),
         )
-        return Prediction(class_odds / class_odds.sum(axis=0), window, outline, shell)
+        return Prediction(classes, window, outline, fixture, shell)
 
-    def _run_mirrored(self, image: RgbImage, long_side: int) -> FloatArray:
-        size = scale_size(image, long_side, tensors.INPUT_MULTIPLE)
+    def predict_channels(self, image: RgbImage, long_side: int) -> FloatArray:
+        """Return the mean of the network's outputs for `image` and for its mirror image."""
+        size = limit_size(image, long_side, tensors.INPUT_MULTIPLE)
         batch = tensors.normalize_image(resize_image(image, size))[None]
         plain, mirrored = (
             self._session.run(None, {"image": np.ascontiguousarray(item)})[0][0]

@@ -24,7 +24,11 @@ SHELL_CHANNELS = slice(8, 11)
 
 HEIGHT_CHANNEL = 11
 YAW_CHANNEL = 12
-CHANNEL_COUNT = 13
+
+FIXTURE_CHANNEL = 13
+"""Logit of being trim, a door or a picture, given the wall class."""
+
+CHANNEL_COUNT = 14
 
 
 def normalize_image(image: RgbImage) -> FloatArray:

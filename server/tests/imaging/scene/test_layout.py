@@ -3,7 +3,12 @@ from dataclasses import replace
 import numpy as np
 import pytest
 
-from pleatwise.imaging.scene.description import Window, create_plain_scene, create_quad
+from pleatwise.imaging.scene.description import (
+    SurfaceClass,
+    Window,
+    create_plain_scene,
+    create_quad,
+)
 from pleatwise.imaging.scene.layout import locate_walls
 from tests.imaging.scene.projection import SIZE, Viewpoint, project_onto_photo
 
@@ -84,3 +89,14 @@ def test_a_typed_width_does_not_move_the_floor_line():
 
     (expected,) = OBLIQUE.project_points([(-0.8, 0, 0)])
     assert project_onto_photo(wall, wall.windows[0].left, 0) == pytest.approx(expected, abs=3)
+
+
+def test_floor_in_front_of_furniture_bounds_the_floor_line():
+    scene = OBLIQUE.create_scene(OBLIQUE.project_window(-0.8, 0.8, bottom=0.3, top=1.6))
+    is_floor = scene.class_map == SurfaceClass.FLOOR
+    scene.class_map[np.roll(is_floor, -6, axis=0) & ~is_floor] = SurfaceClass.FOREGROUND
+
+    (wall,) = locate_walls(scene)
+
+    floor_point = OBLIQUE.project_points([(-0.8, 0, 0)])[0]
+    assert project_onto_photo(wall, wall.windows[0].left, 0) == pytest.approx(floor_point, abs=6)

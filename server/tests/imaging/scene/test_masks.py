@@ -13,7 +13,7 @@ def create_prediction(column_ranges, probability=0.95):
     for left, right in column_ranges:
         window[50:130, left:right] = probability
         cv2.rectangle(outline, (left, 50), (right, 130), 1, 2)
-    return Prediction(classes=None, window=window, outline=outline, shell=None)
+    return Prediction(classes=None, window=window, outline=outline, fixture=None, shell=None)
 
 
 def test_an_outline_separates_touching_windows():
