@@ -16,8 +16,10 @@ MAX_WINDOW_DISTANCE_M = 0.4
 MIN_SEED_AREA_M2 = 0.12
 MIN_SEED_HEIGHT_M = 0.4
 MIN_UNSEEDED_HEIGHT_M = 0.9
-MAX_GROWTH_M = 0.25
+MAX_GROWTH_M = 0.2
 MIN_PROBABILITY = 0.6
+MAX_LUMINANCE = 0.85
+"""Anything brighter is overexposed glass or casing, which a white curtain must not grow over."""
 # Lower limits, upper limits and bin counts of lightness, two chroma axes and fold contrast.
 FEATURE_MINIMA = np.array([0, -0.6, -0.6, 0], np.float32)
 FEATURE_MAXIMA = np.array([1, 0.6, 0.6, 0.1], np.float32)
@@ -44,6 +46,8 @@ def find_old_curtains(elevation: Elevation, wall: Wall) -> Selection:
     removed = find_exposed_rods(elevation, wall)
     if seeds.sum() * texel_size**2 >= MIN_SEED_AREA_M2:
         cloth = _grow_cloth(elevation, wall, seeds, is_near_window)
+        # A valance is too short to be a seed.
+        cloth |= select_components(candidates, is_near_window)
         removed |= cloth | find_rod_above_cloth(elevation, wall, measure_bounds(elevation, cloth))
     size = [2 * round(margin / texel_size) + 3 for margin in MARGINS_M]
     removed = ndimage.maximum_filter(removed & ~is_protected, size) & ~is_protected
@@ -56,11 +60,17 @@ def _grow_cloth(
     texel_size = elevation.grid.texel_size
     fold_contrast = _measure_fold_contrast(elevation)
     bins = _quantize_looks(elevation, fold_contrast)
-    is_eligible = (elevation.visibility > 0.5) & (elevation.grid.y < wall.ceiling_height)
+    tops = [measure_bounds(elevation, seeds).top, *(window.top for window in wall.windows)]
+    max_height = min(max(tops) + MAX_GROWTH_M, wall.ceiling_height)
+    is_eligible = (elevation.visibility > 0.5) & (elevation.grid.y < max_height)
+    is_eligible &= (elevation.floor < 0.5) & (compute_luminance(elevation.colors) < MAX_LUMINANCE)
     is_similar = _find_similar(bins, seeds, is_eligible, texel_size)
     # The other panel of a pair may have no seed; it looks the same, is tall and has folds.
     has_folds = is_similar & (fold_contrast > MIN_FOLD_CONTRAST)
-    seeds = seeds | select_components(has_folds, is_near_window, MIN_UNSEEDED_HEIGHT_M / texel_size)
+    is_beside_window = is_near_window & (elevation.draw_rectangles(wall.windows) < 0.5)
+    seeds = seeds | select_components(
+        has_folds, is_beside_window, MIN_UNSEEDED_HEIGHT_M / texel_size
+    )
     reach = 2 * round(MAX_GROWTH_M / texel_size) + 1
     is_in_reach = ndimage.maximum_filter1d(seeds.any(axis=0), reach)
     cloth = select_components((is_similar & is_in_reach) | seeds, seeds)

@@ -5,6 +5,7 @@ from scipy import ndimage
 
 from pleatwise.imaging.arrays import FloatArray
 from pleatwise.imaging.color import compute_luminance
+from pleatwise.imaging.components import select_components
 from pleatwise.imaging.render.room import Elevation, Selection
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 
@@ -12,6 +13,7 @@ MAX_THICKNESS_M = 0.07
 SEARCH_HEIGHTS_M = (-0.21, 0.07)
 FINIAL_OVERHANG_M = 0.16
 MIN_CONTRAST = 0.13
+MAX_GAP_M = 0.3
 MIN_EXPOSED_CONTRAST_RATIO = 0.27
 MAX_WALL_STEP_RATIO = 0.07
 RISE_RANGE_M = (0.035, 0.33)
@@ -32,7 +34,9 @@ def find_rod_above_cloth(elevation: Elevation, wall: Wall, cloth: WindowBounds) 
     )
     lightness, size = _get_lightness(elevation), _get_filter_size(elevation)
     contrast = ndimage.grey_closing(lightness, size) - ndimage.grey_opening(lightness, size)
-    return np.asarray((contrast > MIN_CONTRAST) & (elevation.draw_rectangles([strip]) > 0.5))
+    pieces = (contrast > MIN_CONTRAST) & (elevation.draw_rectangles([strip]) > 0.5)
+    gap = round(MAX_GAP_M / elevation.grid.texel_size) | 1
+    return np.asarray(ndimage.grey_closing(pieces, (1, gap)))
 
 
 def find_exposed_rods(elevation: Elevation, wall: Wall) -> Selection:
@@ -51,7 +55,21 @@ def find_exposed_rods(elevation: Elevation, wall: Wall) -> Selection:
                 and np.ptp(y[rows]) < MAX_SLANT_M
             ):
                 rods |= labels == label
-    return rods
+    return rods | _find_fittings(elevation, wall, rods) if rods.any() else rods
+
+
+def _find_fittings(elevation: Elevation, wall: Wall, rods: Selection) -> Selection:
+    """Return the finials and brackets: dark spots near `rods` that touch them."""
+    reach = round(FINIAL_OVERHANG_M / elevation.grid.texel_size)
+    lightness = _get_lightness(elevation)
+    is_dark = _is_darker(lightness, ndimage.grey_closing(lightness, reach | 1))
+    is_near = ndimage.maximum_filter(rods, (reach | 1, 4 * reach + 1))
+    is_near &= elevation.grid.y > max(window.top for window in wall.windows) + RISE_RANGE_M[0]
+    return select_components(is_dark & is_near, rods)
+
+
+def _is_darker(lightness: FloatArray, wall_lightness: FloatArray) -> Selection:
+    return wall_lightness - lightness > MIN_EXPOSED_CONTRAST_RATIO * (wall_lightness + 0.1)
 
 
 def _find_dark_lines(elevation: Elevation) -> Selection:
@@ -60,7 +78,7 @@ def _find_dark_lines(elevation: Elevation) -> Selection:
     wall = ndimage.grey_closing(lightness, size)
     reach = size[0] // 2 + 1
     step = np.abs(np.roll(wall, reach, axis=0) - np.roll(wall, -reach, axis=0))
-    is_dark = wall - lightness > MIN_EXPOSED_CONTRAST_RATIO * (wall + 0.1)
+    is_dark = _is_darker(lightness, wall)
     is_even = ndimage.uniform_filter1d(step, 4 * size[0], axis=1) < MAX_WALL_STEP_RATIO * (
         wall + 0.1
     )

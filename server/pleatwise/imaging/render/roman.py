@@ -52,8 +52,10 @@ def _build_face(span: Span, tailoring: Tailoring) -> Cloth:
     sag = min(RELAXED_SAG_RATIO * span.width / curve_count, 0.3 * length)
     if heading is Heading.RELAXED and length < full_length:
         length -= sag / 2
-    elif heading is Heading.RELAXED and tailoring.style.mount is Mount.INSIDE:
-        # In a recess, the sill stops the curve.
+    elif heading is Heading.RELAXED and (
+        tailoring.style.mount is Mount.INSIDE or span.bottom < sag
+    ):
+        # The floor, or the sill of a recess, stops the curve.
         sag /= 2
         length -= sag
     row_step = ROW_STEP * tailoring.coarseness**0.5
@@ -151,5 +153,8 @@ def _compute_sag(profile: Profile, curve_phases: FloatArray, sag: float) -> Floa
     # Tension lines run from the lifted edges toward the middle of the face.
     lines = np.sin((down - 1.3 * sag * swag) * (2 * np.pi / 0.17))
     tension = 0.003 * lines * compute_bell(down, start, min(0.25, start / 2))
+    # Above them, the unsupported face hangs in long, shallow curves.
+    curves = np.sin((down - 2 * sag * swag) * (2 * np.pi / 0.43))
+    tension += 0.0045 * curves * smooth_step(0, 0.5, down) * smooth_step(0, 0.2, start - down)
     belly = 0.2 * sag * swag * weight * smooth_step(-0.01, 0.02, profile.forward)
     return stack_components(0, -sag * swag * weight, belly + tension * np.sqrt(swag))

@@ -82,6 +82,38 @@ def test_wall_is_repainted_in_its_own_color():
     assert np.abs(wall - np.array(WALL_COLOR)).max() <= 3
 
 
+def test_each_side_is_repainted_in_its_own_finish():
+    room = create_curtained_room()
+    window = room.window
+    room.photo[room.get_slices(-9, window.left - 0.25, 0, 4)] = (60, 110, 160)
+    mark_curtains(room, get_panel_slices(room))
+    right_panel = room.get_slices(window.right + 0.08, window.right + 0.25, 0.2, window.top)
+    assert np.abs(render_raised_shade(room)[right_panel] - np.array(WALL_COLOR)).max() <= 6
+
+
+def test_window_behind_closed_curtains_gets_bright_glass():
+    room = Room()
+    cloth = room.get_window_slices(margin=0.2)
+    room.photo[cloth] = (170, 40, 40)
+    mark_curtains(room, [cloth])
+    window = room.window
+    pane = room.get_slices(
+        window.left + 0.2, window.left + 0.3, window.bottom + 0.2, window.bottom + 0.4
+    )
+    assert render_raised_shade(room)[pane].min() > 235
+
+
+def test_valance_is_removed_with_the_panels():
+    room = create_curtained_room()
+    window = room.window
+    valance = room.get_slices(
+        window.left + 0.35, window.right - 0.35, window.top, window.top + 0.12
+    )
+    room.photo[valance] = (40, 140, 40)
+    mark_curtains(room, [*get_panel_slices(room), valance])
+    assert render_raised_shade(room)[valance][2:-2].min() > 150
+
+
 def test_baseboard_continues_behind_old_curtains():
     room = create_curtained_room()
     rows, _ = room.get_slices(0, 1, 0, 0.14)
@@ -148,6 +180,17 @@ def render_line_above_window(overhang):
 
 def test_rod_without_curtains_is_removed():
     assert render_line_above_window(overhang=0.2).min() > 190
+
+
+def test_finial_is_removed_with_its_rod():
+    room = Room()
+    left, top = room.window.left, room.window.top
+    room.photo[room.get_slices(left - 0.1, room.window.right + 0.1, top + 0.15, top + 0.18)] = (
+        ROD_COLOR
+    )
+    finial = room.get_slices(left - 0.22, left - 0.1, top + 0.11, top + 0.22)
+    room.photo[finial] = ROD_COLOR
+    assert render_raised_shade(room)[finial].min() > 190
 
 
 def test_picture_rail_along_the_wall_is_kept():
