@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OldCurtains } from './OldCurtains';
 import { RoomPhoto } from './RoomPhoto';
 import { Silhouette } from './Silhouette';
 import { UploadError } from './UploadError';
@@ -19,6 +20,10 @@ function describeProgress(t, { data: project, isFetching }) {
   const count = project.windows.length;
   if (count === 0 || project.isConfidenceLow) return null;
   return t(project.edits.windows ? 'editor.windowsMarked' : 'review.windowsFound', { count });
+}
+
+function getCaptionKey({ oldCurtains }) {
+  return oldCurtains ? 'editor.oldCurtainsCaption' : 'editor.silhouetteCaption';
 }
 
 /**
@@ -54,6 +59,7 @@ export function ProjectPhoto({ photo, query, placement, onAdjust, onChangePhoto 
       )}
       <View style={styles.figure}>
         <RoomPhoto photo={photo}>
+          {hasSilhouette && <OldCurtains placement={placement} />}
           {hasSilhouette && <Silhouette placement={placement} opacity={SILHOUETTE_OPACITY} />}
           {project && (!hasSilhouette || project.isConfidenceLow) && (
             <WindowOutlines photo={photo} windows={project.windows} />
@@ -65,7 +71,7 @@ export function ProjectPhoto({ photo, query, placement, onAdjust, onChangePhoto 
         ) : (
           <View style={styles.caption}>
             <AppText variant="label" color="textMuted" style={styles.captionText}>
-              {t(hasSilhouette ? 'editor.silhouetteCaption' : 'editor.caption')}
+              {t(hasSilhouette ? getCaptionKey(placement) : 'editor.caption')}
             </AppText>
             <Button
               variant="secondary"

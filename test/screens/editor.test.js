@@ -264,6 +264,16 @@ describe('the editor', () => {
     expect((await saveEdits(account)).strokes).toMatchObject([{ mode: 'remove' }]);
   });
 
+  test('leads to a Review that shows what will be taken down', async () => {
+    const { account } = await openEditor();
+    await press('Curtains', 'radio');
+    await dragThrough([[0.25, 0.3], [0.25, 0.6]]);
+
+    await saveEdits(account);
+
+    expect(await screen.findByLabelText('What will be taken down')).toBeOnTheScreen();
+  });
+
   test('resets saved edits to the detection', async () => {
     const { account } = await openEditor();
     await press('Add a window');

@@ -68,6 +68,9 @@ test('Editor with the Curtains tool', async ({ app, page }) => {
   await editor.beginDrag([0.28, 0.25], [0.28, 0.45], [0.28, 0.65]);
   await Promise.all([waitForPlacement(page), page.mouse.up()]);
   await app.capture('editor-curtains');
+  await app.press('Save');
+  await app.waitForText('Purple will be taken down');
+  await app.capture('review-old-curtains');
 });
 
 test('Editor after a doubtful detection', async ({ app }) => {

@@ -34,11 +34,11 @@ def compute_placement(
     scene = apply_edits(load_scene(context, project.scene_key), edits)
     photo = load_photo(context, project)
     silhouette = draw_silhouette(photo, scene, request.build_style(), request.opening_state)
-    floor_line = find_floor_line(scene)
+    old_curtains, floor_line = silhouette.old_curtains, find_floor_line(scene)
     return PlacementResponse(
         silhouette=_encode_mask(silhouette.treatment),
         contour=_encode_mask(trace_contour(silhouette.treatment)),
-        old_curtains=_encode_mask(silhouette.old_curtains),
+        old_curtains=_encode_mask(old_curtains) if old_curtains.any() else None,
         foreground=_encode_mask(scene.foreground),
         floor_line=None if floor_line is None else FloorLineResponse.model_validate(floor_line),
     )

@@ -109,6 +109,6 @@ class PlacementResponse(Schema):
 
     silhouette: str = Field(description="The part of the treatment that furniture leaves visible.")
     contour: str = Field(description="A thin line around the silhouette.")
-    old_curtains: str = Field(description="What is repainted to remove existing curtains and rods.")
+    old_curtains: str | None = Field(description="What is repainted to remove curtains and rods.")
     foreground: str = Field(description="What stays in front of any treatment.")
     floor_line: FloorLineResponse | None
