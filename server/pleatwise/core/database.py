@@ -1,15 +1,20 @@
 """The declarative base and the session factory."""
 
 import enum
+import time
 from contextlib import AbstractContextManager
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, create_engine, func
+import psycopg
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, create_engine, event, func
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
+from sqlalchemy.pool import ConnectionPoolEntry
 
 CONNECT_TIMEOUT_SECONDS = 5
+PING_INTERVAL_SECONDS = 1
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 Timestamp = Annotated[datetime, mapped_column(server_default=func.clock_timestamp())]
@@ -47,7 +52,6 @@ class Database:
             url,
             pool_size=15,
             max_overflow=0,
-            pool_pre_ping=True,
             hide_parameters=True,
             # Each read has its own snapshot even in a transaction, so it skips BEGIN and ROLLBACK.
             isolation_level="AUTOCOMMIT",
@@ -58,6 +62,7 @@ class Database:
                 "prepare_threshold": None,
             },
         )
+        event.listen(self.engine, "checkout", _ping_if_due)
         writing_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
         self._writing_sessions = sessionmaker(writing_engine, expire_on_commit=False)
 
@@ -66,3 +71,15 @@ class Database:
 
     def begin(self) -> AbstractContextManager[Session]:
         return self._writing_sessions.begin()
+
+
+def _ping_if_due(connection: psycopg.Connection, entry: ConnectionPoolEntry, _: object) -> None:
+    """Replace a dead connection. Unlike `pool_pre_ping`, this adds no round trip to a busy one."""
+    now = time.monotonic()
+    if now - entry.info.setdefault("ping_time", now) < PING_INTERVAL_SECONDS:
+        return
+    entry.info["ping_time"] = now
+    try:
+        connection.execute("")
+    except psycopg.OperationalError as error:
+        raise DisconnectionError from error
