@@ -60,6 +60,7 @@ def find_features(interior: Interior, lab: FloatArray) -> tuple[Feature, ...]:
     window_walls = find_main_colors(Surface.WALL, wall & window_rows, 1)
     is_one_color = all(
         measure_name_distance(first.color, second.color) < MAX_WALL_COLOR_DISTANCE
+        and is_neutral(first.color) == is_neutral(second.color)
         for first, second in zip(walls, window_walls, strict=False)
     )
     features = [
