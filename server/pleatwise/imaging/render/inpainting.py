@@ -35,6 +35,7 @@ ROW_DISTANCE_FACTOR = 12
 MAX_HUE_DIFFERENCE = 0.6
 """The range, over the channels, of the logarithm of two colors' ratio."""
 MIN_VISIBLE_SHARE = 0.15
+MAX_BAR_RATIO = 0.5
 CASING_GAIN = 1.3
 GLASS_COLOR = (0.9, 0.94, 1.0)
 
@@ -139,9 +140,11 @@ def _continue_columns(view: FloatArray, colors: FloatArray, is_source: Selection
     ratios = ((colors + LOGARITHM_OFFSET) / (view + LOGARITHM_OFFSET)).swapaxes(0, 1)
     gains = _compute_row_quantiles(ratios, is_source.T, 0.5)
     gains[is_source.mean(axis=0) < MIN_VISIBLE_SHARE] = 1
+    # A row without any bar may be wall that the window's outline takes in.
+    has_bars = ((ratios.max(axis=2) < MAX_BAR_RATIO) & is_source.T).any(axis=0)
     # A crossing of two bars is no darker than either.
     darkest = np.percentile(colors[is_source], 5, axis=0).astype(np.float32)
-    return np.asarray(np.clip(view * gains, darkest, 1))
+    return np.where(has_bars[:, None, None], np.clip(view * gains, darkest, 1), view)
 
 
 def _draw_plain_window(wall_colors: FloatArray, casing_width: int) -> FloatArray:

@@ -17,7 +17,7 @@ from pleatwise.imaging.scene.window_fitting import fit_window
 
 GEOMETRY_LONG_SIDE = 1024
 MASK_LONG_SIDE = 640
-FOREGROUND_THRESHOLDS = Thresholds(extent=0.38, seed=0.8)
+FOREGROUND_THRESHOLDS = Thresholds(extent=0.42, seed=0.8)
 
 
 def analyze_scene(photo: RgbImage, network: SceneNetwork) -> Scene:
