@@ -22,6 +22,7 @@ from training.augmentation import (
     crop_image,
     vary_colors,
 )
+from training.cache import load_cached
 from training.exposure import expose_view
 from training.exterior import draw_exterior
 from training.photos import read_backgrounds, read_photo
@@ -53,7 +54,11 @@ class Batch:
     labels: torch.Tensor
 
 
-def load_real_photos(photo_directory: Path) -> RealPhotos:
+def load_real_photos(photo_directory: Path, cache_directory: Path) -> RealPhotos:
+    return load_cached(cache_directory / "photos.pickle", lambda: _read_photos(photo_directory))
+
+
+def _read_photos(photo_directory: Path) -> RealPhotos:
     photos = RealPhotos([], [], read_backgrounds(photo_directory))
     for entry in json.loads((photo_directory / "training/labels.json").read_text()):
         photo = read_photo(photo_directory / "training" / entry["file"])

@@ -12,7 +12,6 @@ import torch
 from onnx import numpy_helper
 from torch import Tensor, nn
 
-from training.cache import load_cached
 from training.dataset import BatchSource, load_real_photos
 from training.network import SceneNetwork
 from training.sampler import Sampler
@@ -63,9 +62,7 @@ def main() -> None:
     parser.add_argument("--views", type=Path, required=True)
     parser.add_argument("--photos", type=Path, required=True)
     arguments = parser.parse_args()
-    photos = load_cached(
-        arguments.views / "photos.pickle", lambda: load_real_photos(arguments.photos)
-    )
+    photos = load_real_photos(arguments.photos, arguments.views)
     batches = BatchSource(Sampler(0), arguments.views, photos)
     crops = [batches.draw_batch(1).images[..., :160, :192] for _ in range(CALIBRATION_BATCH_COUNT)]
     network = restore_network(onnx.load(arguments.model), torch.cat(crops))

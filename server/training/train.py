@@ -15,7 +15,6 @@ from pathlib import Path
 import cv2
 import torch
 
-from training.cache import load_cached
 from training.dataset import BatchSource, RealPhotos, load_real_photos
 from training.losses import compute_loss
 from training.network import SceneNetwork
@@ -103,9 +102,7 @@ def main() -> None:
     network = SceneNetwork()
     if arguments.checkpoint.exists():
         network.load_state_dict(torch.load(arguments.checkpoint))
-    photos = load_cached(
-        arguments.views / "photos.pickle", lambda: load_real_photos(arguments.photos)
-    )
+    photos = load_real_photos(arguments.photos, arguments.views)
     now = time.monotonic()
     trainer = Trainer(
         network,
