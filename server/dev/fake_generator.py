@@ -54,7 +54,7 @@ class FakeImageGenerator:
             raise NoWindowError
         return [_paint_panels(photo, variant) for variant in variants]
 
-    def repaint_walls(self, photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage:
+    def repaint_walls(self, photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage | None:
         """Tints the whole photo."""
         return photo // 2 + paint // 2
 

@@ -28,4 +28,5 @@ def render_concept(
     )
     repainted = generator.repaint_walls(photo, scene, parse_hex_color(concept.wall.hex))
     variant = Variant(material, OPENING_STATES[style.treatment], seed=0)
-    return generator.render_previews(repainted, scene, style, [variant])[0]
+    background = photo if repainted is None else repainted
+    return generator.render_previews(background, scene, style, [variant])[0]

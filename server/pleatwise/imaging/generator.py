@@ -32,5 +32,5 @@ class ImageGenerator(Protocol):
     ) -> list[RgbImage]:
         """Return one image of the size of `photo` per variant, or raise `NoWindowError`."""
 
-    def repaint_walls(self, photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage:
-        """Return `photo` with walls of the sRGB color `paint`."""
+    def repaint_walls(self, photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage | None:
+        """Return `photo` with walls of the sRGB color `paint`; None if it shows hardly any."""

@@ -26,5 +26,5 @@ class LocalImageGenerator:
     ) -> list[RgbImage]:
         return render_previews(photo, scene, style, variants)
 
-    def repaint_walls(self, photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage:
+    def repaint_walls(self, photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage | None:
         return repaint_walls(photo, scene, paint)

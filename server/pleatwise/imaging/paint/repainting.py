@@ -24,13 +24,13 @@ SHOULDER_LEVEL = 0.75
 STRIP_HEIGHT_PX = 128
 
 
-def repaint_walls(photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage:
-    """Return `photo` with walls of the sRGB color `paint`; unchanged if it shows hardly any."""
+def repaint_walls(photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage | None:
+    """Return `photo` with walls of the sRGB color `paint`; None if it shows hardly any."""
     interior = measure_interior(photo, scene, WORKING_LONG_SIDE)
     painted = find_paint(interior)
     core = erode_selection(painted, 1)
     if core.mean() < MIN_PAINTED_SHARE:
-        return photo.copy()
+        return None
     matte = create_matte(photo, encode_srgb(interior.colors), painted.astype(np.uint8))
     old_wall = spread_values(interior.colors, core.astype(np.float32), level_count=1) + MIN_LEVEL
     new_wall = _shade_paint(old_wall, core, decode_srgb(paint) * interior.light)

@@ -92,8 +92,8 @@ def test_paint_follows_the_true_ceiling_line_despite_a_ragged_mask():
     assert repainted[63:70, :, 0].max() < 160
 
 
-def test_photo_without_a_wall_is_unchanged():
+def test_photo_without_a_wall_is_not_repainted():
     photo, scene = draw_room()
     scene = replace(scene, class_map=np.full((1, 1), SurfaceClass.FLOOR, np.uint8))
 
-    assert np.array_equal(repaint_walls(photo, scene, PAINT), photo)
+    assert repaint_walls(photo, scene, PAINT) is None
