@@ -14,6 +14,8 @@ from pleatwise.imaging.arrays import FloatArray
 
 NEUTRAL_FAMILIES = (ColorFamily.WHITE, ColorFamily.BEIGE, ColorFamily.GRAY, ColorFamily.BLACK)
 NAME_TOLERANCE = 1.0
+MAX_PALE_CHROMA = 24
+MAX_DARK_CHROMA = 12
 
 
 class Tone(StrEnum):
@@ -73,6 +75,20 @@ def get_family(color: Color) -> ColorFamily:
 
 def is_neutral(color: Color) -> bool:
     return get_family(color) in NEUTRAL_FAMILIES
+
+
+def name_color_broadly(color: Color) -> str:
+    """Return an adjective that stays true if `color` was measured with some error."""
+    tags = list_color_tags(color)
+    if Tone.DARK in tags and color.chroma < MAX_DARK_CHROMA:
+        return "dark"
+    if Tone.LIGHT in tags and color.chroma < MAX_PALE_CHROMA:
+        return "pale"
+    if Tone.NEUTRAL in tags:
+        return "neutral"
+    if Tone.WARM in tags:
+        return "warm-toned"
+    return "cool-toned" if Tone.COOL in tags else "earth-toned"
 
 
 @lru_cache(CACHE_SIZE)

@@ -4,6 +4,7 @@ An idea names an ideal color, computed from the room's own colors, and a conditi
 given an idea's reason only if it meets the condition, which is what keeps the reasons true.
 """
 
+import math
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from enum import Enum, auto
@@ -29,6 +30,8 @@ ECHO_DISTANCE = 9.5
 WARM_ECHO_HUE_DISTANCE = 13
 BLEND_DISTANCE = 4.5
 TONAL_HUE_DISTANCE = 24
+# The more chroma two colors have, the more a turn of hue shows.
+MAX_TONAL_HUE_ARC = 6.5
 TONAL_STEP_RANGE = (10, 34)
 MIN_CONTRAST = 32
 MIN_DISTINCT_DISTANCE = 11
@@ -109,7 +112,9 @@ def is_same_hue(first: Color, second: Color) -> bool:
         return is_neutral(first) == is_neutral(second)
     is_similar_chroma = abs(first.chroma - second.chroma) < 8 + 0.3 * second.chroma
     has_hues = min(first.chroma, second.chroma) > GRAY_CHROMA - 2
-    is_near = measure_hue_distance(first.hue, second.hue) < TONAL_HUE_DISTANCE
+    hue_distance = measure_hue_distance(first.hue, second.hue)
+    hue_arc = math.radians(hue_distance) * min(first.chroma, second.chroma)
+    is_near = hue_distance < TONAL_HUE_DISTANCE and hue_arc < MAX_TONAL_HUE_ARC
     return has_hues and is_similar_chroma and is_near
 
 
@@ -272,7 +277,9 @@ def _list_fallbacks(room: RoomProfile) -> Iterator[Idea]:
 
     def create_pair(feature: Feature) -> Iterator[Idea]:
         def is_apart(candidate: Candidate) -> bool:
-            return measure_name_distance(candidate.color, feature.color) > MIN_DISTINCT_DISTANCE
+            is_same_family = get_family(candidate.color) is get_family(feature.color)
+            distance = measure_name_distance(candidate.color, feature.color)
+            return distance > MIN_DISTINCT_DISTANCE and not is_same_family
 
         yield Idea(Relation.APART, -0.3, None, is_apart, (feature,))
         yield Idea(

@@ -132,7 +132,7 @@ def _score_with_direction(direction: Direction, paint: Paint) -> float:
 
 def _score_with_room(room: RoomProfile, color: Color, is_dark_requested: bool) -> float:
     wall = room.get_feature(Surface.WALL)
-    present_lightness = wall.color.lightness if wall else 70
+    present_lightness = wall.color.lightness if wall and not room.is_underexposed else 70
     ideal_lightness = present_lightness / 2 + (45 if room.is_dim else 34)
     if is_dark_requested:
         ideal_lightness = DARK_WALL_LIGHTNESS

@@ -3,7 +3,7 @@
 from pleatwise.advice.color_names import name_color
 from pleatwise.advice.ideas import Relation
 from pleatwise.advice.ranking import Match
-from pleatwise.advice.wording import Writer, describe_feature, name_feature
+from pleatwise.advice.wording import Writer, name_feature
 
 FABRIC_REASONS = {
     Relation.ECHO: (
@@ -13,9 +13,9 @@ FABRIC_REASONS = {
         "Takes its cue from {feature}",
     ),
     Relation.FLOOR: (
-        "Carries the color of {feature} up to the window",
+        "Picks up {feature}",
         "Ties the window to {feature}",
-        "Shares its tone with {feature}",
+        "Takes its color from {feature}",
     ),
     Relation.LINK: (
         "Its colors link {your} {first} and {second}",
@@ -28,12 +28,12 @@ FABRIC_REASONS = {
     ),
     Relation.DEEPER: (
         "A few shades deeper than {feature}, tone on tone",
-        "Adds depth to {feature} without a new color",
-        "A deeper tone of {feature}, to define the window softly",
+        "Adds gentle depth next to {feature}",
+        "Just deep enough to define the window against {feature}",
     ),
     Relation.LIGHTER: (
         "A few shades lighter than {feature}",
-        "Softens {feature} with a lighter tone",
+        "A lighter tone that sits softly against {feature}",
     ),
     Relation.FRAME: (
         "Frames the window in {color} against {feature}",
@@ -43,7 +43,7 @@ FABRIC_REASONS = {
     Relation.LIFT: (
         "Looks fresh and light against {feature}",
         "A light counterweight to {feature}",
-        "Brightens {feature} with {color}",
+        "Brightens the window against {feature}",
     ),
     Relation.COOL: (
         "{color} balances {feature}",
@@ -58,9 +58,9 @@ FABRIC_REASONS = {
         "A warm counterpoint to {feature}",
     ),
     Relation.COLOR: (
-        "Brings color to {feature}",
+        "Adds color against {feature}",
         "{color} reads clearly against {feature}",
-        "Uses {feature} as a backdrop for {color}",
+        "Introduces {color} against {feature}",
     ),
     Relation.PATTERN: (
         "Adds pattern to a calm room with {first}",
@@ -69,25 +69,29 @@ FABRIC_REASONS = {
     Relation.QUIET: (
         "Plain {color} rests the eye in a room full of detail",
         "Quiet enough for all the detail in {your} room",
+        "{your} room has plenty of detail, so plain {color} is enough",
     ),
     Relation.DAYLIGHT: (
         "Lets daylight into {your} room, which looks dim in the photo",
-        "Light in color and weave, for a room short of daylight",
+        "Pale enough to brighten a room that is short of light",
+        "{color} helps to lift a dim room",
+        "The photo is dim, and {color} will not darken {your} room",
     ),
     Relation.APART: (
-        "Stands apart from {feature}",
+        "{color} stands apart from {feature}",
+        "A clear change of color from {feature}",
         "Sets {color} against {feature}",
         "{color} holds its own beside {feature}",
     ),
     Relation.NEAR: (
-        "Close in tone to {feature}",
+        "Goes naturally with {feature}",
         "Sits easily beside {feature}",
-        "Keeps to the mood of {feature}",
+        "Stays in harmony with {feature}",
     ),
     Relation.DIRECTION: (
-        "The photo shows little to match, so try a {cloth}",
-        "A {cloth} to compare, as little of the room is in view",
-        "With little of the room in view, start from a {cloth}",
+        "The photo has few colors to match, so {color} can set the tone",
+        "With little in view to match, {color} is free to lead",
+        "Starts from {color}, as the photo gives few colors to follow",
     ),
 }
 
@@ -99,24 +103,32 @@ SCHEME_REASONS = {
         "Joins {your} {first} and {second}",
     ),
     Relation.BLEND: ("Quiet layers that begin with {feature}", "Stays calm and close to {feature}"),
-    Relation.DEEPER: ("Starts a few shades deeper than {feature}", "More depth for {feature}"),
+    Relation.DEEPER: ("Starts a few shades deeper than {feature}", "Adds depth next to {feature}"),
     Relation.LIGHTER: (
         "Starts a few shades lighter than {feature}",
-        "A lighter touch for {feature}",
+        "Leads with a lighter tone than {feature}",
     ),
-    Relation.FRAME: ("Strong contrast for {feature}", "{color} anchors {feature}"),
-    Relation.LIFT: ("{color} lightens {feature}", "Fresh and pale against {feature}"),
-    Relation.COOL: ("Cool contrast for {feature}", "{color} balances {feature}"),
-    Relation.WARM: ("{color} warms up {feature}", "Warmth to set against {feature}"),
-    Relation.COLOR: ("{color} brings color to {feature}", "Fresh color for {feature}"),
-    Relation.PATTERN: ("Pattern for a calm room with {first}", "A print to enliven {feature}"),
+    Relation.FRAME: ("Strong contrast with {feature}", "{color} anchors {feature}"),
+    Relation.LIFT: ("{color} stands out against {feature}", "Fresh and pale against {feature}"),
+    Relation.COOL: ("A cool contrast to {feature}", "{color} balances {feature}"),
+    Relation.WARM: (
+        "{color} warms up {feature}",
+        "Warmth to set against {feature}",
+        "{color} glows beside {feature}",
+    ),
+    Relation.COLOR: ("{color} enlivens {feature}", "Fresh color against {feature}"),
+    Relation.PATTERN: ("Pattern for a calm room with {first}", "A print to play against {feature}"),
     Relation.QUIET: (
         "Plain cloth for a room full of detail",
         "A rest from the detail in {your} room",
     ),
-    Relation.DAYLIGHT: ("Pale cloth for a room short of light", "Keeps daylight in a dim room"),
+    Relation.DAYLIGHT: (
+        "Pale cloth for a room short of light",
+        "Keeps daylight in a dim room",
+        "{color} lifts a dim room",
+    ),
     Relation.APART: ("{color} stands apart from {feature}", "Sets {color} against {feature}"),
-    Relation.NEAR: ("Sits easily with {feature}", "Starts close to {feature}"),
+    Relation.NEAR: ("Sits easily with {feature}", "In harmony with {feature}"),
     Relation.DIRECTION: ("Built around a {cloth}",),
 }
 
@@ -127,6 +139,6 @@ def write_reason(writer: Writer, reasons: dict[Relation, tuple[str, ...]], match
         reasons[match.idea.relation],
         color=name_color(match.candidate.color).name,
         cloth=match.candidate.description,
-        feature=describe_feature(features[0]) if features else "",
+        feature=writer.mention_feature(features[0]) if features else "",
         **dict(zip(("first", "second"), map(name_feature, features), strict=False)),
     )

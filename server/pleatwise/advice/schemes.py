@@ -158,8 +158,13 @@ def _build_swatches(
     colors = [candidate.color for candidate in fabrics]
     colors = extend_palette(colors, options, direction, MAX_SWATCH_COUNT)
     tints = list_tints_and_shades(lead_color)
-    if lead.idea.relation in LIGHT_RELATIONS:
+    is_pale_blend = lead.idea.relation is Relation.BLEND and Tone.LIGHT in lead.candidate.tags
+    if lead.idea.relation in LIGHT_RELATIONS or is_pale_blend:
         tints.sort(key=lambda tint: -tint.lightness)
-    colors = extend_palette(colors, tints, direction, USUAL_SWATCH_COUNT)
+        light_tints = [tint for tint in tints if tint.lightness >= MIN_LIGHT_LIGHTNESS]
+        colors = extend_palette(colors, light_tints, direction, USUAL_SWATCH_COUNT)
+        colors = extend_palette(colors, tints, direction, MIN_SWATCH_COUNT)
+    else:
+        colors = extend_palette(colors, tints, direction, USUAL_SWATCH_COUNT)
     # The strip runs between dark and light, and begins at the leading color's end.
     return sorted(colors, key=lambda color: color.lightness, reverse=lead_color.lightness > 66)

@@ -9,23 +9,24 @@ from pleatwise.imaging.material import Opacity
 from pleatwise.imaging.style import HEADINGS_BY_TREATMENT, Heading, Length, Mount, Treatment
 
 MIN_OBSTRUCTION = 0.6
-MAX_CLEAR_OBSTRUCTION = 0.25
-LOW_SILL_M = 0.35
+# Chair and table legs hide little of the wall.
+MAX_CLEAR_OBSTRUCTION = 0.1
+LOW_SILL_M = 0.25
 COUNTER_SILL_M = 0.88
-MIN_STACK_CLEARANCE_M = 0.1
+MIN_STACK_CLEARANCE_M = 0.15
 WIDE_ASPECT = 1.35
 TALL_ASPECT = 0.75
 MAX_ROMAN_WIDTH_M = 2.2
 
 _HEADING_REASONS = {
     Heading.PINCH_PLEAT: (
-        "Pinch pleats hang in full, tailored folds",
+        "Pinch pleats fall in deep, tailored folds",
         "Pinch pleats keep their shape, open or closed",
         "Sewn-in pinch pleats give a finished top edge",
     ),
     Heading.RIPPLE_FOLD: (
         "Ripple folds glide aside in even waves",
-        "Ripple folds draw one unbroken line",
+        "Ripple folds keep an even rhythm from top to hem",
         "Ripple folds stack tightly and leave the glass clear",
     ),
     Heading.GROMMET: ("Grommets make deep, simple folds", "Grommets put the rod on show"),
@@ -46,9 +47,9 @@ _HEADING_REASONS = {
     ),
 }
 _REQUESTED_LENGTH_REASONS = {
-    Length.SILL: "Ending at the sill, as you asked, leaves the wall below {your} window free",
-    Length.APRON: "Ending just below the sill, as you asked, covers the frame of {your} window",
-    Length.FLOOR: "Reaching the floor, as you asked, makes {your} window look taller",
+    Length.SILL: "The sill length that you asked for leaves the wall below {your} window free",
+    Length.APRON: "The length that you asked for ends neatly below the sill of {your} window",
+    Length.FLOOR: "The floor length that you asked for makes {your} window look taller",
 }
 _INSIDE_MOUNT_REASON = (
     "An inside mount ends at the sill and leaves the frame of {your} window in view"
@@ -68,13 +69,13 @@ def suggest_style(writer: Writer, direction: Direction) -> StyleSuggestion:
 
     heading_reason = writer.write_line(_HEADING_REASONS[heading])
     if direction.style and heading in (direction.look.heading, direction.look.fold):
-        suffixes = ("{reason}, which suits a {style} room", "{reason}, for a {style} look")
+        suffixes = ("{reason}, which suits a {style} room", "{reason}, for a {style} feel")
         heading_reason = writer.write_line(
             suffixes, reason=heading_reason, style=direction.style.adjective
         )
     sentences = [writer.write_line(length_reasons), heading_reason]
     if mount is Mount.OUTSIDE and any(it.tags == {Opacity.BLACKOUT} for it in direction.preferred):
-        sentences.append("An outside mount stops light at the edges")
+        sentences.append("An outside mount lets less light in at the edges")
     return StyleSuggestion(
         treatment=treatment,
         heading=heading,
@@ -100,7 +101,7 @@ def _list_roman_reasons(window: WindowProfile | None, direction: Direction) -> t
             "The space below {your} window is in use, so a roman shade fits better than panels",
         )
     if window.side_clearance < MIN_STACK_CLEARANCE_M:
-        return ("There is little wall beside {your} window, and a roman shade needs none",)
+        return ("There is little wall on one side of {your} window, and a roman shade needs none",)
     return ()
 
 
@@ -144,8 +145,8 @@ def _list_floor_length_reasons(window: WindowProfile | None) -> tuple[str, ...]:
         return ("Floor-length panels suit most rooms; no window was found to measure",)
     if _is_low(window):
         return (
-            "{your} window reaches low, so the panels should meet the floor",
-            "With glass this close to the floor, only full-length panels cover {your} window",
+            "{your} window comes close to the floor, so full-length panels suit it best",
+            "With glass this close to the floor, {your} window calls for full-length panels",
         )
     if _is_wide(window):
         return (
@@ -157,18 +158,18 @@ def _list_floor_length_reasons(window: WindowProfile | None) -> tuple[str, ...]:
         return (
             "Floor-length panels hung past the frame make {your} narrow window look wider",
             "{your} window is tall and narrow, and floor-length panels give it width",
-            "Long panels that rest on the wall, not the glass, widen {your} narrow window",
+            "Long panels that open clear of the glass make {your} narrow window look wider",
         )
     if _is_obstructed(window):
         return (
             "Floor-length panels can fall behind the furnishings in front of {your} window",
             "Floor-length panels make a backdrop for the furnishings in front of {your} window",
-            "Panels can reach the floor if the furnishings stand a little off {your} window",
+            "Panels can reach the floor if the furnishings stand a little away from {your} window",
         )
     if window.obstruction is not None and window.obstruction < MAX_CLEAR_OBSTRUCTION:
         return (
-            "There is space below {your} window for panels to reach the floor",
-            "Little stands below {your} window, which leaves room for floor-length panels",
+            "The wall just below {your} window is clear, so panels can hang to the floor",
+            "Nothing crowds the wall just below {your} window, so panels can reach the floor",
         )
     return (
         "Floor-length panels make {your} window look taller",

@@ -2,10 +2,15 @@
 
 import hashlib
 import re
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from pleatwise.advice.room.profile import Feature, RoomProfile, Surface
+
+# A floor of less chroma is as likely a rug.
+MIN_BARE_FLOOR_CHROMA = 20
+MAX_NAMED_MENTION_COUNT = 2
 
 _SURFACE_NOUNS = {
     Surface.WALL: "walls",
@@ -25,6 +30,19 @@ class Writer:
     room: RoomProfile
     is_professional: bool = False
     _used_phrases: list[str] = field(default_factory=list)
+    _mention_counts: Counter[Feature] = field(default_factory=Counter)
+
+    def mention_feature(self, feature: Feature) -> str:
+        """Describe `feature`. A surface's main color is left out once it is familiar."""
+        self._mention_counts[feature] += 1
+        is_familiar = self._mention_counts[feature] > MAX_NAMED_MENTION_COUNT
+        is_main_color = feature == self.room.get_feature(feature.surface)
+        if is_familiar and is_main_color and feature.surface in (Surface.WALL, Surface.FURNITURE):
+            return f"{{your}} {_SURFACE_NOUNS[feature.surface]}"
+        return _describe_feature(feature)
+
+    def has_mentioned(self, feature: Feature) -> bool:
+        return feature in self._mention_counts
 
     def write_line(self, templates: Sequence[str], **values: str) -> str:
         """Fill one of `templates`. Both they and `values` may contain "{your}"."""
@@ -44,10 +62,14 @@ class Writer:
         return phrase
 
 
-def describe_feature(feature: Feature) -> str:
-    """For example "{your} beige walls" or "the navy in {your} furnishings"."""
+def _describe_feature(feature: Feature) -> str:
+    """For example "{your} beige walls" or "the pale tones in {your} furnishings"."""
+    name = feature.color_name
+    noun = f"{name.removesuffix('-toned')} tones" if feature.is_ambiguous else name
     if feature.surface is Surface.FURNITURE:
-        return f"the {feature.color_name} in {{your}} furnishings"
+        return f"the {noun} in {{your}} furnishings"
+    if feature.surface is Surface.FLOOR and feature.color.chroma < MIN_BARE_FLOOR_CHROMA:
+        return f"the {noun} underfoot"
     return f"{{your}} {name_feature(feature)}"
 
 

@@ -4,8 +4,11 @@ from collections.abc import Callable, Collection
 from dataclasses import dataclass, field
 from typing import Any
 
-from pleatwise.advice.concept import create_concept
-from pleatwise.advice.concept_image import OPENING_STATES, render_concept
+from pleatwise.advice.concept_image import (
+    OPENING_STATES,
+    create_concept_and_background,
+    render_treatment,
+)
 from pleatwise.advice.direction.parsing import parse_direction
 from pleatwise.advice.results import COLOR_SCHEMES
 from pleatwise.advice.schemes import create_schemes
@@ -81,10 +84,12 @@ def produce_schemes(job: Job) -> Product:
 def produce_concept(job: Job) -> Product:
     writer = create_writer(job.context, job.generation.project, job.scene)
     direction = parse_direction(job.generation.direction)
-    concept = create_concept(writer, direction, load_candidates(job.context))
+    concept, background = create_concept_and_background(
+        job.generator, job.photo, job.scene, writer, direction, load_candidates(job.context)
+    )
     fabric_id = concept.fabric.fabric_id
     material = _load_materials(job.context, [fabric_id])[fabric_id]
-    image = render_concept(job.generator, job.photo, job.scene, concept, direction, material)
+    image = render_treatment(job.generator, background, job.scene, concept, direction, material)
     opening_state = OPENING_STATES[concept.style.treatment]
     columns = {
         **concept.style.model_dump(exclude={"reason"}),

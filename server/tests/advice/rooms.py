@@ -56,6 +56,10 @@ def create_profile(
     return RoomProfile(features, **defaults | other_fields)
 
 
+def mark_ambiguous(room):
+    return replace(room, features=tuple(replace(it, is_ambiguous=True) for it in room.features))
+
+
 BEIGE_ROOM = create_profile()
 GRAY_ROOM = create_profile("#CFD0CF", "#8A8884", "#4A494C", "#5F8A4A", warmth=0, busyness=0.2)
 DARK_ROOM = create_profile("#3F5548", "#493B33", "#964735", brightness=0.25, busyness=0.8)

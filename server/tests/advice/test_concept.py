@@ -1,4 +1,5 @@
 import re
+from dataclasses import replace
 
 import pytest
 
@@ -7,9 +8,19 @@ from pleatwise.advice.concept import create_concept
 from pleatwise.advice.direction.parsing import parse_direction
 from pleatwise.advice.errors import TooFewOptionsError
 from pleatwise.advice.notes.writing import TEMPLATES
+from pleatwise.advice.paints import WALL_PAINTS
 from pleatwise.advice.room.profile import Surface
+from pleatwise.advice.titles import TITLES
 from pleatwise.advice.wording import Writer
-from tests.advice.rooms import BEIGE_ROOM, CANDIDATES, DARK_ROOM, EMPTY_ROOM, GRAY_ROOM
+from tests.advice.rooms import (
+    BEIGE_ROOM,
+    CANDIDATES,
+    DARK_ROOM,
+    EMPTY_ROOM,
+    GRAY_ROOM,
+    create_profile,
+    mark_ambiguous,
+)
 
 
 def create(room, text=None):
@@ -91,3 +102,62 @@ def test_room_without_visible_surfaces_gets_no_claims_about_them():
 def test_direction_that_excludes_every_fabric_is_refused():
     with pytest.raises(TooFewOptionsError):
         create(BEIGE_ROOM, "no solids, no texture, no prints")
+
+
+@pytest.mark.parametrize("room", [BEIGE_ROOM, GRAY_ROOM, DARK_ROOM])
+def test_notes_name_the_paint_at_most_twice(room):
+    concept = create(room, "modern")
+    notes = [
+        concept.wall.note,
+        concept.trim.note,
+        *concept.furniture_notes,
+        *concept.lighting_notes,
+    ]
+
+    assert " ".join(notes).count(concept.wall.name) <= 2
+
+
+def test_wall_note_does_not_repeat_a_feature():
+    concept = create(create_profile(floor=None, furniture="#B08D62"), "blue walls")
+
+    assert "golden brown in your furnishings" in concept.furniture_notes[0]
+    assert "furnishings" not in concept.wall.note
+
+
+def test_fabric_that_matches_the_furniture_is_not_repeated_again():
+    notes = " ".join(create(BEIGE_ROOM, "navy").furniture_notes)
+
+    assert re.search("no need for more|need not match", notes)
+
+
+def test_furniture_of_another_hue_is_not_said_to_blend_in():
+    note = create(create_profile(furniture="#CC8A3A"), "light blue walls").furniture_notes[0]
+
+    assert re.search("contrast|set off", note)
+
+
+def test_small_object_gets_no_furnishing_note():
+    sofa = BEIGE_ROOM.get_feature(Surface.FURNITURE)
+    room = replace(BEIGE_ROOM, features=(replace(sofa, share=0.01),))
+
+    assert "furnishings" not in " ".join(create(room).furniture_notes)
+
+
+def test_paint_is_not_called_more_muted_than_an_ambiguous_wall():
+    room = create_profile(wall="#EFC690")
+
+    assert "muted" in create(room, "beige walls").wall.note
+    assert "muted" not in create(mark_ambiguous(room), "beige walls").wall.note
+
+
+def test_underexposed_walls_get_a_lighter_paint_than_dark_walls():
+    underexposed_paint = Color.from_hex(create(DARK_ROOM).wall.hex)
+    dim_paint = Color.from_hex(create(replace(DARK_ROOM, brightness=0.35)).wall.hex)
+
+    assert underexposed_paint.lightness > dim_paint.lightness
+
+
+def test_no_title_is_the_name_of_a_paint():
+    titles = {title for options in TITLES.values() for title in options}
+
+    assert titles.isdisjoint(paint.name for paint in WALL_PAINTS)

@@ -3,8 +3,9 @@ from itertools import combinations
 
 import pytest
 
-from pleatwise.advice.color import measure_differences
+from pleatwise.advice.color import Color, measure_differences
 from pleatwise.advice.direction.parsing import parse_direction
+from pleatwise.advice.ideas import is_same_hue
 from pleatwise.advice.recommender import recommend_fabrics
 from pleatwise.advice.wording import Writer
 from tests.advice.rooms import (
@@ -15,6 +16,7 @@ from tests.advice.rooms import (
     GRAY_ROOM,
     ROOMS,
     create_profile,
+    mark_ambiguous,
 )
 
 
@@ -24,6 +26,10 @@ def recommend(room=BEIGE_ROOM, text=None, is_professional=False):
 
 def list_fabrics(room=BEIGE_ROOM, text=None):
     return [CANDIDATES_BY_ID[it.fabric_id].fabric for it in recommend(room, text).fabrics]
+
+
+def join_reasons(room, text=None):
+    return " ".join(suggestion.reason for suggestion in recommend(room, text).fabrics)
 
 
 @pytest.mark.parametrize("room", ROOMS)
@@ -120,3 +126,34 @@ def test_olive_is_not_called_a_tone_of_beige():
     reasons = " ".join(it.reason for it in recommend(BEIGE_ROOM, "olive").fabrics[:2])
 
     assert not re.search("tone on tone|deeper|new color", reasons)
+
+
+def test_bronze_is_not_a_tone_of_rosy_brown():
+    assert not is_same_hue(Color.from_hex("#8A6C45"), Color.from_hex("#BB8E7B"))
+
+
+def test_ambiguous_colors_have_broad_names():
+    reasons = join_reasons(mark_ambiguous(create_profile(floor=None, furniture="#B08D62")))
+
+    assert "your pale walls" in reasons
+    assert "the warm tones in your furnishings" in reasons
+
+
+def test_color_of_the_walls_is_named_only_twice():
+    reasons = join_reasons(create_profile(floor=None, furniture=None))
+
+    assert reasons.count("your beige walls") == 2
+    assert "your walls" in reasons
+
+
+def test_floor_that_may_be_a_rug_is_not_called_a_floor():
+    reasons = join_reasons(create_profile(None, "#9E8E7D", None))
+
+    assert "the taupe underfoot" in reasons
+    assert "floor" not in reasons
+
+
+def test_blue_is_not_said_to_stand_apart_from_blue():
+    first = recommend(create_profile(None, None, "#9DB4C8"), "navy").fabrics[0]
+
+    assert not re.search("apart|against|holds its own", first.reason)

@@ -3,15 +3,22 @@ from dataclasses import replace
 import numpy as np
 import pytest
 
+from pleatwise.advice.color_names import is_neutral
 from pleatwise.advice.room.analysis import analyze_room
 from pleatwise.advice.room.profile import Surface
 from pleatwise.imaging.color import decode_srgb, encode_srgb
 from pleatwise.imaging.scene.description import SurfaceClass, Window
-from tests.advice.rooms import CUSHION, draw_room
+from tests.advice.rooms import CEILING, CUSHION, GLASS, draw_room
+
+PICTURE = np.s_[150:210, 480:560]
 
 
 def list_names(room):
     return [(feature.surface, feature.color_name) for feature in room.features]
+
+
+def name_wall(photo, scene):
+    return analyze_room(photo, scene).get_feature(Surface.WALL).color_name
 
 
 def apply_light(photo, light):
@@ -69,6 +76,95 @@ def test_gray_wall_stays_gray_under_colored_light(light):
 
     assert "gray" in wall.color_name
     assert wall.color.chroma < 5
+
+
+@pytest.mark.parametrize(
+    ("wall", "expected_name"),
+    [("#D8DADA", "pale"), ("#D5CDC2", "pale"), ("#EBEBEB", "white"), ("#B5AB80", "khaki")],
+)
+def test_wall_gets_an_exact_name_only_away_from_a_boundary(wall, expected_name):
+    assert name_wall(*draw_room(wall=wall)) == expected_name
+
+
+def test_wall_is_not_called_white_without_a_ceiling_to_compare():
+    photo, scene = draw_room(wall="#EBEBEB")
+    scene.class_map[CEILING] = SurfaceClass.WALL
+
+    assert name_wall(photo, scene) == "pale"
+
+
+def test_wall_of_the_color_of_a_lamplit_ceiling_has_a_broad_name():
+    photo, scene = draw_room(wall="#E3A35F")
+    photo[CEILING] = (232, 172, 108)
+
+    assert name_wall(photo, scene) == "warm-toned"
+
+
+def test_very_dark_photo_has_no_exact_names_and_is_not_calm():
+    photo, scene = draw_room(sofa="#8A8884")
+    photo[CUSHION] = (232, 131, 42)
+
+    room = analyze_room(apply_light(photo, (0.1,) * 3), scene)
+
+    assert {feature.is_ambiguous for feature in room.features} == {True}
+    assert not room.is_calm
+
+
+def test_faint_tint_on_furniture_is_not_a_color():
+    furniture = analyze_room(*draw_room(sofa="#2F3528")).get_feature(Surface.FURNITURE)
+
+    assert furniture.color_name == "dark"
+    assert is_neutral(furniture.color)
+
+
+def test_walls_with_a_second_hue_are_not_named():
+    photo, scene = draw_room(wall="#C97635")
+    photo[60:400, 520:] = (124, 153, 88)
+
+    assert analyze_room(photo, scene).get_feature(Surface.WALL) is None
+
+
+def test_colored_patch_of_bare_wall_is_not_an_accent():
+    photo, scene = draw_room()
+    photo[PICTURE] = (188, 40, 40)
+
+    assert analyze_room(photo, scene).get_feature(Surface.ACCENT) is None
+
+
+def test_colored_picture_is_an_accent():
+    photo, scene = draw_room()
+    photo[PICTURE] = (188, 40, 40)
+    fixture_map = np.zeros_like(scene.foreground)
+    fixture_map[PICTURE] = 255
+
+    room = analyze_room(photo, replace(scene, fixture_map=fixture_map))
+
+    assert room.get_feature(Surface.ACCENT).color_name == "red"
+
+
+def test_view_mistaken_for_foreground_is_not_a_feature():
+    photo, scene = draw_room()
+    scene.foreground[GLASS] = 255
+
+    assert list_names(analyze_room(photo, scene)) == list_names(analyze_room(*draw_room()))
+
+
+def test_tiny_green_patch_is_not_an_accent():
+    photo, scene = draw_room(sofa="#8A8884")
+    photo[CUSHION] = (50, 110, 88)
+
+    assert analyze_room(photo, scene).get_feature(Surface.ACCENT) is None
+
+
+def test_sliver_of_floor_is_not_named():
+    photo, scene = draw_room()
+    scene.class_map[400:, 160:] = SurfaceClass.FOREGROUND
+
+    assert analyze_room(photo, scene).get_feature(Surface.FLOOR) is None
+
+
+def test_floor_bleached_to_light_gray_is_not_named():
+    assert analyze_room(*draw_room(floor="#CBCCCE")).get_feature(Surface.FLOOR) is None
 
 
 def test_underexposed_room_is_dim_and_keeps_its_wall_color():

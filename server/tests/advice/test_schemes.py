@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from pleatwise.advice.color import Color, measure_differences
@@ -5,7 +7,14 @@ from pleatwise.advice.direction.parsing import parse_direction
 from pleatwise.advice.errors import TooFewOptionsError
 from pleatwise.advice.schemes import create_schemes
 from pleatwise.advice.wording import Writer
-from tests.advice.rooms import BEIGE_ROOM, CANDIDATES, CANDIDATES_BY_ID, GRAY_ROOM, ROOMS
+from tests.advice.rooms import (
+    BEIGE_ROOM,
+    CANDIDATES,
+    CANDIDATES_BY_ID,
+    GRAY_ROOM,
+    ROOMS,
+    create_profile,
+)
 
 each_room = pytest.mark.parametrize("room", ROOMS)
 each_direction = pytest.mark.parametrize("text", [None, "minimal", "navy", "sheer, no white"])
@@ -67,3 +76,10 @@ def test_different_rooms_share_no_scheme():
 def test_two_fabrics_are_too_few():
     with pytest.raises(TooFewOptionsError):
         create(BEIGE_ROOM, candidates=CANDIDATES[:2])
+
+
+def test_scheme_that_blends_with_pale_walls_has_no_dark_swatch():
+    schemes = create(create_profile("#DCD3C6", None, None), "minimal")
+
+    [blend] = [it for it in schemes if re.match("Quiet layers|Stays calm", it.reason)]
+    assert min(Color.from_hex(swatch).lightness for swatch in blend.swatches) > 45

@@ -75,3 +75,11 @@ def test_inside_mount_ends_at_the_sill():
     style = suggest_for_window("floor length, inside mount")
 
     assert (style.mount, style.length) == ("inside", "sill")
+
+
+def test_wall_behind_chair_legs_is_not_called_clear():
+    assert "below your window" not in suggest_for_window(obstruction=0.15).reason
+
+
+def test_knee_high_sill_is_not_called_close_to_the_floor():
+    assert "close to the floor" not in suggest_for_window(sill_height=0.3).reason

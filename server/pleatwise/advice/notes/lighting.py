@@ -5,8 +5,8 @@ from pleatwise.advice.notes.writing import NoteWriter
 from pleatwise.catalog.attributes import Fiber
 
 DEFAULT_LAMPS = (
-    "a shaded floor lamp",
-    "a table lamp with a fabric shade",
+    "a floor lamp",
+    "a shaded table lamp",
     "a plug-in sconce",
     "a small uplight",
 )
@@ -24,7 +24,7 @@ def write_lighting_notes(notes: NoteWriter) -> list[str]:
 
 
 def _choose_bulbs(notes: NoteWriter) -> str:
-    tones = list_color_tags(notes.wall.color)
+    tones = list_color_tags(notes.wall.color) if notes.is_repainted else frozenset()
     if Tone.DARK in tones:
         return "dark_paint"
     if Tone.COOL in tones:

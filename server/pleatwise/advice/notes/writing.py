@@ -8,7 +8,7 @@ from pleatwise.advice.candidates import Candidate
 from pleatwise.advice.color_names import name_color
 from pleatwise.advice.direction.direction import Direction
 from pleatwise.advice.paints import Paint
-from pleatwise.advice.room.profile import RoomProfile
+from pleatwise.advice.room.profile import Feature, RoomProfile
 from pleatwise.advice.wording import Writer
 
 TEMPLATES: dict[str, dict[str, list[str]]] = tomllib.loads(
@@ -18,24 +18,27 @@ TEMPLATES: dict[str, dict[str, list[str]]] = tomllib.loads(
 
 @dataclass(frozen=True)
 class NoteWriter:
-    """`wall` and `fabric` are the concept's choices."""
+    """`wall` and `fabric` are the concept's choices. If `is_repainted`, it shows `wall`."""
 
     writer: Writer
     direction: Direction
     wall: Paint
     fabric: Candidate
+    is_repainted: bool
 
     @property
     def room(self) -> RoomProfile:
         return self.writer.room
 
+    def write_about(self, feature: Feature, note: str, situation: str, **values: str) -> str:
+        phrase = self.writer.mention_feature(feature)
+        return self.write_sentence(note, situation, feature=phrase, **values)
+
     def write_sentence(self, note: str, situation: str, **values: str) -> str:
         return self.writer.write_line(
             TEMPLATES[note][situation],
             paint=self.wall.name,
-            walls=self.writer.choose_phrase(
-                [f"the {self.wall.name} walls", "the new walls"], key=note
-            ),
+            walls="the new walls" if self.is_repainted else "the walls",
             fabric=self.fabric.fabric.name,
             cloth=f"the {self.fabric.cloth_name}",
             color=name_color(self.fabric.color).name,

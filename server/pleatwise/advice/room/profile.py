@@ -6,13 +6,14 @@ from enum import StrEnum
 from functools import cached_property
 
 from pleatwise.advice.color import Color
-from pleatwise.advice.color_names import is_neutral, name_color
+from pleatwise.advice.color_names import is_neutral, name_color, name_color_broadly
 
+UNDEREXPOSED_BRIGHTNESS = 0.3
 DIM_BRIGHTNESS = 0.39
 BRIGHT_BRIGHTNESS = 0.6
 WARM_WARMTH = 0.55
 COOL_WARMTH = 0.17
-CALM_BUSYNESS = 0.36
+CALM_BUSYNESS = 0.33
 BUSY_BUSYNESS = 0.58
 
 
@@ -27,14 +28,20 @@ class Surface(StrEnum):
 
 @dataclass(frozen=True)
 class Feature:
-    """A color of the room under neutral light. `share` is its fraction of the visible interior."""
+    """A color of the room under neutral light. `share` is its fraction of the visible interior.
+
+    If `is_ambiguous`, the photo does not settle the color's name, and the text uses a broad one.
+    """
 
     surface: Surface
     color: Color
     share: float
+    is_ambiguous: bool = False
 
     @property
     def color_name(self) -> str:
+        if self.is_ambiguous:
+            return name_color_broadly(self.color)
         name = name_color(self.color)
         return name.name if self.surface is Surface.ACCENT else name.surface_name
 
@@ -88,6 +95,10 @@ class RoomProfile:
         return sorted(features, key=lambda feature: -feature.prominence)
 
     @property
+    def is_underexposed(self) -> bool:
+        return self.brightness < UNDEREXPOSED_BRIGHTNESS
+
+    @property
     def is_dim(self) -> bool:
         return self.brightness < DIM_BRIGHTNESS
 
@@ -109,7 +120,8 @@ class RoomProfile:
 
     @property
     def is_calm(self) -> bool:
-        return self.busyness < CALM_BUSYNESS
+        """An underexposed photo has few edges, whatever the room holds."""
+        return self.busyness < CALM_BUSYNESS and not self.is_underexposed
 
     @property
     def is_busy(self) -> bool:
