@@ -73,6 +73,7 @@ def test_every_template_has_only_known_fields():
     known_fields = {"your", "paint", "walls", "fabric", "cloth", "color", "description"}
     fields_by_note = {
         "wall_change": {"feature", "change", "paint_color"},
+        "wall_relation": {"feature", "subject"},
         "trim": {"trim_temperature"},
         "style": {"style", "materials"},
         "light_level": {"lamp"},
@@ -124,10 +125,16 @@ def test_wall_note_does_not_repeat_a_feature():
     assert "furnishings" not in concept.wall.note
 
 
+def test_wall_note_has_a_subject_where_the_old_walls_are_unknown():
+    concept = create(create_profile(wall=None))
+
+    assert "this paint" in concept.wall.note.lower()
+
+
 def test_fabric_that_matches_the_furniture_is_not_repeated_again():
     notes = " ".join(create(BEIGE_ROOM, "navy").furniture_notes)
 
-    assert re.search("no need for more|need not match", notes)
+    assert re.search("has enough|need not match|in the room already", notes)
 
 
 def test_furniture_of_another_hue_is_not_said_to_blend_in():

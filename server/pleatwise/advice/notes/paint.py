@@ -20,7 +20,7 @@ def write_wall_note(notes: NoteWriter) -> str:
         return " ".join(notes.write_sentence("wall_kept", it) for it in ("reason", "placement"))
     present = notes.room.get_feature(Surface.WALL)
     sentences = [
-        _write_relation(notes),
+        _write_relation(notes, subject="it" if present else "this paint"),
         notes.write_sentence("wall_finish", _choose_finish(notes, present)),
     ]
     return " ".join([_write_change(notes, present), *sentences] if present else sentences)
@@ -68,7 +68,7 @@ def _list_comparatives(wall: Feature, new: Color) -> list[str]:
     return [more if step > 0 else less for step, limit, more, less in changes if abs(step) > limit]
 
 
-def _write_relation(notes: NoteWriter) -> str:
+def _write_relation(notes: NoteWriter, subject: str) -> str:
     color = notes.wall.color
     unmentioned = tuple(it for it in notes.room.features if not notes.writer.has_mentioned(it))
     room = replace(notes.room, features=unmentioned)
@@ -77,8 +77,8 @@ def _write_relation(notes: NoteWriter) -> str:
     elif feature := find_opposed_feature(room, color):
         situation = "warming" if Tone.WARM in list_color_tags(color) else "cooling"
     else:
-        return notes.write_sentence("wall_relation", "backdrop")
-    return notes.write_about(feature, "wall_relation", situation)
+        return notes.write_sentence("wall_relation", "backdrop", subject=subject)
+    return notes.write_about(feature, "wall_relation", situation, subject=subject)
 
 
 def _choose_finish(notes: NoteWriter, present: Feature | None) -> str:
