@@ -7,6 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
+from pleatwise.imaging.paint.tensors import Finish
 from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.scene.tensors import OUTPUT_STRIDE
 from training.sampler import Sampler
@@ -88,6 +89,39 @@ def add_wall_streaks(sampler: Sampler, crop: LabelledImage) -> RgbImage:
     )
 
 
+def add_sun_patch(sampler: Sampler, crop: LabelledImage) -> RgbImage:
+    """Brighten a skewed grid of panes or slats, on everything but the ceiling and windows."""
+    classes = crop.labels[Label.SURFACE_CLASS]
+    height, width = classes.shape
+    panes = np.full((48, 48), 255, np.uint8)
+    panes[:: sampler.choice([4, 6, 24, 48])] = panes[:, :: sampler.choice([16, 24, 48])] = 0
+    transform = np.array(
+        [
+            [sampler.uniform(0.15, 0.7), sampler.gauss(0, 0.1), sampler.uniform(-10, width - 10)],
+            [sampler.gauss(0, 0.25), sampler.uniform(0.4, 1.2), sampler.uniform(0, height / 2)],
+        ]
+    )
+    skewed = cv2.warpAffine(panes, transform, (width, height)).astype(np.float32) / 255
+    blurred = cv2.GaussianBlur(skewed, (0, 0), sampler.draw_log_uniform(0.3, 2))
+    patch = blurred * ~np.isin(classes, (SurfaceClass.CEILING, SurfaceClass.WINDOW))
+    gains = np.array([1, 0.92, sampler.uniform(0.55, 1)], np.float32) * sampler.uniform(0.15, 1)
+    return _scale_levels(crop.image, 1 + patch[..., None] * gains)
+
+
+def add_colored_light(sampler: Sampler, image: RgbImage) -> RgbImage:
+    """Vary the light smoothly between dim and bright, and between lamplight and daylight."""
+    warmth, level = (sampler.draw_noise((16, 12), 4, 3)[..., None] for _ in range(2))
+    cast = np.array([1, 0, -1.5], np.float32) * sampler.uniform(0, 0.08)
+    return _scale_levels(image, np.exp(warmth * cast + level * sampler.uniform(0, 0.2)))
+
+
+def recolor_walls(sampler: Sampler, crop: LabelledImage) -> RgbImage:
+    """Tint the painted walls, to keep a real photo from being memorized."""
+    is_paint = (crop.labels[Label.FINISH] == Finish.PAINT).astype(np.float32)
+    tint = sampler.draw_color(0.5, 0.5) ** (1 / 2.2) * 1.15
+    return _scale_levels(crop.image, 1 + is_paint[..., None] * (tint - 1))
+
+
 def vary_colors(sampler: Sampler, image: RgbImage, amount: float) -> RgbImage:
     """Vary saturation, white balance, gamma, sharpness and noise; `amount` runs from 0 to 1."""
     saturation = sampler.uniform(1 - 0.8 * amount, 1 + 0.4 * amount)
@@ -105,6 +139,12 @@ def vary_colors(sampler: Sampler, image: RgbImage, amount: float) -> RgbImage:
     return _clip_levels(
         pixels + (pixels - blurred) * sharpness + noise * (12 * sampler.random() ** 3)
     )
+
+
+def _scale_levels(image: RgbImage, gains: FloatArray) -> RgbImage:
+    """`gains` may have a lower resolution."""
+    enlarged = cv2.resize(gains.astype(np.float32), image.shape[1::-1])
+    return np.asarray(cv2.multiply(image, enlarged, dtype=cv2.CV_8U), np.uint8)
 
 
 def _clip_levels(pixels: NDArray[np.number]) -> RgbImage:

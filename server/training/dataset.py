@@ -1,6 +1,5 @@
 """Batches that mix synthetic views with labelled real photos."""
 
-import json
 from collections import deque
 from dataclasses import dataclass, replace
 from pathlib import Path
@@ -8,42 +7,33 @@ from pathlib import Path
 import cv2
 import numpy as np
 import torch
-from numpy.typing import NDArray
 
-from pleatwise.imaging.arrays import RgbImage
+from pleatwise.imaging.paint.tensors import Finish, encode_colors
 from pleatwise.imaging.scene.description import SurfaceClass
-from pleatwise.imaging.scene.resizing import resize_image
 from pleatwise.imaging.scene.tensors import INPUT_MULTIPLE, normalize_image
 from training.augmentation import (
     LabelledImage,
+    add_colored_light,
     add_photo_detail,
+    add_sun_patch,
     add_wall_shadows,
     add_wall_streaks,
     crop_image,
+    recolor_walls,
     vary_colors,
 )
-from training.cache import load_cached
 from training.exposure import expose_view
 from training.exterior import draw_exterior
-from training.photos import read_backgrounds, read_photo
-from training.regions import UNLABELLED, load_class_map
+from training.real_photos import RealPhotos, label_background
 from training.sampler import Sampler
 from training.view import Label, load_view
 
 CROP_SIZES = [(224, 160), (224, 160), (224, 192), (192, 192), (192, 224), (256, 192)]
-SYNTHETIC_COUNT, WINDOW_PHOTO_COUNT, OTHER_PHOTO_COUNT = 11, 2, 3
-FRESH_EXPOSURES_PER_BATCH = 5
+SYNTHETIC_COUNT, WINDOW_PHOTO_COUNT, OTHER_PHOTO_COUNT = 9, 3, 4
+FRESH_EXPOSURES_PER_BATCH = 4
 """Lighting a view costs a fifth of training on it, so exposures are reused from a pool."""
 EXPOSURE_POOL_SIZE = 400
-PHOTO_SHORT_SIDE = 256
 DETAIL_STRENGTH_BY_CLASS = np.array([0.4, 0.9, 0.1, 0.4, 0.3, 0.8], np.float32)
-
-
-@dataclass(frozen=True)
-class RealPhotos:
-    with_windows: list[LabelledImage]
-    without_windows: list[LabelledImage]
-    backgrounds: list[RgbImage]
 
 
 @dataclass(frozen=True)
@@ -51,28 +41,8 @@ class Batch:
     """The first `SYNTHETIC_COUNT` rows are synthetic."""
 
     images: torch.Tensor
+    colors: torch.Tensor
     labels: torch.Tensor
-
-
-def load_real_photos(photo_directory: Path, cache_directory: Path) -> RealPhotos:
-    return load_cached(cache_directory / "photos.pickle", lambda: _read_photos(photo_directory))
-
-
-def _read_photos(photo_directory: Path) -> RealPhotos:
-    photos = RealPhotos([], [], read_backgrounds(photo_directory))
-    for entry in json.loads((photo_directory / "training/labels.json").read_text()):
-        photo = read_photo(photo_directory / "training" / entry["file"])
-        scale = PHOTO_SHORT_SIDE / min(photo.shape[:2])
-        size = (round(photo.shape[1] * scale), round(photo.shape[0] * scale))
-        class_map = cv2.resize(
-            load_class_map(entry["file"], photo), size, interpolation=cv2.INTER_NEAREST_EXACT
-        )
-        labelled = _label_photo(resize_image(photo, size), np.asarray(class_map, np.uint8))
-        for index, window in enumerate(entry["windows"]):
-            corners = np.rint(np.array(window["corners"]) * size - 0.5).astype(np.int32)
-            cv2.fillPoly(labelled.labels[Label.WINDOW], [corners], index + 1)
-        (photos.with_windows if entry["windows"] else photos.without_windows).append(labelled)
-    return photos
 
 
 class BatchSource:
@@ -87,9 +57,9 @@ class BatchSource:
         self.exposures.extend(self._expose_next_view() for _ in range(FRESH_EXPOSURES_PER_BATCH))
         sources = sampler.sample(self.exposures, SYNTHETIC_COUNT)
         sources += sampler.sample(photos.with_windows, WINDOW_PHOTO_COUNT)
-        sources += sampler.sample(photos.without_windows, OTHER_PHOTO_COUNT)
-        if sampler.draw_boolean(0.5):
-            sources[-1] = _label_photo(sampler.choice(photos.backgrounds), UNLABELLED)
+        sources += sampler.sample(photos.others, OTHER_PHOTO_COUNT)
+        if sampler.draw_boolean(0.3):
+            sources[-1] = label_background(sampler.choice(photos.backgrounds))
         width, height = (
             round(side * crop_scale / INPUT_MULTIPLE) * INPUT_MULTIPLE
             for side in sampler.choice(CROP_SIZES)
@@ -97,8 +67,9 @@ class BatchSource:
         size = (width, height)
         samples = [self._augment_crop(crop_image(sampler, source, size)) for source in sources]
         images = torch.from_numpy(np.stack([normalize_image(sample.image) for sample in samples]))
+        colors = torch.from_numpy(np.stack([encode_colors(sample.image) for sample in samples]))
         labels = torch.from_numpy(np.stack([sample.labels for sample in samples]))
-        return Batch(images.contiguous(memory_format=torch.channels_last), labels)
+        return Batch(images.contiguous(memory_format=torch.channels_last), colors, labels)
 
     def _expose_next_view(self) -> LabelledImage:
         """List the directory once per epoch, so that views rendered meanwhile join in."""
@@ -116,13 +87,19 @@ class BatchSource:
             crop = replace(crop, image=add_wall_shadows(sampler, crop))
         if not crop.is_real and sampler.draw_boolean(0.2):
             crop = replace(crop, image=add_wall_streaks(sampler, crop))
+        if crop.is_real and sampler.draw_boolean(0.2):
+            crop = replace(crop, image=recolor_walls(sampler, crop))
+        if sampler.draw_boolean(0.25):
+            crop = replace(crop, image=add_sun_patch(sampler, crop))
+        if sampler.draw_boolean(0.4):
+            crop = replace(crop, image=add_colored_light(sampler, crop.image))
         image, size = crop.image, crop.image.shape[1::-1]
         if crop.is_real and sampler.draw_boolean(0.3):
             crop = self._paste_furniture(crop)
             image = crop.image
         elif not crop.is_real and sampler.draw_boolean(0.5):
             strength = cv2.resize(DETAIL_STRENGTH_BY_CLASS[crop.labels[Label.SURFACE_CLASS]], size)
-            photo = sampler.choice(self.photos.without_windows).image
+            photo = sampler.choice(self.photos.others).image
             image = add_photo_detail(
                 sampler, image, photo, np.asarray(strength * sampler.uniform(0.1, 0.7), np.float32)
             )
@@ -138,11 +115,6 @@ class BatchSource:
         alpha = cv2.resize(is_furniture.astype(np.float32), (width, height))
         labels = crop.labels.copy()
         labels[Label.SURFACE_CLASS][is_furniture] = SurfaceClass.FOREGROUND
+        labels[Label.FINISH][is_furniture] = Finish.NONE
         image = cv2.blendLinear(donor.image, crop.image, alpha, 1 - alpha)
         return LabelledImage(np.asarray(image, np.uint8), labels, is_real=True)
-
-
-def _label_photo(image: RgbImage, class_map: NDArray[np.uint8] | int) -> LabelledImage:
-    labels = np.zeros((len(Label), *image.shape[:2]), np.uint8)
-    labels[Label.SURFACE_CLASS] = class_map
-    return LabelledImage(image, labels, is_real=True)

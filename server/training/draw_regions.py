@@ -10,35 +10,37 @@ import cv2
 import numpy as np
 
 from pleatwise.imaging.arrays import RgbImage
-from pleatwise.imaging.scene.description import SurfaceClass
+from pleatwise.imaging.scene.resizing import resize_image, scale_size
 from training.photos import read_photo
-from training.regions import REGION_COUNT, IndexMap, load_class_map, segment_regions
+from training.region_labels import CODES_BY_LETTER, LABEL_LONG_SIDE, LETTER_PLANES, load_labels
+from training.regions import REGION_COUNT, IndexMap, segment_regions
 
-OUTPUT_SIZE = 960
 OUTLINE_COLOR = (0, 255, 255)
 TINT_OPACITY = 0.4
-TINT_BY_CLASS = {
-    SurfaceClass.WALL: (255, 220, 0),
-    SurfaceClass.FLOOR: (0, 200, 0),
-    SurfaceClass.CEILING: (0, 230, 230),
-    SurfaceClass.WINDOW: (0, 40, 255),
-    SurfaceClass.CURTAIN: (230, 0, 255),
-    SurfaceClass.FOREGROUND: (255, 0, 0),
+TINT_BY_LETTER = {
+    "W": (255, 0, 200),
+    "B": (255, 130, 0),
+    "T": (255, 255, 0),
+    "F": (0, 200, 0),
+    "C": (0, 230, 230),
+    "N": (0, 40, 255),
+    "U": (170, 120, 255),
+    "O": (255, 0, 0),
 }
 
 
 def tint_photo(file_name: str, photo: RgbImage) -> RgbImage:
-    class_map = load_class_map(file_name, photo)
-    tinted = photo.copy()
-    for surface_class, color in TINT_BY_CLASS.items():
-        mask = class_map == surface_class
-        tinted[mask] = photo[mask] * (1 - TINT_OPACITY) + np.array(color) * TINT_OPACITY
+    size = scale_size(photo, LABEL_LONG_SIDE)
+    codes = np.dstack(list(load_labels(file_name, photo, size)[list(LETTER_PLANES)]))
+    tinted = resize_image(photo, size).copy()
+    for letter, color in TINT_BY_LETTER.items():
+        mask = (codes == CODES_BY_LETTER[letter]).all(axis=2)
+        tinted[mask] = tinted[mask] * (1 - TINT_OPACITY) + np.array(color) * TINT_OPACITY
     return tinted
 
 
 def draw_regions(photo: RgbImage, regions: IndexMap) -> RgbImage:
-    scale = OUTPUT_SIZE / max(photo.shape[:2])
-    image = np.asarray(cv2.resize(photo, None, fx=scale, fy=scale), np.uint8)
+    image = photo.copy()
     indices = cv2.resize(regions, image.shape[1::-1], interpolation=cv2.INTER_NEAREST_EXACT)
     image[1:][indices[1:] != indices[:-1]] = OUTLINE_COLOR
     image[:, 1:][indices[:, 1:] != indices[:, :-1]] = OUTLINE_COLOR

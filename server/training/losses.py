@@ -6,20 +6,37 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
+from pleatwise.imaging.paint.tensors import Finish
 from pleatwise.imaging.scene import tensors
 from pleatwise.imaging.scene.description import SurfaceClass
 from training.augmentation import LABEL_SUBSAMPLE_COUNT
 from training.dataset import SYNTHETIC_COUNT
-from training.view import MAX_HEIGHT_M, Label
+from training.view import MAX_HEIGHT_M, UNLABELLED, Label
 
 WINDOW_VICINITY_CELLS = 13
+BORDER_CELLS = 5
 SYNTHETIC_CLASS_WEIGHTS = torch.tensor([1.1, 1.4, 1.0, 1.0, 1.5, 0.85])
-REAL_CLASS_WEIGHTS = torch.tensor([0.8, 1.2, 0.8, 0.8, 1.2, 0.35])
+REAL_CLASS_WEIGHTS = torch.tensor([0.8, 1.0, 0.8, 0.8, 1.2, 0.6])
 """By `SurfaceClass`. Real photos are half furniture, and their furniture regions take in wall."""
 
 
-def compute_loss(outputs: Tensor, labels: Tensor) -> Tensor:
-    window_numbers = labels[:, Label.WINDOW].float()
+def compute_finish_loss(draft: Tensor, final: Tensor, labels: Tensor) -> Tensor:
+    """Borders count more, since that is where paint looks wrong."""
+    finishes = labels[:, Label.FINISH]
+    is_paint = _pool_samples((finishes == Finish.PAINT).float())
+    is_other = _pool_samples(((finishes != Finish.PAINT) & (finishes != UNLABELLED)).float())
+    weights = 1 + _dilate_map(is_paint, BORDER_CELLS) * _dilate_map(is_other, BORDER_CELLS)
+    final_losses = functional.cross_entropy(
+        final, finishes.long(), ignore_index=UNLABELLED, reduction="none"
+    )
+    losses = _compute_cross_entropy(draft, finishes) + 2 * _pool_samples(final_losses)
+    return (losses * weights).mean()
+
+
+def compute_scene_loss(outputs: Tensor, labels: Tensor) -> Tensor:
+    has_window_label = labels[:, Label.WINDOW] != UNLABELLED
+    window_numbers = (labels[:, Label.WINDOW] * has_window_label).float()
+    window_weights = _pool_samples(has_window_label.float())
     window = _pool_samples((window_numbers > 0).float())
     outline = _pool_samples(_find_outlines(window_numbers)).clamp(max=0.5) * 2
     drapery_zone = _dilate_map(window, WINDOW_VICINITY_CELLS).cummax(1).values
@@ -31,13 +48,13 @@ def compute_loss(outputs: Tensor, labels: Tensor) -> Tensor:
         class_weights[..., None, None],
     )
     window_loss = functional.binary_cross_entropy_with_logits(
-        outputs[:, tensors.WINDOW_CHANNEL], window, 1 + outline
+        outputs[:, tensors.WINDOW_CHANNEL], window, (1 + outline) * window_weights
     )
     outline_loss = functional.binary_cross_entropy_with_logits(
-        outputs[:, tensors.OUTLINE_CHANNEL], outline
+        outputs[:, tensors.OUTLINE_CHANNEL], outline, window_weights
     )
     shell_loss = _compute_shell_loss(outputs[:SYNTHETIC_COUNT], labels[:SYNTHETIC_COUNT])
-    fixture_loss = _compute_fixture_loss(outputs[:SYNTHETIC_COUNT], labels[:SYNTHETIC_COUNT])
+    fixture_loss = _compute_fixture_loss(outputs, labels)
     return (
         (class_loss * (0.6 + 1.2 * drapery_zone)).mean()
         + 2 * window_loss

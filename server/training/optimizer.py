@@ -6,7 +6,7 @@
 import torch
 from torch import Tensor
 
-from training.network import SceneNetwork
+from training.wall_network import WallNetwork
 
 MOMENTUM = 0.9
 WEIGHT_DECAY = 0.06
@@ -17,8 +17,15 @@ NEWTON_SCHULZ_STEPS = 4
 class SharedOptimizer:
     """Its momentum is in shared memory, so forked workers update one trajectory."""
 
-    def __init__(self, network: SceneNetwork) -> None:
-        hidden = [*network.encoder.parameters(), *network.decoder.parameters()]
+    def __init__(self, network: WallNetwork) -> None:
+        blocks = (
+            network.encoder,
+            network.decoder,
+            network.fusion,
+            network.context,
+            network.refinement,
+        )
+        hidden = [weight for block in blocks for weight in block.parameters()]
         self.momenta = {
             weight: torch.zeros_like(weight).share_memory_()
             for weight in hidden

@@ -1,11 +1,4 @@
-"""Splits a photo into numbered regions and reads their model-labelled surface classes.
-
-`region_labels.json` maps a file name to one letter per region index. Any change to
-`segment_regions`, its constants or the scikit-image version invalidates those labels.
-"""
-
-import json
-from pathlib import Path
+"""Splits a photo into the numbered regions to which its labels refer."""
 
 import cv2
 import numpy as np
@@ -13,19 +6,6 @@ from numpy.typing import NDArray
 from skimage.segmentation import watershed
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
-from pleatwise.imaging.scene.description import SurfaceClass
-
-LABELS_PATH = Path(__file__).with_name("region_labels.json")
-UNLABELLED = 255
-CLASS_BY_LETTER: dict[str, int] = {
-    "W": SurfaceClass.WALL,
-    "F": SurfaceClass.FLOOR,
-    "C": SurfaceClass.CEILING,
-    "N": SurfaceClass.WINDOW,
-    "U": SurfaceClass.CURTAIN,
-    "O": SurfaceClass.FOREGROUND,
-    ".": UNLABELLED,
-}
 
 REGION_COUNT = 50
 SUPERPIXEL_COUNT = 900
@@ -50,17 +30,6 @@ def segment_regions(photo: RgbImage) -> IndexMap:
     return np.asarray(
         cv2.resize(regions, (width, height), interpolation=cv2.INTER_NEAREST_EXACT), np.int32
     )
-
-
-def load_class_map(file_name: str, photo: RgbImage) -> NDArray[np.uint8]:
-    """Return each pixel's SurfaceClass value, or UNLABELLED."""
-    letters = json.loads(LABELS_PATH.read_text()).get(file_name)
-    if letters is None:
-        return np.full(photo.shape[:2], UNLABELLED, np.uint8)
-    if len(letters) != REGION_COUNT:
-        raise ValueError(f"{file_name} has {len(letters)} labels, expected {REGION_COUNT}")
-    classes = np.array([CLASS_BY_LETTER[letter] for letter in letters], np.uint8)
-    return classes[segment_regions(photo)]
 
 
 def _compute_gradient(lab: FloatArray) -> FloatArray:

@@ -12,21 +12,22 @@ import torch
 from onnx import numpy_helper
 from torch import Tensor, nn
 
-from training.dataset import BatchSource, load_real_photos
-from training.network import SceneNetwork
+from training.dataset import BatchSource
+from training.real_photos import load_real_photos
 from training.sampler import Sampler
+from training.wall_network import WallNetwork
 
 FILTER_RMS = 0.08
 """The size of a normalized convolution's weights, which sets its effective learning rate."""
 CALIBRATION_BATCH_COUNT = 8
 
 
-def restore_network(model: onnx.ModelProto, images: Tensor) -> SceneNetwork:
-    """Output channels that `model` lacks keep their random weights."""
+def restore_network(model: onnx.ModelProto, images: Tensor, colors: Tensor) -> WallNetwork:
+    """Layers and output channels that `model` lacks keep their random weights."""
     arrays = {
         item.name: torch.tensor(numpy_helper.to_array(item)) for item in model.graph.initializer
     }
-    network = SceneNetwork()
+    network = WallNetwork()
     network.eval().requires_grad_(False)
     for name, parameter in network.named_parameters():
         if name in arrays:
@@ -35,7 +36,7 @@ def restore_network(model: onnx.ModelProto, images: Tensor) -> SceneNetwork:
         if f"{name}.0.weight_bias" in arrays:
             convolution, normalization, *_ = module.children()
             _unfold_normalization(convolution, normalization, arrays[f"{name}.0.weight_bias"])
-    network(images)
+    network.predict_finishes(network.extract_features(images), colors)
     return network
 
 
@@ -64,8 +65,10 @@ def main() -> None:
     arguments = parser.parse_args()
     photos = load_real_photos(arguments.photos, arguments.views)
     batches = BatchSource(Sampler(0), arguments.views, photos)
-    crops = [batches.draw_batch(1).images[..., :160, :192] for _ in range(CALIBRATION_BATCH_COUNT)]
-    network = restore_network(onnx.load(arguments.model), torch.cat(crops))
+    samples = [batches.draw_batch(1) for _ in range(CALIBRATION_BATCH_COUNT)]
+    images = torch.cat([batch.images[..., :160, :192] for batch in samples])
+    colors = torch.cat([batch.colors[..., :80, :96] for batch in samples])
+    network = restore_network(onnx.load(arguments.model), images, colors)
     torch.save(network.state_dict(), arguments.checkpoint)
 
 

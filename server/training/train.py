@@ -1,4 +1,4 @@
-"""Trains the scene network for a fixed time, resuming from the checkpoint if it exists.
+"""Trains both networks for a fixed time, resuming from the checkpoint if it exists.
 
 Single-threaded workers update shared weights without locks (Hogwild), which keeps every core
 busy where a small network's own parallelism would not.
@@ -15,11 +15,12 @@ from pathlib import Path
 import cv2
 import torch
 
-from training.dataset import BatchSource, RealPhotos, load_real_photos
-from training.losses import compute_loss
-from training.network import SceneNetwork
+from training.dataset import BatchSource
+from training.losses import compute_finish_loss, compute_scene_loss
 from training.optimizer import SharedOptimizer
+from training.real_photos import RealPhotos, load_real_photos
 from training.sampler import Sampler
+from training.wall_network import WallNetwork
 
 WARMUP_SECONDS = 60
 MAX_STALE_STEPS = 10
@@ -50,7 +51,7 @@ class Schedule:
 
 
 class Trainer:
-    def __init__(self, network: SceneNetwork, schedule: Schedule) -> None:
+    def __init__(self, network: WallNetwork, schedule: Schedule) -> None:
         self.network = network.to(memory_format=torch.channels_last).share_memory()
         self.schedule = schedule
         self.optimizer = SharedOptimizer(network)
@@ -63,7 +64,10 @@ class Trainer:
             batch = batches.draw_batch(crop_scale)
             first_step = int(self.step_count)
             self.network.zero_grad()
-            loss = compute_loss(self.network(batch.images), batch.labels)
+            features = self.network.extract_features(batch.images)
+            draft, final = self.network.predict_finishes(features, batch.colors)
+            loss = compute_scene_loss(self.network.head(features), batch.labels)
+            loss += compute_finish_loss(draft, final, batch.labels)
             loss.backward()
             if self.step_count - first_step <= MAX_STALE_STEPS:
                 self.optimizer.apply_gradients(self.schedule.get_learning_rate())
@@ -99,7 +103,7 @@ def main() -> None:
     arguments = parser.parse_args()
     torch.set_num_threads(1)
     cv2.setNumThreads(1)
-    network = SceneNetwork()
+    network = WallNetwork()
     if arguments.checkpoint.exists():
         network.load_state_dict(torch.load(arguments.checkpoint))
     photos = load_real_photos(arguments.photos, arguments.views)

@@ -11,6 +11,7 @@ from pleatwise.imaging.arrays import FloatArray
 
 MAX_LIGHT = 4.0
 MAX_HEIGHT_M = 3.4
+UNLABELLED = 255
 
 
 class Pass(IntEnum):
@@ -34,6 +35,7 @@ class Label(IntEnum):
     HEIGHT = 3
     YAW = 4
     FIXTURE = 5
+    FINISH = 6
 
 
 PASS_COUNT = Pass.OUTSIDE + 1

@@ -11,4 +11,7 @@ RgbImage: TypeAlias = NDArray[np.uint8]
 Mask: TypeAlias = NDArray[np.uint8]
 """A coverage map of shape (height, width), from 0 (absent) to 255 (full)."""
 
+Selection: TypeAlias = NDArray[np.bool_]
+"""A set of pixels, of shape (height, width)."""
+
 FloatArray: TypeAlias = NDArray[np.floating[Any]]

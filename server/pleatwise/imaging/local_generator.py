@@ -1,9 +1,10 @@
-"""The real `ImageGenerator`: the scene model and the cloth renderer, on this process's CPU."""
+"""The real `ImageGenerator`: the two models and the cloth renderer, on this process's CPU."""
 
 from collections.abc import Sequence
 
 from pleatwise.imaging.arrays import RgbImage
 from pleatwise.imaging.generator import Variant
+from pleatwise.imaging.paint.network import WallNetwork
 from pleatwise.imaging.paint.repainting import repaint_walls
 from pleatwise.imaging.render.preview import render_previews
 from pleatwise.imaging.scene.analysis import analyze_scene
@@ -13,13 +14,14 @@ from pleatwise.imaging.style import Style
 
 
 class LocalImageGenerator:
-    """Construction loads the scene model, so a process keeps one instance."""
+    """Construction loads the models, so a process keeps one instance."""
 
     def __init__(self) -> None:
-        self._network = SceneNetwork()
+        self._scene_network = SceneNetwork()
+        self._wall_network = WallNetwork()
 
     def analyze_scene(self, photo: RgbImage) -> Scene:
-        return analyze_scene(photo, self._network)
+        return analyze_scene(photo, self._scene_network)
 
     def render_previews(
         self, photo: RgbImage, scene: Scene, style: Style, variants: Sequence[Variant]
@@ -27,4 +29,4 @@ class LocalImageGenerator:
         return render_previews(photo, scene, style, variants)
 
     def repaint_walls(self, photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage | None:
-        return repaint_walls(photo, scene, paint)
+        return repaint_walls(photo, scene, paint, self._wall_network)

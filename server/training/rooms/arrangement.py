@@ -64,7 +64,7 @@ def furnish_wall(
             x = sampler.uniform(window.left - 0.5, window.right)
             piece = sampler.choice(["plant", "plant", "plant", "lamp", "chair", "table"])
             _add_piece(builder.move_to(x, 0, sampler.uniform(0.1, 0.9)), furniture, piece)
-        if window.bottom > 0.7 and sampler.draw_boolean(0.15):
+        if window.bottom > 0.6 and sampler.draw_boolean(0.22):
             furniture.add_radiator(builder.move_to(window.left, 0, 0), width, window.bottom - 0.1)
     if room_kind == "kitchen" and all(window.bottom > 0.8 for window in windows):
         _add_kitchen_run(builder, furniture, length, windows)

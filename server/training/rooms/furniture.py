@@ -177,4 +177,6 @@ class FurnitureFactory:
 
     def add_radiator(self, builder: MeshBuilder, width: float, height: float) -> None:
         fins = [(x, x + 0.04, 0.12, height, 0.03, 0.12) for x, _ in divide_span(0, width, 0.055)]
+        if self.sampler.draw_boolean(0.5):
+            fins.append((0, width, 0.12, height, 0.03, 0.11))
         builder.add_boxes(fins, SurfaceMaterial(self.sampler.draw_white()))

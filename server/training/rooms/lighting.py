@@ -67,7 +67,7 @@ class LightTracer:
 
     def trace_sun(self) -> FloatArray:
         sampler = self.sampler
-        sun = np.array([[sampler.uniform(-1.3, 1.3), sampler.uniform(0.3, 1.2), -1]], np.float32)
+        sun = np.array([[sampler.uniform(-2.2, 2.2), sampler.uniform(0.15, 1.2), -1]], np.float32)
         directions = normalize_rows(sun + self._draw_offsets(0.008))
         facing = np.maximum(compute_row_dot_products(directions, self.hits.normal), 0)
         part_index, _ = self.raytracer.find_parts(self.hits.position, directions)

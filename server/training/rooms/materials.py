@@ -1,17 +1,19 @@
 """Random surface materials and their textures."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 import cv2
 import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
+from pleatwise.imaging.paint.tensors import Finish
 from training.sampler import Sampler
 
 TEXTURE_SIZE = 128
 TEXTURE_SHAPE = (TEXTURE_SIZE, TEXTURE_SIZE)
-WALL_FINISH_WEIGHTS = {"paint": 22, "brick": 1, "tile": 1, "paneling": 3, "planks": 1, "paper": 2}
+WALL_FINISH_WEIGHTS = {"paint": 26, "boards": 2, "cladding": 7}
+CLADDING_WEIGHTS = {"brick": 1, "tile": 1, "paneling": 3, "planks": 1, "paper": 2}
 
 
 @dataclass(eq=False)
@@ -31,6 +33,7 @@ class SurfaceMaterial:
     transparency: float = 0.0
     emission: float = 0.0
     is_mirror: bool = False
+    finish: Finish = Finish.NONE
 
 
 class MaterialFactory:
@@ -66,6 +69,10 @@ class MaterialFactory:
             color * 1.3, _create_texture(values), tile_size=tile_size, gloss=gloss
         )
 
+    def create_painted_boards(self, color: FloatArray) -> SurfaceMaterial:
+        width, height = self.sampler.choice([(0.1, 3), (0.2, 3), (3, 0.16), (0.22, 0.075)])
+        return self.create_tiling(color * 0.95, width, height, 0.008)
+
     def create_paneling(self) -> SurfaceMaterial:
         """Return vertical boards, whose grain and grooves resemble the folds of a curtain."""
         sampler, board_count = self.sampler, 8
@@ -76,11 +83,8 @@ class MaterialFactory:
         values = 0.8 + np.repeat(shades, board_size) + grain * sampler.uniform(0.01, 0.08)
         values -= 0.3 * knots
         values[:, ::board_size] *= sampler.uniform(0.45, 0.9)
-        color = sampler.draw_wood_color()
-        if sampler.draw_boolean(0.25):
-            color = sampler.draw_color(0.3, 0.5)
         return SurfaceMaterial(
-            color * 1.3,
+            sampler.draw_wood_color() * 1.3,
             _create_texture(values),
             tile_size=(board_count * sampler.uniform(0.07, 0.25), 2.5),
             gloss=sampler.uniform(0, 1),
@@ -127,20 +131,31 @@ class MaterialFactory:
 
     def create_wall_finish(self) -> SurfaceMaterial:
         sampler = self.sampler
-        color = sampler.draw_white() if sampler.draw_boolean(0.4) else sampler.draw_color(0.65, 0.4)
-        match sampler.choices(list(WALL_FINISH_WEIGHTS), list(WALL_FINISH_WEIGHTS.values()))[0]:
+        color = sampler.draw_white() if sampler.draw_boolean(0.4) else sampler.draw_color(0.7, 0.3)
+        kind = sampler.choices(list(WALL_FINISH_WEIGHTS), list(WALL_FINISH_WEIGHTS.values()))[0]
+        if kind == "cladding":
+            return self.create_cladding()
+        if kind == "boards":
+            return replace(self.create_painted_boards(color), finish=Finish.PAINT)
+        return replace(self.create_paint(color, sampler.choice([0, 0, 0.4])), finish=Finish.PAINT)
+
+    def create_cladding(self, kind: str | None = None) -> SurfaceMaterial:
+        """`kind` is a key of `CLADDING_WEIGHTS`, or None for a random one."""
+        sampler = self.sampler
+        match kind or sampler.choices(list(CLADDING_WEIGHTS), list(CLADDING_WEIGHTS.values()))[0]:
             case "brick":
-                return self.create_tiling(sampler.draw_wood_color(), 0.22, 0.075, 0.18)
+                material = self.create_tiling(sampler.draw_wood_color(), 0.22, 0.075, 0.18)
             case "tile":
-                return self.create_tiling(color, 0.2, sampler.choice([0.1, 0.2]), 0.04)
+                color, size = sampler.draw_color(0.5, 0.5), sampler.uniform(0.08, 0.25)
+                material = self.create_tiling(color, size, size / sampler.choice([1, 2]), 0.06)
             case "paneling":
-                return self.create_paneling()
+                material = self.create_paneling()
             case "planks":
                 width, height = sampler.sample([0.15, 0.9], 2)
-                return self.create_tiling(sampler.draw_wood_color(), width, height, 0.08)
-            case "paper":
-                return self.create_print()
-        return self.create_paint(color)
+                material = self.create_tiling(sampler.draw_wood_color(), width, height, 0.08)
+            case _:
+                material = self.create_print()
+        return replace(material, finish=Finish.CLADDING)
 
     def create_floor_finish(self) -> SurfaceMaterial:
         sampler = self.sampler

@@ -55,6 +55,7 @@ class Raytracer:
         )
         self.surface_classes = np.array([part.surface_class for part in parts] + [0], np.uint8)
         self.is_fixture = np.array([part.is_fixture for part in parts] + [False])
+        self.finishes = np.array([part.finish for part in parts] + [0], np.uint8)
         self.transparency = np.array([item.transparency for item in materials] + [0], np.float32)
         self.gloss, self.translucency, self.emission, self.mirror = np.array(
             [(item.gloss, item.translucency, item.emission, item.is_mirror) for item in materials]

@@ -15,7 +15,7 @@ from training.sampler import Sampler
 from training.view import MAX_HEIGHT_M, View, encode_range
 
 SUPERSAMPLING = 1.5
-SUN_PROBABILITY = 0.3
+SUN_PROBABILITY = 0.4
 MIN_CLEARANCE_M = 0.9
 
 
@@ -37,6 +37,7 @@ def render_view(
         hits.part_index < 0, SurfaceClass.WINDOW, raytracer.surface_classes[hits.part_index]
     )
     is_fixture = raytracer.is_fixture[hits.part_index]
+    finishes = raytracer.finishes[hits.part_index]
     _follow_mirrors(raytracer, hits, rays)
     outside = _blend_behind_sheers(raytracer, hits, rays)
 
@@ -68,16 +69,16 @@ def render_view(
         )
         for plane in planes
     ]
-    class_map, fixture_map = (
+    class_map, fixture_map, finish_map = (
         cv2.resize(
             plane.astype(np.uint8).reshape(traced_shape),
             size,
             interpolation=cv2.INTER_NEAREST_EXACT,
         )
-        for plane in (classes, is_fixture)
+        for plane in (classes, is_fixture, finishes)
     )
     shell_labels = _label_shell(room, camera.position, camera.create_rays(size))
-    labels = [class_map, *shell_labels.reshape(-1, *size[::-1]), fixture_map]
+    labels = [class_map, *shell_labels.reshape(-1, *size[::-1]), fixture_map, finish_map]
     return View(np.array(passes), np.array(labels, np.uint8))
 
 
@@ -108,11 +109,13 @@ def _blend_behind_sheers(raytracer: Raytracer, hits: Hits, rays: FloatArray) -> 
 def _label_shell(room: Room, origin: FloatArray, rays: FloatArray) -> NDArray[np.uint8]:
     """Return the window, shell class, height and yaw labels of the empty room."""
     distances = (np.where(rays > 0, room.size, 0) - origin) / np.where(rays == 0, -1e-9, rays)
+    floor_distances = np.where(rays[:, 1] < 0, distances[:, 1], np.inf)
+    distances[:, 1] = np.minimum(floor_distances, room.ceiling.measure_distances(origin, rays))
     position = origin + rays * distances.min(axis=1, keepdims=True)
     shell_class = np.full(len(rays), SurfaceClass.WALL)
     is_horizontal = distances.argmin(axis=1) == 1
     shell_class[is_horizontal] = np.where(
-        rays[is_horizontal, 1] < 0, SurfaceClass.FLOOR, SurfaceClass.CEILING
+        position[is_horizontal, 1] < origin[1], SurfaceClass.FLOOR, SurfaceClass.CEILING
     )
     window_number = np.zeros(len(rays))
     for index, corners in enumerate(room.window_corners):

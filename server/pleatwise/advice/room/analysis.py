@@ -7,8 +7,8 @@ from pleatwise.advice.color import Color
 from pleatwise.advice.room.colors import find_features
 from pleatwise.advice.room.profile import UNDEREXPOSED_BRIGHTNESS, RoomProfile
 from pleatwise.advice.room.window import measure_window
-from pleatwise.imaging.arrays import FloatArray, RgbImage
-from pleatwise.imaging.paint.interior import Interior, Selection, erode_selection, measure_interior
+from pleatwise.imaging.arrays import FloatArray, RgbImage, Selection
+from pleatwise.imaging.paint.interior import Interior, erode_selection, measure_interior
 from pleatwise.imaging.scene.description import Scene, SurfaceClass
 
 WORKING_LONG_SIDE = 256

@@ -11,8 +11,8 @@ from pleatwise.advice.color_names import get_family, is_neutral, name_color
 from pleatwise.advice.room.ambiguity import mark_ambiguity
 from pleatwise.advice.room.profile import Feature, Surface
 from pleatwise.catalog.attributes import ColorFamily
-from pleatwise.imaging.arrays import FloatArray
-from pleatwise.imaging.paint.interior import Interior, Selection, erode_selection, sample_evenly
+from pleatwise.imaging.arrays import FloatArray, Selection
+from pleatwise.imaging.paint.interior import Interior, erode_selection, sample_evenly
 from pleatwise.imaging.scene.description import SurfaceClass
 
 SAMPLE_COUNT = 360
@@ -39,7 +39,7 @@ MAX_ACCENT_COUNT = 2
 MAX_ACCENT_CLUSTER_COUNT = 6
 MIN_ACCENT_SHARE = 0.002
 # A smaller patch of these colors is as likely a reflection of the view or of the daylight.
-MIN_ACCENT_SHARES = {ColorFamily.GREEN: 0.005, ColorFamily.PINK: 0.005}
+MIN_ACCENT_SHARES = {ColorFamily.BLUE: 0.003, ColorFamily.GREEN: 0.005, ColorFamily.PINK: 0.005}
 # Lighter areas are mostly reflections of the sky or of a lamp.
 ACCENT_LIGHTNESS_RANGE = (18, 78)
 MAX_BLUE_LIGHTNESSES = {Surface.FLOOR: 78, Surface.FURNITURE: 78, Surface.ACCENT: 66}

@@ -11,14 +11,12 @@ import cv2
 import numpy as np
 from scipy.ndimage import grey_closing, median_filter
 
-from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.arrays import FloatArray, Selection
 from pleatwise.imaging.paint.filters import blur_values
-from pleatwise.imaging.paint.interior import Selection
 
-SIMPLIFICATION_PX = 9
-# The scene more often ends the ceiling too high than too low.
-SHIFT_RANGE_PX = (-16, 31)
-SHIFT_DECAY_PX = 55
+SIMPLIFICATION_PX = 6
+SHIFT_RANGE_PX = (-10, 11)
+SHIFT_DECAY_PX = 20
 SIDE_MARGIN_SHARE = 0.05
 MIN_SEGMENT_WIDTH_PX = 24
 MAX_CORNER_SHIFT_PX = 40
@@ -50,7 +48,7 @@ def straighten_ceiling(ceiling: Selection, log_colors: FloatArray) -> Selection:
     depths = np.where(ceiling.sum(axis=0) > depths / 3, depths, ceiling.sum(axis=0))
     depths = median_filter(depths, MAX_HANGING_LAMP_WIDTH_PX, mode="nearest")
     depths = grey_closing(depths, MAX_CEILING_FAN_WIDTH_PX, mode="nearest")
-    # The scene's classes are least sure at the photo's sides, so the lines run on through those.
+    # The network is least sure at the photo's sides, so the lines run on through those.
     margin = int(SIDE_MARGIN_SHARE * width)
     outline = np.column_stack([np.arange(width), depths])[margin : width - margin].astype(np.int32)
     corners = cv2.approxPolyDP(outline, SIMPLIFICATION_PX, closed=False).reshape(-1, 2)

@@ -5,10 +5,9 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.arrays import FloatArray, Selection
 from pleatwise.imaging.color import compute_luminance, encode_srgb
 from pleatwise.imaging.paint.filters import blur_values
-from pleatwise.imaging.paint.interior import Selection
 
 NOISE_FLOOR = 0.015
 HUE_WEIGHT = 1.6
@@ -22,8 +21,6 @@ TEXTURE_MULTIPLE = 3.5
 SLOPE_UNIT = 0.001
 MAX_STRENGTHS_BY_SHARPNESS = ((0.65, 0.78, 0.95), (0.2, 0.6, 5))
 MIN_OUTLINE_STRENGTH = 0.4
-TEXTURE_WINDOW_PX = 9
-TEXTURE_LEVELS_PER_UNIT = 60
 MIN_LINE_LENGTH_PX = 24
 MIN_SOFT_LINE_LENGTH_PX = 70
 MIN_LINE_SHARPNESS = 0.75
@@ -36,12 +33,10 @@ LINE_SAMPLE_COUNT = 16
 class Edges:
     """`strength` is 1 at the faintest sharp edge that counts, and near 0 in a soft shadow.
 
-    `texture` is the strength between the edges.
     `outlines` and straight `lines` are one pixel wide.
     """
 
     strength: FloatArray
-    texture: FloatArray
     outlines: Selection
     lines: Selection
 
@@ -78,7 +73,7 @@ def find_edges(colors: FloatArray, log_colors: FloatArray, wall: Selection) -> E
     strength = np.maximum(strength, _measure_hue_slopes(across, down) / threshold)
     outlines = (ridges > 0) & (strength > MIN_OUTLINE_STRENGTH)
     lines = _draw_straight_lines(colors, slopes, sharpness)
-    return Edges(strength, _measure_texture(detail), outlines, lines)
+    return Edges(strength, outlines, lines)
 
 
 def _compute_gradient(log_colors: FloatArray, blur_px: float) -> list[FloatArray]:
@@ -97,12 +92,6 @@ def _measure_hue_slopes(across: FloatArray, down: FloatArray) -> FloatArray:
     """Return the slope of the hue beyond what a shadow gives. It counts even where it is soft."""
     shading = SHADOW_HUE_SHIFT * _measure_slopes(across[..., :1], down[..., :1])
     return (_measure_slopes(across[..., 1:], down[..., 1:]) - shading - HUE_NOISE_SLOPE).clip(min=0)
-
-
-def _measure_texture(strength: FloatArray) -> FloatArray:
-    """The median leaves out single edges. OpenCV's wide one takes only 8-bit images."""
-    levels = cv2.convertScaleAbs(strength, alpha=TEXTURE_LEVELS_PER_UNIT)
-    return np.asarray(cv2.medianBlur(levels, TEXTURE_WINDOW_PX) / TEXTURE_LEVELS_PER_UNIT)
 
 
 def _draw_straight_lines(

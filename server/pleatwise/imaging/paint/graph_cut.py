@@ -6,8 +6,8 @@ from numpy.typing import NDArray
 from scipy.sparse import coo_array, csr_array
 from scipy.sparse.csgraph import breadth_first_order, maximum_flow
 
-from pleatwise.imaging.arrays import FloatArray, RgbImage
-from pleatwise.imaging.paint.interior import Selection, erode_selection
+from pleatwise.imaging.arrays import FloatArray, RgbImage, Selection
+from pleatwise.imaging.paint.interior import erode_selection
 
 CELL_SIZE_PX = 8
 BAND_RADIUS_PX = 5

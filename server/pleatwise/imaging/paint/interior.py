@@ -6,13 +6,11 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-from pleatwise.imaging.arrays import FloatArray, RgbImage
+from pleatwise.imaging.arrays import FloatArray, RgbImage, Selection
 from pleatwise.imaging.color import compute_luminance, decode_srgb
 from pleatwise.imaging.render.camera_response import WHITE_PERCENTILE, estimate_tint
 from pleatwise.imaging.scene.description import Scene, SurfaceClass
 from pleatwise.imaging.scene.resizing import resize_image, scale_size
-
-Selection = NDArray[np.bool_]
 
 LIGHT_ROW_COUNT = 64
 MIN_LIGHT_SAMPLE_COUNT = 30
@@ -61,10 +59,6 @@ def measure_interior(photo: RgbImage, scene: Scene, long_side: int) -> Interior:
 def erode_selection(selection: Selection, radius_px: int) -> Selection:
     kernel = cv2.getStructuringElement(cv2.MORPH_RECT, (2 * radius_px + 1,) * 2)
     return np.asarray(cv2.erode(selection.astype(np.uint8), kernel), bool)
-
-
-def dilate_selection(selection: Selection, radius_px: int) -> Selection:
-    return ~erode_selection(~selection, radius_px)
 
 
 def sample_evenly(values: FloatArray, max_count: int) -> FloatArray:

@@ -1,19 +1,21 @@
 """Repaints the walls in a photo, and keeps their light and shadows."""
 
+from dataclasses import dataclass
+
 import cv2
 import numpy as np
 
-from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
+from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage, Selection
 from pleatwise.imaging.color import compute_luminance, decode_srgb, encode_srgb
 from pleatwise.imaging.paint.filters import spread_values
-from pleatwise.imaging.paint.interior import Selection, erode_selection, measure_interior
+from pleatwise.imaging.paint.interior import Interior, erode_selection, measure_interior
+from pleatwise.imaging.paint.network import WallNetwork
+from pleatwise.imaging.paint.wall_colors import split_by_color
 from pleatwise.imaging.paint.wall_mask import find_paint
 from pleatwise.imaging.scene.description import Scene
 from pleatwise.imaging.scene.matting import create_matte
 
 WORKING_LONG_SIDE = 640
-# A smaller area would look like a stain.
-MIN_PAINTED_SHARE = 0.02
 LIT_PERCENTILE = 68
 MIN_LEVEL = 0.004
 # How much of the old wall's variation in hue is colored light, which the new paint also receives.
@@ -24,17 +26,39 @@ SHOULDER_LEVEL = 0.75
 STRIP_HEIGHT_PX = 128
 
 
-def repaint_walls(photo: RgbImage, scene: Scene, paint: RgbImage) -> RgbImage | None:
+@dataclass(frozen=True, eq=False)
+class Coat:
+    """The new paint over one old color. The walls are linear RGB, at a lower resolution."""
+
+    matte: Mask
+    old_wall: FloatArray
+    new_wall: FloatArray
+
+
+def repaint_walls(
+    photo: RgbImage, scene: Scene, paint: RgbImage, network: WallNetwork
+) -> RgbImage | None:
     """Return `photo` with walls of the sRGB color `paint`; None if it shows hardly any."""
     interior = measure_interior(photo, scene, WORKING_LONG_SIDE)
-    painted = find_paint(interior)
-    core = erode_selection(painted, 1)
-    if core.mean() < MIN_PAINTED_SHARE:
+    image = encode_srgb(interior.colors)
+    painted = find_paint(image, network.predict_surfaces(image))
+    if not erode_selection(painted, 1).any():
         return None
-    matte = create_matte(photo, encode_srgb(interior.colors), painted.astype(np.uint8))
-    old_wall = spread_values(interior.colors, core.astype(np.float32), level_count=1) + MIN_LEVEL
-    new_wall = _shade_paint(old_wall, core, decode_srgb(paint) * interior.light)
-    return _blend_change(photo, matte, old_wall, new_wall)
+    return apply_paint(photo, interior, painted, paint)
+
+
+def apply_paint(
+    photo: RgbImage, interior: Interior, painted: Selection, paint: RgbImage
+) -> RgbImage:
+    """`painted` has the size of `interior`."""
+    image, lit_paint = encode_srgb(interior.colors), decode_srgb(paint) * interior.light
+    coats = []
+    for area in split_by_color(interior.colors, painted):
+        core = erode_selection(area, 1)
+        old_wall = spread_values(interior.colors, core.astype(np.float32), 1) + MIN_LEVEL
+        matte = create_matte(photo, image, area.astype(np.uint8))
+        coats.append(Coat(matte, old_wall, _shade_paint(old_wall, core, lit_paint)))
+    return _blend_coats(photo, coats)
 
 
 def _shade_paint(old_wall: FloatArray, core: Selection, lit_paint: FloatArray) -> FloatArray:
@@ -57,18 +81,27 @@ def _shade_paint(old_wall: FloatArray, core: Selection, lit_paint: FloatArray) -
     return np.asarray(new_wall - excess + headroom * np.tanh(excess / headroom), np.float32)
 
 
-def _blend_change(
-    photo: RgbImage, matte: Mask, old_wall: FloatArray, new_wall: FloatArray
-) -> RgbImage:
+def _blend_coats(photo: RgbImage, coats: list[Coat]) -> RgbImage:
     """Darken by a factor and lighten by an offset, so that neither amplifies the photo's noise."""
     size = photo.shape[1::-1]
-    factors = cv2.resize(np.minimum(new_wall / old_wall, 1) - 1, size)
-    offsets = cv2.resize(np.maximum(new_wall - old_wall, 0), size)
+    changes = [
+        (
+            coat.matte,
+            cv2.resize(np.minimum(coat.new_wall / coat.old_wall, 1) - 1, size),
+            cv2.resize(np.maximum(coat.new_wall - coat.old_wall, 0), size),
+        )
+        for coat in coats
+    ]
     result = photo.copy()
     for top in range(0, len(photo), STRIP_HEIGHT_PX):
         rows = slice(top, top + STRIP_HEIGHT_PX)
-        if matte[rows].any():
+        if any(coat.matte[rows].any() for coat in coats):
             colors = decode_srgb(photo[rows])
-            coverage = matte[rows, :, None] * np.float32(1 / 255)
-            result[rows] = encode_srgb(colors + coverage * (colors * factors[rows] + offsets[rows]))
+            change = sum(
+                matte[rows, :, None]
+                * np.float32(1 / 255)
+                * (colors * factors[rows] + offsets[rows])
+                for matte, factors, offsets in changes
+            )
+            result[rows] = encode_srgb(colors + change)
     return result

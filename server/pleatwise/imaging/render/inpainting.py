@@ -3,14 +3,13 @@
 import numpy as np
 from scipy import ndimage
 
-from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.arrays import FloatArray, Selection
 from pleatwise.imaging.render.curves import interpolate_linearly, smooth_step
 from pleatwise.imaging.render.old_curtains import measure_bounds
 from pleatwise.imaging.render.room import (
     MIN_TEXEL_COUNT,
     WINDOW_GLARE_WIDTH_M,
     Elevation,
-    Selection,
 )
 from pleatwise.imaging.render.row_filling import (
     LOGARITHM_OFFSET,

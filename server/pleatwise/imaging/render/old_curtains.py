@@ -5,11 +5,11 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy import ndimage
 
-from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.arrays import FloatArray, Selection
 from pleatwise.imaging.color import compute_luminance
 from pleatwise.imaging.components import select_components
 from pleatwise.imaging.render.old_rods import find_exposed_rods, find_rod_above_cloth
-from pleatwise.imaging.render.room import Elevation, Selection
+from pleatwise.imaging.render.room import Elevation
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 
 MAX_WINDOW_DISTANCE_M = 0.4

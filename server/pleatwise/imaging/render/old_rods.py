@@ -3,10 +3,10 @@
 import numpy as np
 from scipy import ndimage
 
-from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.arrays import FloatArray, Selection
 from pleatwise.imaging.color import compute_luminance
 from pleatwise.imaging.components import select_components
-from pleatwise.imaging.render.room import Elevation, Selection
+from pleatwise.imaging.render.room import Elevation
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 
 MAX_THICKNESS_M = 0.07

@@ -2,11 +2,9 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import TypeAlias
 
 import cv2
 import numpy as np
-from numpy.typing import NDArray
 
 from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
 from pleatwise.imaging.color import compute_luminance, decode_srgb
@@ -21,8 +19,6 @@ from pleatwise.imaging.render.projection import (
 )
 from pleatwise.imaging.scene.description import Scene, SurfaceClass
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
-
-Selection: TypeAlias = NDArray[np.bool_]
 
 THUMBNAIL_SIZE_PX = 1024
 COLOR_SAMPLE_STRIDE = 6

@@ -9,11 +9,8 @@ import cv2
 import numpy as np
 from scipy import ndimage
 
-from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.arrays import FloatArray, Selection
 from pleatwise.imaging.render.curves import interpolate_linearly, smooth_step
-from pleatwise.imaging.render.room import (
-    Selection,
-)
 
 LOGARITHM_OFFSET = 0.01
 MAX_ROW_DEVIATION = 0.35

@@ -4,13 +4,13 @@ from dataclasses import dataclass, replace
 
 import numpy as np
 
-from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage
+from pleatwise.imaging.arrays import FloatArray, Mask, RgbImage, Selection
 from pleatwise.imaging.render.compositing import composite_layer
 from pleatwise.imaging.render.inpainting import inpaint_elevation
 from pleatwise.imaging.render.lighting import WallLight, estimate_wall_light
 from pleatwise.imaging.render.old_curtains import find_old_curtains, measure_bounds
 from pleatwise.imaging.render.projection import find_region, measure_pixel_density
-from pleatwise.imaging.render.room import Elevation, Room, Selection, create_elevation
+from pleatwise.imaging.render.room import Elevation, Room, create_elevation
 from pleatwise.imaging.scene.wall import Wall, WindowBounds
 
 SEAM_BLUR_M = 0.014

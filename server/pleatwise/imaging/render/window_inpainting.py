@@ -2,10 +2,9 @@
 
 import numpy as np
 
-from pleatwise.imaging.arrays import FloatArray
+from pleatwise.imaging.arrays import FloatArray, Selection
 from pleatwise.imaging.render.room import (
     Elevation,
-    Selection,
 )
 from pleatwise.imaging.render.row_filling import (
     DEFAULT_LEVEL,

@@ -7,7 +7,7 @@ from pleatwise.imaging.arrays import FloatArray, Mask
 from pleatwise.imaging.components import select_components
 from pleatwise.imaging.scene.color_voting import ColorVoting, Thresholds
 
-MIN_CERTAIN_PROBABILITY = 0.8
+MIN_CERTAIN_PROBABILITY = 0.94
 THRESHOLDS = Thresholds(extent=0.33, seed=0.42)
 """The seed is low, since one certain panel makes the other panel and a valance likely."""
 MIN_SHARE_ON_WINDOW = 0.1
