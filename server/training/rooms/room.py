@@ -135,38 +135,36 @@ class RoomBuilder:
         if self.curtain_design:
             for window in windows:
                 add_curtains(wall, materials, self.curtain_design, window, self.height)
-        fixtures = wall.label_as_fixture()
         for left, right in _list_gaps(windows, length):
             for start, end in divide_span(left + 0.15, right - 0.15, sampler.uniform(1, 1.8)):
                 center = (start + end) / 2
-                anchor = fixtures.move_to(center, 0, 0)
                 if end - start > 1.05 and sampler.draw_boolean(0.25):
+                    anchor = wall.label_as_fixture().move_to(center, 0, 0)
                     add_door(anchor, materials, self.trim, sampler.draw_boolean(0.35))
                     openings.append(
                         WindowBounds(
                             center - DOOR_WIDTH / 2, center + DOOR_WIDTH / 2, 0, DOOR_HEIGHT
                         )
                     )
-                elif end - start > 0.4 and sampler.draw_boolean(0.1):
-                    half = sampler.uniform(0.1, (end - start) / 2)
-                    box = (
-                        center - half,
-                        center + half,
-                        0,
-                        WALL_TOP,
-                        0,
-                        sampler.uniform(0.05, 0.35),
-                    )
-                    face = finish if sampler.draw_boolean(0.8) else materials.create_cladding()
-                    add_projection(wall, box, face, self.trim, self.baseboard_height)
-                elif end - start > 0.4 and sampler.draw_boolean(0.17):
-                    add_mounted_object(wall.move_to(center, 0, 0), self.furniture, end - start)
-                elif end - start > 0.4 and sampler.draw_boolean(0.6):
-                    add_wall_decor(anchor, materials, end - start - 0.1)
-                elif end - start > 0.4 and sampler.draw_boolean(0.6):
-                    add_fitting(anchor, materials)
+                elif end - start > 0.4:
+                    self._decorate_stretch(wall.move_to(center, 0, 0), end - start, finish)
         self._add_masonry(wall, length, sorted(openings, key=lambda opening: opening.left), finish)
         return windows
+
+    def _decorate_stretch(self, wall: MeshBuilder, width: float, finish: SurfaceMaterial) -> None:
+        """Add at most one detail to a stretch of `width` centered on x = 0."""
+        sampler, materials = self.sampler, self.materials
+        if sampler.draw_boolean(0.1):
+            half = sampler.uniform(0.1, width / 2)
+            box = (-half, half, 0, WALL_TOP, 0, sampler.uniform(0.05, 0.35))
+            face = finish if sampler.draw_boolean(0.8) else materials.create_cladding()
+            add_projection(wall, box, face, self.trim, self.baseboard_height)
+        elif sampler.draw_boolean(0.17):
+            add_mounted_object(wall, self.furniture, width)
+        elif sampler.draw_boolean(0.6):
+            add_wall_decor(wall.label_as_fixture(), materials, width - 0.1)
+        elif sampler.draw_boolean(0.6):
+            add_fitting(wall.label_as_fixture(), materials)
 
     def _draw_openings(self, length: float, window_count: int) -> list[WindowBounds]:
         sampler = self.sampler

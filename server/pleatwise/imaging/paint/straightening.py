@@ -39,9 +39,8 @@ def _straighten_contour(points: Contour, edge_strength: FloatArray) -> Contour:
         columns, rows = points[span].T
         is_faint = np.median(edge_strength[rows, columns]) < MAX_EDGE_STRENGTH
         if len(span) >= MIN_SEGMENT_LENGTH_PX and is_faint:
-            direction, origin = cv2.fitLine(points[span], cv2.DIST_HUBER, 0, 0.01, 0.01).reshape(
-                2, 2
-            )
+            line = cv2.fitLine(points[span], cv2.DIST_HUBER, 0, 0.01, 0.01)
+            direction, origin = line.reshape(2, 2)
             distances = (points[span] - origin) @ direction
             straightened[span] = np.rint(origin + distances[:, None] * direction)
     is_on_frame = ((points == 0) | (points == np.array(edge_strength.shape[::-1]) - 1)).any(axis=1)

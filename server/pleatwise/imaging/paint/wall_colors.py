@@ -16,6 +16,7 @@ MIN_HUE_DISTANCE = 0.55
 # Lamplight and daylight also give one paint two hues, but with every hue between them.
 MAX_INTERMEDIATE_SHARE = 0.15
 SMOOTHING_PX = 7
+MIN_WALL_RADIUS_PX = 12
 
 
 def split_by_color(colors: FloatArray, painted: Selection) -> list[Selection]:
@@ -37,7 +38,10 @@ def split_by_color(colors: FloatArray, painted: Selection) -> list[Selection]:
         return [painted]
     is_nearer_second = ((hues - first) @ direction > 0.5).astype(np.uint8)
     is_second = cv2.medianBlur(is_nearer_second, SMOOTHING_PX) > 0
-    return [painted & ~is_second, painted & is_second]
+    areas = [painted & ~is_second, painted & is_second]
+    # Narrow stripes of a second color are no wall of their own.
+    are_walls = all(erode_selection(area, MIN_WALL_RADIUS_PX).any() for area in areas)
+    return areas if are_walls else [painted]
 
 
 def _find_two_hues(samples: FloatArray) -> tuple[FloatArray, FloatArray]:

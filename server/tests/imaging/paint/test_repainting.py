@@ -1,8 +1,10 @@
 import numpy as np
 import pytest
 
+from pleatwise.imaging.color import decode_srgb
 from pleatwise.imaging.paint.interior import measure_interior
 from pleatwise.imaging.paint.repainting import apply_paint
+from pleatwise.imaging.paint.wall_colors import split_by_color
 from pleatwise.imaging.scene.description import SurfaceClass
 from tests.advice.rooms import CASING, CEILING, FLOOR, SOFA, WIDTH, draw_room
 
@@ -49,6 +51,14 @@ def test_accent_wall_takes_the_same_paint_as_the_others(area):
     photo[60:400, 460:] = (120, 30, 30)
 
     assert measure_color(paint_room(photo, scene), area) == pytest.approx(PAINT, abs=8)
+
+
+def test_narrow_stripes_are_not_taken_for_an_accent_wall():
+    photo, scene = draw_room()
+    photo[60:400, np.arange(WIDTH) % 40 < 12] = (200, 20, 20)
+    wall = scene.class_map == SurfaceClass.WALL
+
+    assert len(split_by_color(decode_srgb(photo), wall)) == 1
 
 
 def test_lamplight_is_not_taken_for_an_accent_wall():

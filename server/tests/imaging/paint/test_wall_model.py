@@ -5,9 +5,9 @@ from pathlib import Path
 
 import numpy as np
 import pytest
-from PIL import Image
 
 from pleatwise.imaging.local_generator import LocalImageGenerator
+from pleatwise.imaging.paint.network import WallNetwork
 from pleatwise.imaging.photo import decode_photo
 from pleatwise.imaging.scene.description import create_plain_scene
 
@@ -59,9 +59,7 @@ def test_a_room_with_no_painted_wall_is_not_repainted(name):
 
 
 @pytest.mark.parametrize("shape", [(512, 512), (80, 2048), (2048, 80)])
-def test_a_room_of_any_shape_keeps_its_size(shape):
-    photo = np.array(Image.fromarray(read_room("curtains")).resize(shape[::-1]))
+def test_the_prediction_has_the_size_of_an_image_of_any_shape(shape):
+    image = np.full((*shape, 3), 200, np.uint8)
 
-    repainted = repaint_photo(photo)
-
-    assert repainted is None or repainted.shape == photo.shape
+    assert WallNetwork().predict_surfaces(image).paint.shape == shape
