@@ -7,7 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
-from pleatwise.imaging.paint.tensors import Finish
+from pleatwise.imaging.paint.tensors import WallFinish
 from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.scene.tensors import OUTPUT_STRIDE
 from training.sampler import Sampler
@@ -117,7 +117,7 @@ def add_colored_light(sampler: Sampler, image: RgbImage) -> RgbImage:
 
 def recolor_walls(sampler: Sampler, crop: LabelledImage) -> RgbImage:
     """Tint the painted walls, to keep a real photo from being memorized."""
-    is_paint = (crop.labels[Label.FINISH] == Finish.PAINT).astype(np.float32)
+    is_paint = (crop.labels[Label.FINISH] == WallFinish.PAINT).astype(np.float32)
     tint = sampler.draw_color(0.5, 0.5) ** (1 / 2.2) * 1.15
     return _scale_levels(crop.image, 1 + is_paint[..., None] * (tint - 1))
 

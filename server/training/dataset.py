@@ -8,7 +8,7 @@ import cv2
 import numpy as np
 import torch
 
-from pleatwise.imaging.paint.tensors import Finish, encode_colors
+from pleatwise.imaging.paint.tensors import WallFinish, encode_colors
 from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.scene.tensors import INPUT_MULTIPLE, normalize_image
 from training.augmentation import (
@@ -115,6 +115,6 @@ class BatchSource:
         alpha = cv2.resize(is_furniture.astype(np.float32), (width, height))
         labels = crop.labels.copy()
         labels[Label.SURFACE_CLASS][is_furniture] = SurfaceClass.FOREGROUND
-        labels[Label.FINISH][is_furniture] = Finish.NONE
+        labels[Label.FINISH][is_furniture] = WallFinish.NONE
         image = cv2.blendLinear(donor.image, crop.image, alpha, 1 - alpha)
         return LabelledImage(np.asarray(image, np.uint8), labels, is_real=True)

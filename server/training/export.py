@@ -13,7 +13,7 @@ from training.wall_network import WallNetwork
 
 
 class ExportedWallNetwork(WallNetwork):
-    """Also returns the scene's channels, so that `training.restore` finds every weight."""
+    """Also returns the scene's channels, from which the server takes the ceiling."""
 
     def forward(self, image: Tensor, colors: Tensor) -> tuple[Tensor, Tensor]:  # type: ignore[override]
         features = self.extract_features(image)

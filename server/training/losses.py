@@ -6,7 +6,7 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-from pleatwise.imaging.paint.tensors import Finish
+from pleatwise.imaging.paint.tensors import WallFinish
 from pleatwise.imaging.scene import tensors
 from pleatwise.imaging.scene.description import SurfaceClass
 from training.augmentation import LABEL_SUBSAMPLE_COUNT
@@ -23,8 +23,8 @@ REAL_CLASS_WEIGHTS = torch.tensor([0.8, 1.0, 0.8, 0.8, 1.2, 0.6])
 def compute_finish_loss(draft: Tensor, final: Tensor, labels: Tensor) -> Tensor:
     """Borders count more, since that is where paint looks wrong."""
     finishes = labels[:, Label.FINISH]
-    is_paint = _pool_samples((finishes == Finish.PAINT).float())
-    is_other = _pool_samples(((finishes != Finish.PAINT) & (finishes != UNLABELLED)).float())
+    is_paint = _pool_samples((finishes == WallFinish.PAINT).float())
+    is_other = _pool_samples(((finishes != WallFinish.PAINT) & (finishes != UNLABELLED)).float())
     weights = 1 + _dilate_map(is_paint, BORDER_CELLS) * _dilate_map(is_other, BORDER_CELLS)
     final_losses = functional.cross_entropy(
         final, finishes.long(), ignore_index=UNLABELLED, reduction="none"

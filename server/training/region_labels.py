@@ -15,7 +15,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from pleatwise.imaging.arrays import RgbImage
-from pleatwise.imaging.paint.tensors import Finish
+from pleatwise.imaging.paint.tensors import WallFinish
 from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.scene.resizing import scale_size
 from training.regions import IndexMap, segment_regions
@@ -25,14 +25,14 @@ LABELS_PATH = Path(__file__).with_name("region_labels.json")
 LABEL_LONG_SIDE = 1000
 LETTER_PLANES = (Label.SURFACE_CLASS, Label.FIXTURE, Label.FINISH)
 CODES_BY_LETTER: dict[str, tuple[int, int, int]] = {
-    "W": (SurfaceClass.WALL, False, Finish.PAINT),
-    "B": (SurfaceClass.WALL, False, Finish.CLADDING),
-    "T": (SurfaceClass.WALL, True, Finish.NONE),
-    "F": (SurfaceClass.FLOOR, False, Finish.NONE),
-    "C": (SurfaceClass.CEILING, False, Finish.NONE),
-    "N": (SurfaceClass.WINDOW, False, Finish.NONE),
-    "U": (SurfaceClass.CURTAIN, False, Finish.NONE),
-    "O": (SurfaceClass.FOREGROUND, False, Finish.NONE),
+    "W": (SurfaceClass.WALL, False, WallFinish.PAINT),
+    "B": (SurfaceClass.WALL, False, WallFinish.CLADDING),
+    "T": (SurfaceClass.WALL, True, WallFinish.NONE),
+    "F": (SurfaceClass.FLOOR, False, WallFinish.NONE),
+    "C": (SurfaceClass.CEILING, False, WallFinish.NONE),
+    "N": (SurfaceClass.WINDOW, False, WallFinish.NONE),
+    "U": (SurfaceClass.CURTAIN, False, WallFinish.NONE),
+    "O": (SurfaceClass.FOREGROUND, False, WallFinish.NONE),
     ".": (UNLABELLED, False, UNLABELLED),
 }
 

@@ -4,7 +4,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from pleatwise.imaging.paint.tensors import Finish
+from pleatwise.imaging.paint.tensors import WallFinish
 from training.network import DecoderBlock, ResidualBlock, SceneNetwork, create_convolution
 
 NEIGHBORHOOD_CELL_COUNTS = (3, 9)
@@ -21,18 +21,18 @@ class WallNetwork(SceneNetwork):
 
     def __init__(self) -> None:
         super().__init__()
-        self.draft_head = nn.Conv2d(32, len(Finish), 1)
+        self.draft_head = nn.Conv2d(32, len(WallFinish), 1)
         self.fusion = nn.Conv2d(32 + 4 * OFFSET_COUNT, 32, 1)
         self.context = nn.Sequential(create_convolution(32, 48, 2), ResidualBlock(48, 3))
         self.refinement = DecoderBlock(48, 32)
-        self.finish_head = nn.Conv2d(32, 4 * len(Finish), 1)
+        self.finish_head = nn.Conv2d(32, 4 * len(WallFinish), 1)
         nn.init.zeros_(self.finish_head.weight)
 
     def predict_finishes(self, features: Tensor, colors: Tensor) -> tuple[Tensor, Tensor]:
-        """Return the logits of `Finish` from both passes. The second have the size of `colors`."""
+        """Return the `WallFinish` logits of both passes. The second have the size of `colors`."""
         draft = self.draft_head(features)
         enlarged = functional.interpolate(draft, scale_factor=2, mode="bilinear")
-        is_paint = enlarged.detach().softmax(1)[:, Finish.PAINT, None]
+        is_paint = enlarged.detach().softmax(1)[:, WallFinish.PAINT, None]
         offsets = functional.pixel_unshuffle(_compare_colors(colors, is_paint**4), 2)
         fused = functional.relu(self.fusion(torch.cat([features, offsets], 1)))
         refined = self.refinement(self.context(fused), fused)

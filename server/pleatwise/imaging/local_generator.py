@@ -1,6 +1,7 @@
 """The real `ImageGenerator`: the two models and the cloth renderer, on this process's CPU."""
 
 from collections.abc import Sequence
+from functools import cached_property
 
 from pleatwise.imaging.arrays import RgbImage
 from pleatwise.imaging.generator import Variant
@@ -14,11 +15,15 @@ from pleatwise.imaging.style import Style
 
 
 class LocalImageGenerator:
-    """Construction loads the models, so a process keeps one instance."""
+    """An instance holds the loaded models, so a process keeps one."""
 
     def __init__(self) -> None:
         self._scene_network = SceneNetwork()
-        self._wall_network = WallNetwork()
+
+    @cached_property
+    def _wall_network(self) -> WallNetwork:
+        """Only room concepts need it."""
+        return WallNetwork()
 
     def analyze_scene(self, photo: RgbImage) -> Scene:
         return analyze_scene(photo, self._scene_network)

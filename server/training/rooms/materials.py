@@ -7,7 +7,7 @@ import cv2
 import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
-from pleatwise.imaging.paint.tensors import Finish
+from pleatwise.imaging.paint.tensors import WallFinish
 from training.sampler import Sampler
 
 TEXTURE_SIZE = 128
@@ -33,7 +33,7 @@ class SurfaceMaterial:
     transparency: float = 0.0
     emission: float = 0.0
     is_mirror: bool = False
-    finish: Finish = Finish.NONE
+    finish: WallFinish = WallFinish.NONE
 
 
 class MaterialFactory:
@@ -136,8 +136,10 @@ class MaterialFactory:
         if kind == "cladding":
             return self.create_cladding()
         if kind == "boards":
-            return replace(self.create_painted_boards(color), finish=Finish.PAINT)
-        return replace(self.create_paint(color, sampler.choice([0, 0, 0.4])), finish=Finish.PAINT)
+            return replace(self.create_painted_boards(color), finish=WallFinish.PAINT)
+        return replace(
+            self.create_paint(color, sampler.choice([0, 0, 0.4])), finish=WallFinish.PAINT
+        )
 
     def create_cladding(self, kind: str | None = None) -> SurfaceMaterial:
         """`kind` is a key of `CLADDING_WEIGHTS`, or None for a random one."""
@@ -155,7 +157,7 @@ class MaterialFactory:
                 material = self.create_tiling(sampler.draw_wood_color(), width, height, 0.08)
             case _:
                 material = self.create_print()
-        return replace(material, finish=Finish.CLADDING)
+        return replace(material, finish=WallFinish.CLADDING)
 
     def create_floor_finish(self) -> SurfaceMaterial:
         sampler = self.sampler

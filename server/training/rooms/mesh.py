@@ -9,7 +9,7 @@ import numpy as np
 from scipy.spatial.transform import Rotation
 
 from pleatwise.imaging.arrays import FloatArray
-from pleatwise.imaging.paint.tensors import Finish
+from pleatwise.imaging.paint.tensors import WallFinish
 from pleatwise.imaging.scene.description import SurfaceClass
 from training.rooms.materials import SurfaceMaterial
 
@@ -36,10 +36,10 @@ class Part:
     is_fixture: bool
 
     @property
-    def finish(self) -> Finish:
+    def finish(self) -> WallFinish:
         """A window's reveal has the wall's finish if it has the wall's material."""
         is_wall = self.surface_class in (SurfaceClass.WALL, SurfaceClass.WINDOW)
-        return self.material.finish if is_wall and not self.is_fixture else Finish.NONE
+        return self.material.finish if is_wall and not self.is_fixture else WallFinish.NONE
 
 
 @dataclass(frozen=True, eq=False)

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from pleatwise.imaging.arrays import FloatArray
-from pleatwise.imaging.paint.tensors import Finish
+from pleatwise.imaging.paint.tensors import WallFinish
 from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.scene.wall import WindowBounds
 from training.rooms.arrangement import furnish_floor, furnish_wall
@@ -75,7 +75,7 @@ class RoomBuilder:
         sampler, wall = self.sampler, self.wall_finish
         color = wall.color * sampler.uniform(0.75, 1) * np.exp(sampler.arrays.normal(0, 0.03, 3))
         finish = SurfaceMaterial(color, gloss=0.3)
-        if wall.finish == Finish.CLADDING:
+        if wall.finish == WallFinish.CLADDING:
             finish = replace(self.materials.create_wood(), color=color)
         self.furniture.case_finish = finish
         if sampler.draw_boolean(0.6):
@@ -147,12 +147,12 @@ class RoomBuilder:
                         )
                     )
                 elif end - start > 0.4:
-                    self._decorate_stretch(wall.move_to(center, 0, 0), end - start, finish)
+                    self._decorate_span(wall.move_to(center, 0, 0), end - start, finish)
         self._add_masonry(wall, length, sorted(openings, key=lambda opening: opening.left), finish)
         return windows
 
-    def _decorate_stretch(self, wall: MeshBuilder, width: float, finish: SurfaceMaterial) -> None:
-        """Add at most one detail to a stretch of `width` centered on x = 0."""
+    def _decorate_span(self, wall: MeshBuilder, width: float, finish: SurfaceMaterial) -> None:
+        """Add at most one detail to a span of `width` centered on x = 0."""
         sampler, materials = self.sampler, self.materials
         if sampler.draw_boolean(0.1):
             half = sampler.uniform(0.1, width / 2)

@@ -39,7 +39,9 @@ def _write_furnishing_note(notes: NoteWriter) -> str | None:
         return None
     feature = max(features, key=lambda feature: feature.share * (5 + feature.color.chroma))
     situation = _compare_with_paint(feature.color, notes.wall.color)
-    return notes.write_about(feature, "furnishing", situation if notes.is_repainted else "kept")
+    return notes.write_feature_sentence(
+        feature, "furnishing", situation if notes.is_repainted else "kept"
+    )
 
 
 def _compare_with_paint(color: Color, paint: Color) -> str:
@@ -60,7 +62,7 @@ def _write_floor_note(notes: NoteWriter) -> str | None:
         situation = "dark"
     else:
         situation = "neutral" if is_neutral(floor.color) else "colored"
-    return notes.write_about(floor, "floor", situation)
+    return notes.write_feature_sentence(floor, "floor", situation)
 
 
 def _write_accent_note(notes: NoteWriter) -> str:
@@ -68,9 +70,9 @@ def _write_accent_note(notes: NoteWriter) -> str:
     accents = notes.room.list_features(Surface.ACCENT)
     repeated = [it for it in accents if is_echo(fabric.color, it)]
     if repeated:
-        return notes.write_about(repeated[0], "accent", "repeated")
+        return notes.write_feature_sentence(repeated[0], "accent", "repeated")
     if others := _list_unmentioned(notes, Surface.ACCENT):
-        return notes.write_about(others[0], "accent", "other")
+        return notes.write_feature_sentence(others[0], "accent", "other")
     if any(is_echo(fabric.color, it) for it in notes.room.list_features(Surface.FURNITURE)):
         return notes.write_sentence("accent", "matched")
     if fabric.is_print:

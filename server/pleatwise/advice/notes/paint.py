@@ -45,7 +45,7 @@ def _write_change(notes: NoteWriter, present: Feature) -> str:
         situation = "comparison"
     else:
         situation = "same" if name == name_color(present.color) else "replacement"
-    return notes.write_about(
+    return notes.write_feature_sentence(
         present, "wall_change", situation, change=change, paint_color=name.name
     )
 
@@ -78,7 +78,7 @@ def _write_relation(notes: NoteWriter, subject: str) -> str:
         situation = "warming" if Tone.WARM in list_color_tags(color) else "cooling"
     else:
         return notes.write_sentence("wall_relation", "backdrop", subject=subject)
-    return notes.write_about(feature, "wall_relation", situation, subject=subject)
+    return notes.write_feature_sentence(feature, "wall_relation", situation, subject=subject)
 
 
 def _choose_finish(notes: NoteWriter, present: Feature | None) -> str:

@@ -30,7 +30,9 @@ class NoteWriter:
     def room(self) -> RoomProfile:
         return self.writer.room
 
-    def write_about(self, feature: Feature, note: str, situation: str, **values: str) -> str:
+    def write_feature_sentence(
+        self, feature: Feature, note: str, situation: str, **values: str
+    ) -> str:
         phrase = self.writer.mention_feature(feature)
         return self.write_sentence(note, situation, feature=phrase, **values)
 

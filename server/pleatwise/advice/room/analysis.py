@@ -24,9 +24,8 @@ def analyze_room(photo: RgbImage, scene: Scene) -> RoomProfile:
     is_inside = _select_inside(interior)
     warmth = Color.from_lab(lab[is_inside].mean(axis=0)).warmth / FULL_WARMTH_CHROMA
     brightness = float(_convert_to_lab(interior.colors)[is_inside, 0].mean() / 100)
-    is_window = _select_windows(interior, scene)
     return RoomProfile(
-        features=find_features(interior, lab, is_window, brightness < UNDEREXPOSED_BRIGHTNESS),
+        features=find_features(interior, lab, brightness < UNDEREXPOSED_BRIGHTNESS),
         brightness=brightness,
         warmth=float(np.clip(warmth, -1, 1)),
         busyness=_measure_busyness(lab, is_inside),
@@ -44,15 +43,6 @@ def _select_inside(interior: Interior) -> Selection:
     """Return everything but the windows, or the whole photo if it shows nothing else."""
     is_inside = erode_selection(interior.classes != SurfaceClass.WINDOW, 2)
     return is_inside if is_inside.any() else ~is_inside
-
-
-def _select_windows(interior: Interior, scene: Scene) -> Selection:
-    """Include the foreground within each outline, which is backlit or is the view outside."""
-    mask = interior.select(SurfaceClass.WINDOW).astype(np.uint8)
-    for window in scene.windows:
-        corners = np.rint(np.array(window.corners) * mask.shape[::-1]).astype(np.int32)
-        cv2.fillPoly(mask, [corners], (1,))
-    return mask.astype(bool)
 
 
 def _measure_busyness(lab: FloatArray, is_inside: Selection) -> float:

@@ -54,9 +54,11 @@ WALL_ACCENT_CHROMAS = (18, 32, 60, 58, 26, 11, 11, 17, 18)
 
 
 def find_features(
-    interior: Interior, lab: FloatArray, is_window: Selection, is_underexposed: bool
+    interior: Interior, lab: FloatArray, is_underexposed: bool
 ) -> tuple[Feature, ...]:
     """`lab` is the interior in CIELAB, corrected for the light. No surface has a name twice."""
+    # The foreground within a window's outline is backlit, or is the view outside.
+    is_window = interior.select(SurfaceClass.WINDOW) | interior.window_area
     pixel_count = max(int(np.count_nonzero(interior.classes != SurfaceClass.WINDOW)), 1)
 
     def find_main_colors(surface: Surface, selection: Selection, count: int) -> list[Feature]:

@@ -23,12 +23,14 @@ EXPOSURE_RANGE = (0.42, 1.0)
 class Interior:
     """`colors` is linear RGB. `classes` has its size, and is WINDOW inside every window's outline.
 
+    `window_area` is the inside of those outlines, with what stands in front of them.
     `fixtures` is the probability that a wall pixel is trim, a door or a picture.
     `light` is the linear RGB value that a perfectly white surface would have in the photo.
     """
 
     colors: FloatArray
     classes: NDArray[np.uint8]
+    window_area: Selection
     fixtures: FloatArray
     light: FloatArray
 
@@ -47,18 +49,25 @@ def measure_interior(photo: RgbImage, scene: Scene, long_side: int) -> Interior:
     classes = np.asarray(
         cv2.resize(scene.class_map, size, interpolation=cv2.INTER_NEAREST_EXACT), np.uint8
     )
+    window_mask = np.zeros_like(classes)
     for window in scene.windows:
         corners = np.rint(np.array(window.corners) * size).astype(np.int32)
-        cv2.fillPoly(classes, [corners], (int(SurfaceClass.WINDOW),))
+        cv2.fillPoly(window_mask, [corners], (1,))
+    window_area = window_mask > 0
+    classes[window_area] = SurfaceClass.WINDOW
     classes[cv2.resize(scene.foreground, size) > 127] = SurfaceClass.FOREGROUND
     colors = decode_srgb(image)
     fixtures = cv2.resize(scene.fixture_map, size).astype(np.float32) / 255
-    return Interior(colors, classes, fixtures, _estimate_light(colors, classes))
+    return Interior(colors, classes, window_area, fixtures, _estimate_light(colors, classes))
 
 
 def erode_selection(selection: Selection, radius_px: int) -> Selection:
     kernel = cv2.getStructuringElement(cv2.MORPH_RECT, (2 * radius_px + 1,) * 2)
     return np.asarray(cv2.erode(selection.astype(np.uint8), kernel), bool)
+
+
+def dilate_selection(selection: Selection, radius_px: int) -> Selection:
+    return ~erode_selection(~selection, radius_px)
 
 
 def sample_evenly(values: FloatArray, max_count: int) -> FloatArray:

@@ -5,10 +5,10 @@ from pathlib import Path
 
 import cv2
 import numpy as np
-import onnxruntime
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
-from pleatwise.imaging.paint.tensors import Finish, encode_colors
+from pleatwise.imaging.inference import create_session
+from pleatwise.imaging.paint.tensors import WallFinish, encode_colors
 from pleatwise.imaging.scene.description import SurfaceClass
 from pleatwise.imaging.scene.resizing import limit_size, resize_image
 from pleatwise.imaging.scene.tensors import CLASS_CHANNELS, INPUT_MULTIPLE, normalize_image
@@ -29,9 +29,7 @@ class WallPrediction:
 
 class WallNetwork:
     def __init__(self, model_path: Path = MODEL_PATH) -> None:
-        options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = 1
-        self._session = onnxruntime.InferenceSession(model_path, options)
+        self._session = create_session(model_path)
 
     def predict_surfaces(self, image: RgbImage) -> WallPrediction:
         """Average the network's output over several input sizes and a mirrored input."""
@@ -47,7 +45,7 @@ class WallNetwork:
         """Return the maps of `WallPrediction`, as (height, width, 2)."""
         inputs = {"image": normalize_image(image)[None], "colors": encode_colors(image)[None]}
         (finishes,), (channels,) = self._session.run(["finishes", "channels"], inputs)
-        paint = _compute_log_odds(finishes, Finish.PAINT)
+        paint = _compute_log_odds(finishes, WallFinish.PAINT)
         ceiling = _compute_log_odds(channels[CLASS_CHANNELS], SurfaceClass.CEILING)
         return np.dstack([paint, cv2.resize(ceiling, paint.shape[::-1])])
 

@@ -11,7 +11,7 @@ OUTPUT_STRIDE = 2
 NOISE_FLOOR_LEVEL = 12
 
 
-class Finish(IntEnum):
+class WallFinish(IntEnum):
     """The output channels. CLADDING is a wall of wood, tile, brick, stone or wallpaper."""
 
     NONE = 0

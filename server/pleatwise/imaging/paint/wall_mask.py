@@ -13,7 +13,7 @@ from pleatwise.imaging.paint.ceiling import straighten_ceiling
 from pleatwise.imaging.paint.edges import Edges, compute_log_colors, find_edges
 from pleatwise.imaging.paint.filters import blur_values
 from pleatwise.imaging.paint.graph_cut import cut_image
-from pleatwise.imaging.paint.interior import erode_selection
+from pleatwise.imaging.paint.interior import dilate_selection, erode_selection
 from pleatwise.imaging.paint.network import WallPrediction
 from pleatwise.imaging.paint.straightening import straighten_border
 
@@ -56,7 +56,7 @@ def _compute_gains(
     prediction: WallPrediction, ceiling: Selection, ceiling_line: Selection
 ) -> FloatArray:
     """Near `ceiling_line`, the line settles what the network is unsure of: wall or ceiling."""
-    is_near_line = ~erode_selection(~ceiling_line, CEILING_BAND_PX)
+    is_near_line = dilate_selection(ceiling_line, CEILING_BAND_PX)
     either = logit(np.clip(expit(prediction.paint) + expit(prediction.ceiling), 1e-3, 1 - 1e-3))
     corrections = np.where(ceiling, -MAX_GAIN, either) - prediction.paint
     gains = prediction.paint + is_near_line * corrections.clip(-MAX_CORRECTION, MAX_CORRECTION)

@@ -5,10 +5,10 @@ from pathlib import Path
 
 import cv2
 import numpy as np
-import onnxruntime
 from scipy.special import expit, softmax
 
 from pleatwise.imaging.arrays import FloatArray, RgbImage
+from pleatwise.imaging.inference import create_session
 from pleatwise.imaging.scene import tensors
 from pleatwise.imaging.scene.description import RoomShell
 from pleatwise.imaging.scene.resizing import limit_size, resize_image, scale_size
@@ -34,9 +34,7 @@ class Prediction:
 
 class SceneNetwork:
     def __init__(self, model_path: Path = MODEL_PATH) -> None:
-        options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = 1
-        self._session = onnxruntime.InferenceSession(model_path, options)
+        self._session = create_session(model_path)
 
     def predict_maps(self, image: RgbImage) -> Prediction:
         """Average the network's output over several input sizes and a mirrored input."""
